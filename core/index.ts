@@ -1,0 +1,10 @@
+export * from './model/catalog';
+export * from './model/grade';
+export * from './model/payload';
+export * from './model/session';
+export * from './model/sessionSummary';
+export * from './model/storageCapacity';
+export * from './text/describeResult';
+export * from './text/describeSession';
+export * from './text/resultTexts';
+export { createResultTranslator, type ResultTranslator } from './text/translate';

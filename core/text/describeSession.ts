@@ -1,0 +1,77 @@
+import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition, type TestKey } from '../model/catalog';
+import { computeGrade, countAnswered, countApplicable } from '../model/grade';
+import type { SessionRecord } from '../model/session';
+import type { SessionSummary } from '../model/sessionSummary';
+
+import type { ResultTranslator } from './translate';
+
+export interface UncheckedGroup {
+  title: string;
+  items: string;
+  isCritical: boolean;
+}
+
+export function listTestNames(t: ResultTranslator, testKeys: readonly TestKey[]): string {
+  return testKeys.map(testKey => t(`tests.${testKey}.name`)).join(', ');
+}
+
+/** "Full checkup", "Screen only" or "Gyroscope only". */
+export function describeScope(t: ResultTranslator, summary: SessionSummary): string {
+  const scope =
+    summary.onlyTestKey === undefined
+      ? summary.onlyCategories?.map(category => t(`categories.${category}`)).join(', ')
+      : t(`tests.${summary.onlyTestKey}.name`);
+  return scope === undefined ? t('grade.fullScope') : t('grade.partialScope', { scope });
+}
+
+/** "39 of 41 tested · 2 skipped". */
+export function describeCoverage(t: ResultTranslator, { counts }: SessionSummary): string {
+  const tested = t('grade.tested', {
+    answered: countAnswered(counts),
+    applicable: countApplicable(counts),
+  });
+  return counts.skipped === 0
+    ? tested
+    : `${tested} · ${t('grade.skipped', { count: counts.skipped })}`;
+}
+
+export function describeProblemCount(t: ResultTranslator, { counts }: SessionSummary): string {
+  return countAnswered(counts) === 0
+    ? t('grade.nothingTested')
+    : t('grade.problems', { count: counts.fail });
+}
+
+/** Names the tests that capped the grade, or returns null when it is not capped. */
+export function describeGradeCap(t: ResultTranslator, { results }: SessionRecord): string | null {
+  const { cappingTestKeys } = computeGrade(results);
+  if (cappingTestKeys.length === 0) return null;
+  return t('grade.capped', { tests: listTestNames(t, cappingTestKeys) });
+}
+
+/** Everything that the grade says nothing about, most important first. */
+export function listUncheckedGroups(t: ResultTranslator, record: SessionRecord): UncheckedGroup[] {
+  const unansweredKeys = record.results
+    .filter(({ outcome }) => outcome === 'skipped' || outcome === 'pending')
+    .map(({ testKey }) => testKey);
+  const criticalKeys = unansweredKeys.filter(
+    testKey => getTestDefinition(testKey).weight === CRITICAL_WEIGHT
+  );
+  const otherKeys = unansweredKeys.filter(testKey => !criticalKeys.includes(testKey));
+  const outOfScope =
+    record.results.length === 1
+      ? t('notChecked.outOfScopeSingle')
+      : CATEGORIES.filter(category => !record.session.categories.includes(category))
+          .map(category => t(`categories.${category}`))
+          .join(', ');
+
+  return [
+    { title: t('notChecked.essential'), items: listTestNames(t, criticalKeys), isCritical: true },
+    { title: t('notChecked.other'), items: listTestNames(t, otherKeys), isCritical: false },
+    { title: t('notChecked.outOfScope'), items: outOfScope, isCritical: false },
+    {
+      title: t('notChecked.unreadable'),
+      items: t('notChecked.unreadableItems'),
+      isCritical: false,
+    },
+  ].filter(({ items }) => items !== '');
+}
