@@ -1,0 +1,3 @@
+import type { DiagnosticArea } from '../runner/step';
+
+export const audioArea: DiagnosticArea = { steps: [], probes: {} };

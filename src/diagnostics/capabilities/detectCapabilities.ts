@@ -1,0 +1,63 @@
+import { COMPONENT_KEYS, type ComponentKey, type DeviceProfile } from '@probewise/core';
+
+import { findAppleModel } from '@/config/appleModels';
+import type { DeviceInfo } from '@/services/device/deviceService';
+import type { Services } from '@/services/services';
+import { raceWithTimeout, waitForDuration } from '@/utils/async';
+
+import { DIAGNOSTIC_AREAS } from '../areas';
+
+import { readKnownComponents } from './knownComponents';
+
+const PROBE_TIMEOUT_MS = 3000;
+
+/** Intact phones sometimes list no cameras for a moment, so an expected part is probed twice. */
+const PROBE_RETRY_DELAY_MS = 1000;
+
+/** Null when there is no probe, or when it throws or hangs: neither is evidence of absence. */
+async function probeComponent(services: Services, component: ComponentKey) {
+  const runProbe = DIAGNOSTIC_AREAS.find(area => component in area.probes)?.probes[component];
+  if (runProbe === undefined) return null;
+  try {
+    return await raceWithTimeout(runProbe(services), PROBE_TIMEOUT_MS);
+  } catch (error) {
+    services.crashReporter.reportError(error, `probe ${component}`);
+    return null;
+  }
+}
+
+export function getModelName(info: DeviceInfo): string {
+  return findAppleModel(info.modelId)?.name ?? info.modelName;
+}
+
+/** A component that the model is known to have counts as present, so that its removal fails. */
+export async function detectDeviceProfile(services: Services): Promise<DeviceProfile> {
+  const knownComponents = await readKnownComponents(services.device);
+  const capabilities = await Promise.all(
+    COMPONENT_KEYS.map(async component => {
+      const isKnown = knownComponents[component];
+      if (isKnown === true) return [component, true] as const;
+      return [component, (await probeComponent(services, component)) ?? isKnown ?? true] as const;
+    })
+  );
+  return {
+    id: services.createUuid(),
+    model: getModelName(services.device.info),
+    osVersion: services.device.info.osVersion,
+    totalStorageBytes: services.disk.getSpace()?.totalBytes ?? 0,
+    capabilities: Object.fromEntries(capabilities),
+    detectedAt: new Date().toISOString(),
+  };
+}
+
+/** Whether the model is known to have `component` and the system still does not list it. */
+export async function isComponentMissing(
+  services: Services,
+  component: ComponentKey,
+  signal: AbortSignal
+): Promise<boolean> {
+  if ((await probeComponent(services, component)) !== false) return false;
+  if ((await readKnownComponents(services.device))[component] !== true) return false;
+  await waitForDuration(PROBE_RETRY_DELAY_MS, signal);
+  return !signal.aborted && (await probeComponent(services, component)) === false;
+}

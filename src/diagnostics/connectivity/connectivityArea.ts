@@ -1,0 +1,3 @@
+import type { DiagnosticArea } from '../runner/step';
+
+export const connectivityArea: DiagnosticArea = { steps: [], probes: {} };

@@ -1,0 +1,81 @@
+import type { TestKey } from '@probewise/core';
+
+import { askManualPrompt } from './askManualPrompt';
+import { obtainPermissions } from './obtainPermissions';
+import { runAttempt } from './runAttempt';
+import {
+  recordVerdict,
+  reportStepError,
+  showPhase,
+  throwIfAborted,
+  waitForCommand,
+  type StepRun,
+} from './stepRun';
+import { isFinalVerdict, type BlockedVerdict, type Verdict } from './verdict';
+
+async function resolveBlocked(run: StepRun, testKey: TestKey, verdict: BlockedVerdict) {
+  const { reason, measured, failure, waitForChange } = verdict;
+  showPhase(run, { kind: 'blocked', testKey, verdict }, [testKey]);
+  const command = await waitForCommand(run, ['retry', 'skip', 'fail'], waitForChange);
+  if (command === 'skip') {
+    await recordVerdict(run, testKey, { status: 'skipped', reason, measured });
+  } else if (command === 'fail' && failure !== undefined) {
+    await recordVerdict(run, testKey, { measured, ...failure });
+  } else {
+    await runTests(run, [testKey]);
+  }
+}
+
+async function resolveError(run: StepRun, testKeys: readonly TestKey[], error: unknown) {
+  throwIfAborted(run.signal);
+  reportStepError(run, error);
+  const results = run.channel.getState()?.results ?? {};
+  const openKeys = testKeys.filter(testKey => !(testKey in results));
+  showPhase(run, { kind: 'error' }, openKeys);
+  if ((await waitForCommand(run, ['retry', 'skip'])) === 'retry') return runTests(run, openKeys);
+
+  for (const testKey of openKeys) {
+    await recordVerdict(run, testKey, { status: 'skipped', reason: 'internal_error' });
+  }
+}
+
+async function resolveFailures(run: StepRun, failedKeys: readonly TestKey[]) {
+  showPhase(run, { kind: 'failed' }, failedKeys);
+  if ((await waitForCommand(run, ['retry', 'continue'])) === 'continue') return;
+
+  // The saved failures stand until a new attempt replaces them; only the screen forgets them.
+  const results = Object.entries(run.channel.getState()?.results ?? {});
+  run.channel.updateState({
+    results: Object.fromEntries(results.filter(([, { testKey }]) => !failedKeys.includes(testKey))),
+  });
+  await runTests(run, failedKeys);
+}
+
+/** Takes `testKeys` from their permissions to their saved results, through any number of retries. */
+export async function runTests(run: StepRun, testKeys: readonly TestKey[]): Promise<void> {
+  let verdicts: Map<TestKey, Verdict>;
+  try {
+    const permittedKeys = await obtainPermissions(run, testKeys);
+    if (permittedKeys.length === 0) return;
+    verdicts = await runAttempt(run, permittedKeys);
+  } catch (error) {
+    return resolveError(run, testKeys, error);
+  }
+
+  for (const [testKey, verdict] of verdicts) {
+    if (isFinalVerdict(verdict)) await recordVerdict(run, testKey, verdict);
+  }
+  for (const [testKey, verdict] of verdicts) {
+    const handleError = (error: unknown) => resolveError(run, [testKey], error);
+    if (verdict.status === 'error') await handleError(verdict.error);
+    if (verdict.status === 'blocked') await resolveBlocked(run, testKey, verdict);
+    if (verdict.status === 'inconclusive') {
+      await askManualPrompt(run, testKey, verdict).catch(handleError);
+    }
+  }
+  const failedKeys = testKeys.filter(testKey => {
+    const verdict = verdicts.get(testKey);
+    return verdict?.status === 'fail' && verdict.method !== 'manual';
+  });
+  if (failedKeys.length > 0) await resolveFailures(run, failedKeys);
+}

@@ -1,0 +1,5 @@
+import type { AudioServices } from './audioServices';
+
+export function createAudioServices(): AudioServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CameraServices } from './cameraServices';
+
+export function createCameraServices(): CameraServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ConnectivityServices } from './connectivityServices';
+
+export function createConnectivityServices(): ConnectivityServices {
+  return {};
+}

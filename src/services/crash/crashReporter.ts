@@ -1,0 +1,40 @@
+import { convertToError } from '@/utils/async';
+
+import type { KeyValueStorage } from '../system/systemServices';
+
+export interface CrashReporter {
+  /** The reporter starts disabled, until the stored setting is known. */
+  setEnabled: (isEnabled: boolean) => void;
+  reportError: (error: unknown, context: string) => void;
+}
+
+const KEY_PREFIX = 'crash:';
+const MAX_RECORD_COUNT = 20;
+const MAX_TEXT_LENGTH = 4000;
+
+/** Keeps the newest errors in the app's own storage. It has no network access. */
+export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporter {
+  let isEnabled = false;
+
+  async function saveRecord(error: Error, context: string): Promise<void> {
+    const record = {
+      context,
+      message: error.message.slice(0, MAX_TEXT_LENGTH),
+      stack: error.stack?.slice(0, MAX_TEXT_LENGTH),
+    };
+    await storage.setItem(`${KEY_PREFIX}${new Date().toISOString()}`, JSON.stringify(record));
+    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX)).sort();
+    if (keys.length > MAX_RECORD_COUNT) await storage.multiRemove(keys.slice(0, -MAX_RECORD_COUNT));
+  }
+
+  return {
+    setEnabled: value => {
+      isEnabled = value;
+    },
+    reportError: (error, context) => {
+      if (!isEnabled) return;
+      // A failure to record an error has nowhere left to be reported.
+      saveRecord(convertToError(error), context).catch(() => undefined);
+    },
+  };
+}

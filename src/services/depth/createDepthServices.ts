@@ -1,0 +1,5 @@
+import type { DepthServices } from './depthServices';
+
+export function createDepthServices(): DepthServices {
+  return {};
+}

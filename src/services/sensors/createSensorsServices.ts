@@ -1,0 +1,5 @@
+import type { SensorsServices } from './sensorsServices';
+
+export function createSensorsServices(): SensorsServices {
+  return {};
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { SystemServices } from './systemServices';
+
+/** iOS is `inactive` under a system dialog, and can be `unknown` just after launch. */
+function isForegroundState(state: AppStateStatus): boolean {
+  return state !== 'background' && state !== 'inactive';
+}
+
+export function createSystemServices(): SystemServices {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    keyValueStorage: AsyncStorage,
+    lifecycle: {
+      isForeground: () => isForegroundState(AppState.currentState),
+      subscribeToForeground: listener => {
+        const subscription = AppState.addEventListener('change', state =>
+          listener(isForegroundState(state))
+        );
+        return () => subscription.remove();
+      },
+    },
+    createUuid: randomUUID,
+    setKeepAwake: isEnabled => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+    openSettings,
+    playSelectionHaptic: selectionAsync,
+  };
+}

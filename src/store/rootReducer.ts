@@ -1,0 +1,21 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { persistSlice, type SliceStorage } from './persistence/persistSlice';
+import { activeSessionSchema, activeSessionSlice } from './slices/activeSessionSlice';
+import { historySchema, historySlice } from './slices/historySlice';
+import { sessionsSlice } from './slices/sessionsSlice';
+import { settingsSchema, settingsSlice } from './slices/settingsSlice';
+import { statusSlice } from './slices/statusSlice';
+
+export function createRootReducer(storage: SliceStorage) {
+  return combineReducers({
+    settings: persistSlice(settingsSlice, settingsSchema, storage),
+    // A flush writes in this order, and History must be current before the active session changes.
+    history: persistSlice(historySlice, historySchema, storage),
+    activeSession: persistSlice(activeSessionSlice, activeSessionSchema, storage),
+    sessions: sessionsSlice.reducer,
+    status: statusSlice.reducer,
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -1,0 +1,78 @@
+import {
+  CATEGORIES,
+  computeGrade,
+  getTestDefinition,
+  type DeviceProfile,
+  type SessionRecord,
+  type TestKey,
+  type TestResult,
+} from '@probewise/core';
+
+import type { ResultUpdate } from '@/diagnostics/runner/verdict';
+
+export function listPendingKeys({ results }: SessionRecord): TestKey[] {
+  return results.filter(({ outcome }) => outcome === 'pending').map(({ testKey }) => testKey);
+}
+
+/** Derives the session's score, grade and completion from `results`. */
+function replaceResults(record: SessionRecord, results: TestResult[]): SessionRecord {
+  const { score, grade, counts } = computeGrade(results);
+  const session = { ...record.session, score, grade };
+  if (counts.pending === 0 && session.status !== 'complete') {
+    session.status = 'complete';
+    session.completedAt = new Date().toISOString();
+  }
+  return { ...record, session, results };
+}
+
+export function createSessionRecord(
+  testKeys: readonly TestKey[],
+  deviceProfile: DeviceProfile,
+  createUuid: () => string
+): SessionRecord {
+  const definitions = testKeys.map(getTestDefinition);
+  const session = {
+    id: createUuid(),
+    createdAt: new Date().toISOString(),
+    status: 'in_progress' as const,
+    categories: CATEGORIES.filter(name => definitions.some(({ category }) => category === name)),
+    deviceProfileId: deviceProfile.id,
+  };
+  const results = definitions.map(({ key, component }): TestResult => ({
+    id: createUuid(),
+    sessionId: session.id,
+    testKey: key,
+    outcome: deviceProfile.capabilities[component] === true ? 'pending' : 'unsupported',
+    method: 'auto',
+    updatedAt: session.createdAt,
+  }));
+  return replaceResults({ session, results, cosmeticNotes: [], deviceProfile }, results);
+}
+
+function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
+  const isAnswered = result.outcome === 'pass' || result.outcome === 'fail';
+  if (isAnswered && update.outcome === 'skipped') return result;
+
+  const { id, sessionId } = result;
+  const merged = { id, sessionId, ...update, updatedAt: new Date().toISOString() };
+  const hasFailedBefore = result.outcome === 'fail' || result.hasFailedBefore === true;
+  return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
+}
+
+/** A skip never replaces a pass or a failure. */
+export function applyResultUpdate(record: SessionRecord, update: ResultUpdate): SessionRecord {
+  const results = record.results.map(result =>
+    result.testKey === update.testKey ? mergeResult(result, update) : result
+  );
+  return replaceResults(record, results);
+}
+
+/** Leaves a complete session as it is. */
+export function setOpenStatus(
+  record: SessionRecord,
+  status: 'in_progress' | 'incomplete'
+): SessionRecord {
+  const { session } = record;
+  if (session.status === 'complete' || session.status === status) return record;
+  return { ...record, session: { ...session, status } };
+}

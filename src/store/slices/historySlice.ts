@@ -1,0 +1,35 @@
+import { sessionSummarySchema, type SessionSummary } from '@probewise/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { allDataDeleted } from './sharedActions';
+
+export const historySchema = z.object({ summaries: z.array(sessionSummarySchema) });
+
+const initialState: z.infer<typeof historySchema> = { summaries: [] };
+
+/** An index of the stored sessions, newest first. It can be rebuilt from their entries. */
+export const historySlice = createSlice({
+  name: 'history',
+  initialState,
+  reducers: {
+    summariesReplaced: (_state, action: PayloadAction<SessionSummary[]>) => ({
+      summaries: action.payload,
+    }),
+  },
+  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+});
+
+export const { summariesReplaced } = historySlice.actions;
+
+/** Returns `summaries` with `updates` added or replaced by id, newest first. */
+export function mergeSummaries(
+  summaries: readonly SessionSummary[],
+  updates: readonly SessionSummary[]
+): SessionSummary[] {
+  const updatedIds = new Set(updates.map(({ id }) => id));
+  return [...updates, ...summaries.filter(({ id }) => !updatedIds.has(id))].sort(
+    (first, second) =>
+      Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt)
+  );
+}

@@ -1,0 +1,47 @@
+import type { DeviceProfile } from '@probewise/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ReadProblem } from '../persistence/RecordStorage';
+
+import { allDataDeleted } from './sharedActions';
+
+interface StatusState {
+  isLoaded: boolean;
+  deviceProfile: DeviceProfile | null;
+  readProblem: ReadProblem | null;
+  isWriteFailing: boolean;
+}
+
+const initialState: StatusState = {
+  isLoaded: false,
+  deviceProfile: null,
+  readProblem: null,
+  isWriteFailing: false,
+};
+
+/** What the app has learned since launch. It is not persisted. */
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    storedDataLoaded(state) {
+      state.isLoaded = true;
+    },
+    deviceProfileDetected(state, action: PayloadAction<DeviceProfile>) {
+      state.deviceProfile = action.payload;
+    },
+    readProblemChanged(state, action: PayloadAction<ReadProblem | null>) {
+      state.readProblem = action.payload;
+    },
+    writeFailingChanged(state, action: PayloadAction<boolean>) {
+      state.isWriteFailing = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(allDataDeleted, state => {
+      state.readProblem = null;
+    }),
+});
+
+export const { storedDataLoaded, deviceProfileDetected, readProblemChanged, writeFailingChanged } =
+  statusSlice.actions;

@@ -1,0 +1,74 @@
+import { sessionRecordSchema, summarizeSession, type SessionRecord } from '@probewise/core';
+
+import type { ReadResult, RecordStorage } from '../persistence/RecordStorage';
+import { getSessionKey } from '../persistence/storageKeys';
+import { selectActiveRecord, selectRecord } from '../selectors/sessionSelectors';
+import { setOpenStatus } from '../sessionRecord';
+import { sessionActivated } from '../slices/activeSessionSlice';
+import { mergeSummaries, summariesReplaced } from '../slices/historySlice';
+import { recordStored } from '../slices/sessionsSlice';
+
+import type { AppThunk } from './appThunk';
+
+/** A stored session that says `in_progress` belongs to a process that has ended. */
+export async function readRecord(
+  storage: RecordStorage,
+  sessionId: string
+): Promise<ReadResult<SessionRecord>> {
+  const result = await storage.readEntry(getSessionKey(sessionId), sessionRecordSchema);
+  if (result.status !== 'ok') return result;
+  return { status: 'ok', data: setOpenStatus(result.data, 'incomplete') };
+}
+
+/** Brings the session's summary in History up to date. It writes nothing if it already is. */
+export function refreshSummary(record: SessionRecord): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { summaries } = getState().history;
+    const summary = summarizeSession(record);
+    const storedSummary = summaries.find(({ id }) => id === summary.id);
+    if (JSON.stringify(storedSummary) === JSON.stringify(summary)) return;
+    dispatch(summariesReplaced(mergeSummaries(summaries, [summary])));
+  };
+}
+
+/** Reads a session into the store, unless it is there already. */
+export function openSession(sessionId: string): AppThunk<Promise<ReadResult<SessionRecord>>> {
+  return async (dispatch, getState, { storage }) => {
+    const openRecord = selectRecord(getState(), sessionId);
+    if (openRecord !== undefined) return { status: 'ok', data: openRecord };
+
+    const result = await readRecord(storage, sessionId);
+    // A concurrent call may have opened the session, which may have changed since.
+    if (result.status === 'ok' && selectRecord(getState(), sessionId) === undefined) {
+      dispatch(recordStored(result.data));
+      dispatch(refreshSummary(result.data));
+    }
+    return result;
+  };
+}
+
+export function saveRecord(record: SessionRecord): AppThunk {
+  return async (dispatch, getState, { storage, flushSlices }) => {
+    const sessionId = record.session.id;
+    if (getState().activeSession.sessionId !== sessionId) {
+      const previousRecord = selectActiveRecord(getState());
+      if (previousRecord !== undefined) dispatch(refreshSummary(previousRecord));
+      dispatch(sessionActivated(sessionId));
+    }
+    dispatch(recordStored(record));
+    await Promise.all([flushSlices(), storage.writeEntry(getSessionKey(sessionId), record)]);
+  };
+}
+
+/** Does nothing when the session has been deleted in the meantime. */
+export function updateRecord(
+  sessionId: string,
+  applyChange: (record: SessionRecord) => SessionRecord
+): AppThunk {
+  return async (dispatch, getState) => {
+    const record = selectRecord(getState(), sessionId);
+    if (record === undefined) return;
+    const changedRecord = applyChange(record);
+    if (changedRecord !== record) await dispatch(saveRecord(changedRecord));
+  };
+}
