@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog({ title, message, onClose, children }: DialogProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <ScrollView
+        style={styles.scrim}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <Card aria-modal style={styles.dialog}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+          {children}
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    padding: spacing.lg,
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  message: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { colors, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A control or a value beside the row's own touch area. It replaces the trailing icon. */
+  accessory?: ReactNode;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+  isExpanded?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  accessory,
+  trailingIcon = 'chevron-forward',
+  accessibilityLabel,
+  isExpanded,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+  const hasAccessory = accessory !== undefined;
+  const isStacked = useIsLargeText();
+  const mainStyle = [styles.main, hasAccessory && !isStacked && styles.mainBesideAccessory];
+  return (
+    <View style={hasAccessory && !isStacked && styles.row}>
+      {onPress === undefined ? (
+        <View accessible aria-label={accessibilityLabel} style={mainStyle}>
+          {content}
+        </View>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={accessibilityLabel}
+          aria-expanded={isExpanded}
+          onPress={() => onPress()}
+          style={({ pressed }) => [mainStyle, pressed && styles.pressed]}
+        >
+          {content}
+          {!hasAccessory && <Icon name={trailingIcon} size={18} color="textSecondary" />}
+        </Pressable>
+      )}
+      {hasAccessory && (
+        <View style={isStacked ? styles.stackedAccessory : styles.accessory}>{accessory}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  mainBesideAccessory: { flex: 1, paddingRight: spacing.sm },
+  pressed: { backgroundColor: colors.cardPressed },
+  texts: { flex: 1 },
+  stackedAccessory: { alignItems: 'flex-end', padding: spacing.md, paddingTop: 0 },
+  accessory: { maxWidth: '50%', paddingRight: spacing.md, paddingVertical: spacing.xs },
+});

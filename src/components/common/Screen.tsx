@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
+
+import { GradientBackground } from './GradientBackground';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays below the content. It scrolls on its own when large text makes it tall. */
+  footer?: ReactNode;
+  /** True for a tab's screen, where the tab bar clears the bottom inset. */
+  isTab?: boolean;
+  /** False when `children` is a list that scrolls itself. */
+  isScrollable?: boolean;
+  /** The content starts again from the top when this changes. */
+  contentKey?: string;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isTab = false,
+  isScrollable = true,
+  contentKey,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top + spacing.sm,
+    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={styles.fill}>
+      <GradientBackground />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, safeAreaPadding]}>
+          <View style={[screenStyles.column, styles.header]}>
+            {header}
+            <WriteFailureBanner />
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              key={contentKey}
+              style={styles.fill}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[screenStyles.column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer != null && (
+            <ScrollView
+              style={styles.footer}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[screenStyles.column, styles.footerContent]}
+            >
+              {footer}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export const screenStyles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+  },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.ms, paddingVertical: spacing.ms },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footerContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.ms },
+});

@@ -1,0 +1,3 @@
+import type { AreaPresentation } from '../runner/stepPresentation';
+
+export const connectivityPresentation: AreaPresentation = { steps: [] };

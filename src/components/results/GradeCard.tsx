@@ -1,0 +1,47 @@
+import { describeCoverage, describeScope, formatScore, type SessionSummary } from '@probewise/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Figure } from '../common/Figure';
+
+import { GradeRing } from './GradeRing';
+import { ProblemCount } from './ProblemCount';
+
+interface GradeCardProps {
+  summary: SessionSummary;
+}
+
+export function GradeCard({ summary }: GradeCardProps) {
+  const { t } = useTranslation('result');
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={[styles.card, !isLargeText && styles.row]}>
+      <GradeRing summary={summary} size={116} />
+      <View accessible style={styles.texts}>
+        <AppText variant="overline" color="textSecondary">
+          {describeScope(t, summary)}
+        </AppText>
+        {summary.grade == null || summary.score == null ? (
+          <AppText variant="callout">{t('grade.missing')}</AppText>
+        ) : (
+          <Figure value={formatScore(summary.score)} unit={t('grade.outOf')} />
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {describeCoverage(t, summary)}
+        </AppText>
+        <ProblemCount summary={summary} variant="bodyStrong" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row' },
+  texts: { flexShrink: 1, maxWidth: '100%', gap: 2 },
+});

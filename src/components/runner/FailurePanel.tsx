@@ -1,0 +1,42 @@
+import { describeReason, listTestNames, summarizeResult } from '@probewise/core';
+import { useTranslation } from 'react-i18next';
+
+import type { RunnerCommand, RunnerState } from '@/diagnostics/runner/runnerState';
+
+import { Button } from '../common/Button';
+import { WrappingRow } from '../common/WrappingRow';
+
+import { ActionPanel } from './ActionPanel';
+
+interface FailurePanelProps {
+  state: RunnerState;
+  onCommand: (command: RunnerCommand) => void;
+}
+
+export function FailurePanel({ state: { activeTestKeys, results }, onCommand }: FailurePanelProps) {
+  const { t } = useTranslation();
+  const { t: tResult } = useTranslation('result');
+  const sentences = activeTestKeys
+    .flatMap(testKey => results[testKey] ?? [])
+    .flatMap(result => [
+      `${summarizeResult(tResult, result)}.`,
+      result.reason == null ? null : describeReason(tResult, result.reason, result.measured).advice,
+    ]);
+  return (
+    <ActionPanel
+      icon="close-circle"
+      color="danger"
+      title={t('runner.failed', { tests: listTestNames(tResult, activeTestKeys) })}
+      message={[...new Set(sentences)].filter(sentence => sentence !== null).join(' ')}
+    >
+      <WrappingRow>
+        <Button
+          variant="secondary"
+          label={t('common.tryAgain')}
+          onPress={() => onCommand('retry')}
+        />
+        <Button label={t('common.continue')} onPress={() => onCommand('continue')} />
+      </WrappingRow>
+    </ActionPanel>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { spacing, type ColorName } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+interface HintProps {
+  icon: IconName;
+  color?: ColorName;
+  text: string;
+}
+
+/** What to do right now, below a live view. A screen reader speaks each change. */
+export function Hint({ icon, color = 'warning', text }: HintProps) {
+  useAnnouncement(text);
+  return (
+    <View style={styles.hint}>
+      <Icon name={icon} color={color} />
+      <AppText variant="callout">{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+});

@@ -1,0 +1,35 @@
+import { Button } from '../common/Button';
+import { WrappingRow } from '../common/WrappingRow';
+
+import { ActionPanel } from './ActionPanel';
+import type { PromptTexts } from './stepPresentation';
+
+interface PromptPanelProps extends PromptTexts {
+  onAnswer: (answer: 'pass' | 'fail' | 'replay') => void;
+}
+
+export function PromptPanel({
+  question,
+  hint,
+  passLabel,
+  failLabel,
+  replayLabel,
+  onAnswer,
+}: PromptPanelProps) {
+  return (
+    <ActionPanel icon="help-circle" title={question} message={hint}>
+      <WrappingRow>
+        <Button variant="secondary" label={failLabel} onPress={() => onAnswer('fail')} />
+        <Button label={passLabel} onPress={() => onAnswer('pass')} />
+      </WrappingRow>
+      {replayLabel !== undefined && (
+        <Button
+          variant="link"
+          icon="refresh"
+          label={replayLabel}
+          onPress={() => onAnswer('replay')}
+        />
+      )}
+    </ActionPanel>
+  );
+}

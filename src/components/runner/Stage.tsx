@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayoutSize, type Size } from '@/hooks/useLayoutSize';
+import { colors, radii } from '@/theme';
+
+interface StageProps {
+  /** Describes the picture to a screen reader. */
+  label: string;
+  minHeight?: number;
+  children: (size: Size) => ReactNode;
+}
+
+/** The dark panel of a live view. It takes the height that the rest of the screen leaves. */
+export function Stage({ label, minHeight = 180, children }: StageProps) {
+  const { size, handleLayout } = useLayoutSize();
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.stage, { minHeight }]}>
+      <View style={[StyleSheet.absoluteFill, styles.content]} onLayout={handleLayout}>
+        {size !== null && children(size)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    maxHeight: 520,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.stage,
+  },
+  content: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,96 @@
+import { listTestNames } from '@probewise/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/contexts/RuntimeContext';
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
+import { colors, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { CountdownRing } from '../runner/CountdownRing';
+import { RunnerHeader } from '../runner/RunnerHeader';
+
+import { FullScreenCover } from './FullScreenCover';
+
+/** A drag that starts this close to an edge belongs to the system. On iOS the sides are free. */
+const GESTURE_EDGE_SIZE = 24;
+
+export type ControlsPosition = 'flex-start' | 'center' | 'flex-end';
+
+interface TouchTestFrameProps {
+  state: RunnerState;
+  instruction: string;
+  controlsPosition: ControlsPosition;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A full-screen touch area, clear of cutouts and gesture edges, under a floating card of controls. */
+export function TouchTestFrame({
+  state,
+  instruction,
+  controlsPosition,
+  action,
+  children,
+}: TouchTestFrameProps) {
+  const { t } = useTranslation('result');
+  const insets = useSafeAreaInsets();
+  const sideSize =
+    useServices().device.info.platform === 'android' ? GESTURE_EDGE_SIZE : spacing.xs;
+  const padding = {
+    paddingTop: Math.max(insets.top, GESTURE_EDGE_SIZE),
+    paddingBottom: Math.max(insets.bottom, GESTURE_EDGE_SIZE),
+    paddingLeft: Math.max(insets.left, sideSize),
+    paddingRight: Math.max(insets.right, sideSize),
+  };
+  return (
+    <FullScreenCover style={[styles.cover, padding]}>
+      {children}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.controls,
+          padding,
+          { justifyContent: controlsPosition },
+        ]}
+      >
+        <Card style={styles.card}>
+          <RunnerHeader state={state} />
+          <View style={styles.summary}>
+            <View style={styles.texts}>
+              <AppText variant="heading">{listTestNames(t, state.activeTestKeys)}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {instruction}
+              </AppText>
+            </View>
+            <CountdownRing state={state} />
+          </View>
+          {action}
+        </Card>
+      </View>
+    </FullScreenCover>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: colors.surfaceDeep },
+  controls: { alignItems: 'center', pointerEvents: 'box-none' },
+  card: {
+    width: '88%',
+    maxWidth: 420,
+    gap: 0,
+    marginVertical: spacing.sm,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+export const home = {
+  tab: 'Home',
+  welcomeTitle: 'Know what works before you buy or sell',
+  welcomeBody:
+    'Probewise tests the hardware and grades it A to F. No account, and results stay on this device.',
+  storageFree: 'Storage free',
+  storageUnit: 'of {{total}} GB',
+  batteryCharge: 'Battery charge',
+  noCheckups: 'No checkups yet',
+  noCheckupsHint: 'Your grade will appear here.',
+  lastCheckup: 'Last checkup',
+  start: 'Start full checkup',
+  preparation: 'About 2 minutes. Have a charger and a SIM, case off.',
+  preparationWithoutSim: 'About 2 minutes. Have a charger at hand, case off.',
+  categories: 'Or check one area',
+  testCount_one: '1 test',
+  testCount_other: '{{count}} tests',
+  runAll_one: 'Run 1 test',
+  runAll_other: 'Run all {{count}} tests',
+  runOne: 'Or run just one',
+  unavailable: 'Not on this device',
+} as const;

@@ -1,0 +1,34 @@
+export const screen = {
+  touchGrid: {
+    instruction: 'Drag a finger over every square.',
+    surface: 'Touch grid',
+    deadArea: 'This area doesn’t respond',
+    map: 'Map of the screen. {{missed}} of {{total}} areas did not respond.',
+  },
+  multitouch: {
+    instruction: 'Rest all five fingers on the screen.',
+    surface: 'Multitouch area',
+    count: 'of {{required}} fingers',
+  },
+  display: {
+    title: 'Pixels and evenness',
+    instruction: 'Six colours fill the screen. Look for spots, lines and uneven areas on each.',
+    start: 'Show the colours',
+    next: '{{color}} · tap to go on',
+    colors: {
+      red: 'Red',
+      green: 'Green',
+      blue: 'Blue',
+      white: 'White',
+      black: 'Black',
+      grey: 'Grey',
+    },
+    wipe: 'Wipe off any dust first',
+    question: 'Any spots or uneven areas?',
+    pass: 'No, all clear',
+    fail: 'Yes, I saw some',
+    repeat: 'Show the colours again',
+    defectQuestion: 'What did you see?',
+    defects: { spots: 'Spots or lines', uneven: 'Uneven areas', both: 'Both' },
+  },
+} as const;

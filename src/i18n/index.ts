@@ -1,0 +1,51 @@
+import { RESULT_TEXTS } from '@probewise/core';
+import { createInstance, type TFunction } from 'i18next';
+
+import { audio } from './en/audio';
+import { camera } from './en/camera';
+import { common } from './en/common';
+import { connectivity } from './en/connectivity';
+import { depth } from './en/depth';
+import { hardware } from './en/hardware';
+import { home } from './en/home';
+import { results } from './en/results';
+import { runner } from './en/runner';
+import { screen } from './en/screen';
+import { sensors } from './en/sensors';
+
+const ENGLISH_RESOURCES = {
+  app: {
+    audio,
+    camera,
+    common,
+    connectivity,
+    depth,
+    hardware,
+    home,
+    results,
+    runner,
+    screen,
+    sensors,
+  },
+  result: RESULT_TEXTS,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'app';
+    resources: typeof ENGLISH_RESOURCES;
+  }
+}
+
+export type AppTranslator = TFunction;
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  defaultNS: 'app',
+  resources: { en: ENGLISH_RESOURCES },
+  // React Native never parses text as markup.
+  interpolation: { escapeValue: false },
+  initAsync: false,
+});

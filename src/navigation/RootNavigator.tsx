@@ -1,0 +1,37 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+
+import { CategoryScreen } from '@/screens/home/CategoryScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ResultDetailScreen } from '@/screens/results/ResultDetailScreen';
+import { ResultsScreen } from '@/screens/results/ResultsScreen';
+import type { RootRoutes } from '@/screens/routes';
+import { RunnerScreen } from '@/screens/runner/RunnerScreen';
+import { colors } from '@/theme';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.gradientEnd },
+};
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        <Stack.Screen name="Tabs" component={HomeScreen} />
+        <Stack.Screen name="Category" component={CategoryScreen} />
+        {/* The back swipe would take the touch tests' drags from the left edge. */}
+        <Stack.Screen name="Runner" component={RunnerScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

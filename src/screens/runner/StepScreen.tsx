@@ -1,0 +1,38 @@
+import { Screen } from '@/components/common/Screen';
+import { getStepPresentation } from '@/components/presentations';
+import { PassBadge } from '@/components/runner/PassBadge';
+import { PermissionView } from '@/components/runner/PermissionView';
+import { PhaseFooter } from '@/components/runner/PhaseFooter';
+import { RunnerHeader } from '@/components/runner/RunnerHeader';
+import { StepHeading } from '@/components/runner/StepHeading';
+import { StepSlot } from '@/components/runner/StepSlot';
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
+
+interface StepScreenProps {
+  state: RunnerState;
+}
+
+export function StepScreen({ state }: StepScreenProps) {
+  const { phase, step } = state;
+  const presentation = getStepPresentation(step);
+  return (
+    <>
+      <Screen
+        header={<RunnerHeader state={state} />}
+        footer={<PhaseFooter state={state} presentation={presentation} />}
+        contentKey={step.id}
+      >
+        <StepHeading state={state} presentation={presentation} />
+        {phase.kind === 'permission' ? (
+          <PermissionView {...phase} />
+        ) : (
+          <StepSlot Component={presentation.View} state={state} />
+        )}
+      </Screen>
+      {phase.kind === 'measuring' && presentation.Overlay !== undefined && (
+        <StepSlot Component={presentation.Overlay} state={state} />
+      )}
+      {phase.kind === 'passed' && <PassBadge />}
+    </>
+  );
+}
