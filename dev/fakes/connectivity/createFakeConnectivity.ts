@@ -1,0 +1,7 @@
+import type { UserScript } from '../../user/userScript';
+import type { SimulatedPhone } from '../SimulatedPhone';
+
+export function createFakeConnectivity(phone: SimulatedPhone) {
+  const userScripts: UserScript[] = [];
+  return { services: {}, userScripts, phone };
+}

@@ -1,0 +1,37 @@
+import { PERMISSION_KINDS } from '@/services/permissions/permissionService';
+import { createAppRuntime } from '@/store/appRuntime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+
+import { findDeviceId } from './devices';
+import { PreviewPanel } from './preview/PreviewPanel';
+import { createSimulator } from './simulator';
+import { attachSimulatedUser } from './user/simulatedUser';
+
+const isBrowser = Platform.OS === 'web';
+const query = new URLSearchParams(isBrowser ? window.location.search : '');
+const deviceId = findDeviceId(query.get('device') ?? '') ?? 'iphone-pro';
+
+const simulator = createSimulator(deviceId, AsyncStorage);
+// As on a fresh install, the permissions that this platform has are still to be asked for.
+const absentPermissions =
+  simulator.phone.spec.info.platform === 'ios' ? ['nearbyDevices'] : ['motion', 'bluetooth'];
+for (const kind of PERMISSION_KINDS) {
+  if (!absentPermissions.includes(kind)) simulator.phone.permissions[kind] = 'undetermined';
+}
+
+const runtime = createAppRuntime(simulator.services);
+attachSimulatedUser(simulator, runtime.runnerChannel, 'gestures');
+
+// For the browser's console, to break a part or change a condition by hand.
+Object.assign(globalThis, { simulator, runtime });
+
+registerRootComponent(() => (
+  <>
+    <App runtime={runtime} />
+    {isBrowser && <PreviewPanel deviceId={deviceId} simulator={simulator} />}
+  </>
+));

@@ -1,0 +1,60 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createAppRuntime } from '@/store/appRuntime';
+import { selectActiveRecord } from '@/store/selectors/sessionSelectors';
+
+import { App } from '../../App';
+import { attachSimulatedUser } from '../../dev/user/simulatedUser';
+
+const POLL_INTERVAL_MS = 500;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app on `simulator`. With the role `everything`, its user also presses buttons. */
+export async function renderApp(simulator, userRole = 'gestures') {
+  const runtime = createAppRuntime(simulator.services);
+  attachSimulatedUser(simulator, runtime.runnerChannel, userRole);
+  render(<App runtime={runtime} />);
+  await advanceTime(POLL_INTERVAL_MS);
+  return runtime;
+}
+
+/** Ends the app as the system would, and launches it again on the same storage. */
+export async function restartApp(simulator, userRole = 'gestures') {
+  screen.unmount();
+  jest.clearAllTimers();
+  return renderApp(simulator, userRole);
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime(POLL_INTERVAL_MS);
+  await advanceTime(POLL_INTERVAL_MS);
+}
+
+/** Advances the virtual clock until `text` is on screen. */
+export async function waitForText(text, timeoutMs = 300_000) {
+  for (let elapsedMs = 0; elapsedMs < timeoutMs; elapsedMs += POLL_INTERVAL_MS) {
+    if (screen.queryAllByText(text).length > 0) break;
+    await advanceTime(POLL_INTERVAL_MS);
+  }
+  return screen.getAllByText(text)[0];
+}
+
+export async function startSingleTest(categoryName, testName) {
+  await pressButton(new RegExp(`^${categoryName}`));
+  await pressButton(new RegExp(`^${testName}`));
+}
+
+export function getActiveRecord(runtime) {
+  return selectActiveRecord(runtime.store.getState());
+}
+
+export function getSavedResult(runtime, testKey) {
+  return getActiveRecord(runtime).results.find(result => result.testKey === testKey);
+}
