@@ -16,6 +16,7 @@ export class SimulatedPhone {
   readonly random = createRandom(1);
   isForeground = true;
   readonly foregroundChanges = createEmitter<boolean>();
+  readonly volumeKeyPresses = createEmitter<'up' | 'down'>();
   private readonly activities = new Set<{ caption: string }>();
   private readonly activityChanges = createEmitter();
   readonly subscribeToActivities = this.activityChanges.subscribe;

@@ -1,7 +1,10 @@
 import type { UserScript } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
+import { createFakeVolume } from './createFakeVolume';
+
 export function createFakeAudio(phone: SimulatedPhone) {
   const userScripts: UserScript[] = [];
-  return { services: {}, userScripts, phone };
+  const volume = createFakeVolume(phone);
+  return { services: { volume: volume.service }, userScripts, volume };
 }

@@ -1,5 +1,6 @@
 import type { AudioServices } from './audioServices';
+import { volumeAdapter } from './volumeAdapter';
 
 export function createAudioServices(): AudioServices {
-  return {};
+  return { volume: volumeAdapter };
 }
