@@ -1,5 +1,6 @@
 import type { ConnectivityServices } from './connectivityServices';
+import { createNetworkAdapter } from './createNetworkAdapter';
 
 export function createConnectivityServices(): ConnectivityServices {
-  return {};
+  return { network: createNetworkAdapter() };
 }
