@@ -1,5 +1,5 @@
 import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition, type TestKey } from '../model/catalog';
-import { computeGrade, countAnswered, countApplicable } from '../model/grade';
+import { computeGrade, countAnswered, countApplicable, GRADE_THRESHOLDS } from '../model/grade';
 import type { SessionRecord } from '../model/session';
 import type { SessionSummary } from '../model/sessionSummary';
 
@@ -41,11 +41,23 @@ export function describeProblemCount(t: ResultTranslator, { counts }: SessionSum
     : t('grade.problems', { count: counts.fail });
 }
 
-/** Names the tests that capped the grade, or returns null when it is not capped. */
-export function describeGradeCap(t: ResultTranslator, { results }: SessionRecord): string | null {
-  const { cappingTestKeys } = computeGrade(results);
+/** Says why there is no grade, or names the tests that capped it. Null when neither applies. */
+export function describeGradeNotice(t: ResultTranslator, record: SessionRecord): string | null {
+  const { grade, cappingTestKeys } = computeGrade(record.results);
+  if (grade === null) return t('grade.missingReason');
   if (cappingTestKeys.length === 0) return null;
   return t('grade.capped', { tests: listTestNames(t, cappingTestKeys) });
+}
+
+export function describeGradeRules(t: ResultTranslator): string[] {
+  const thresholds = GRADE_THRESHOLDS.map(threshold => t('gradeRules.threshold', threshold));
+  return [
+    t('gradeRules.score'),
+    t('gradeRules.thresholds', { thresholds: thresholds.join(', ') }),
+    t('gradeRules.cap'),
+    t('grade.missingReason'),
+    t('gradeRules.exclusions'),
+  ];
 }
 
 /** Everything that the grade says nothing about, most important first. */

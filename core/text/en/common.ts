@@ -25,7 +25,6 @@ export const commonTexts = {
   statuses: { in_progress: 'In progress', incomplete: 'Incomplete', complete: 'Complete' },
   booleans: { true: 'Yes', false: 'No' },
   grade: {
-    title: 'Function grade',
     letter: 'Grade {{grade}}',
     none: 'No grade',
     outOf: '/ 100',
@@ -40,6 +39,20 @@ export const commonTexts = {
     problems_other: '{{count}} problems found',
     fullScope: 'Full checkup',
     partialScope: '{{scope}} only',
+  },
+  gradeRules: {
+    score: 'The score is the share of tests that passed. Each counts 1 to 3 times, by importance.',
+    threshold: '{{grade}} from {{minScore}}',
+    thresholds: 'The grade is {{thresholds}}, and F below that.',
+    cap: 'A fault in touch, display, charging, a microphone or the main camera limits it to C.',
+    exclusions: 'Skipped tests, parts that the device never had and cosmetic notes don’t count.',
+  },
+  problems: 'Problems',
+  sessionId: 'ID {{id}}',
+  report: {
+    title: 'Probewise hardware report',
+    affects: 'What it affects:',
+    methods: { auto: 'Automatic', manual: 'Judged by a person' },
   },
   notChecked: {
     title: 'Not checked',

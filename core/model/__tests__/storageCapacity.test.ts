@@ -1,0 +1,5 @@
+import { estimateAdvertisedGb } from '../storageCapacity';
+
+it.each([97e9, 127.9e9, 137_438_953_472])('reads %i bytes as a 128 GB device', totalBytes => {
+  expect(estimateAdvertisedGb(totalBytes)).toBe(128);
+});

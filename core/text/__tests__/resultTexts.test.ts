@@ -1,0 +1,42 @@
+import { listMeasurements, summarizeResult } from '../describeResult';
+import { audioTexts } from '../en/audio';
+import { cameraTexts } from '../en/camera';
+import { commonTexts } from '../en/common';
+import { connectivityTexts } from '../en/connectivity';
+import { depthTexts } from '../en/depth';
+import { hardwareTexts } from '../en/hardware';
+import { screenTexts } from '../en/screen';
+import { sensorsTexts } from '../en/sensors';
+import { createResultTranslator } from '../translate';
+
+const t = createResultTranslator();
+const AREAS = [
+  commonTexts,
+  screenTexts,
+  audioTexts,
+  cameraTexts,
+  depthTexts,
+  hardwareTexts,
+  sensorsTexts,
+  connectivityTexts,
+];
+
+it.each(['reasons', 'measurements'])('defines each of the %s in one area only', section => {
+  const keys = AREAS.flatMap(area => Object.keys(area[section] ?? {}));
+
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+});
+
+it('uses a general summary when a figure is missing', () => {
+  expect(summarizeResult(t, { testKey: 'multitouch', outcome: 'pass', method: 'auto' })).toBe(
+    'Works as it should'
+  );
+});
+
+it('lists a measurement with its limit and omits fields without a label', () => {
+  const measured = { peakTouchCount: 3, requiredTouchCount: 5, constructor: 1 };
+
+  expect(listMeasurements(t, { measured })).toEqual([
+    { label: 'Most fingers at once', value: '3', limit: 'At least 5' },
+  ]);
+});
