@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { LoadingScreen } from '@/components/common/LoadingScreen';
 import { ToastHost } from '@/components/common/ToastHost';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
@@ -35,7 +36,9 @@ export function App({ runtime }: AppProps) {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
-              <AppContent />
+              <ErrorBoundary crashReporter={runtime.services.crashReporter}>
+                <AppContent />
+              </ErrorBoundary>
               <ToastHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

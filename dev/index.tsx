@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 
 import { findDeviceId } from './devices';
+import { openDocument } from './preview/openDocument';
 import { PreviewPanel } from './preview/PreviewPanel';
 import { createSimulator } from './simulator';
 import { attachSimulatedUser } from './user/simulatedUser';
@@ -25,6 +26,7 @@ for (const kind of PERMISSION_KINDS) {
 
 const runtime = createAppRuntime(simulator.services);
 attachSimulatedUser(simulator, runtime.runnerChannel, 'gestures');
+if (isBrowser) simulator.documents.subscribeToShares(openDocument);
 
 // For the browser's console, to break a part or change a condition by hand.
 Object.assign(globalThis, { simulator, runtime });

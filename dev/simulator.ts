@@ -6,9 +6,11 @@ import { createFakeAudio } from './fakes/audio/createFakeAudio';
 import { createFakeCamera } from './fakes/camera/createFakeCamera';
 import { createFakeConnectivity } from './fakes/connectivity/createFakeConnectivity';
 import { createFakeDepth } from './fakes/depth/createFakeDepth';
+import { createFakeDocuments } from './fakes/documents/createFakeDocuments';
 import { createFakeHardware } from './fakes/hardware/createFakeHardware';
 import { createFakeScreen } from './fakes/screen/createFakeScreen';
 import { createFakeSensors } from './fakes/sensors/createFakeSensors';
+import { createFakeShop } from './fakes/shop/createFakeShop';
 import { SimulatedPhone } from './fakes/SimulatedPhone';
 import { createFakeSystem } from './fakes/system/createFakeSystem';
 import { MemoryStorage } from './fakes/system/MemoryStorage';
@@ -29,6 +31,8 @@ export function createSimulator(
     sensors: createFakeSensors(phone),
     connectivity: createFakeConnectivity(phone),
   };
+  const documents = createFakeDocuments();
+  const shop = createFakeShop(areas.connectivity.services.network.isOnline);
   const services: Services = {
     ...system.services,
     ...areas.audio.services,
@@ -37,9 +41,11 @@ export function createSimulator(
     ...areas.hardware.services,
     ...areas.sensors.services,
     ...areas.connectivity.services,
+    documents: documents.service,
+    shopGateway: shop.gateway,
   };
   const userScripts = Object.values(areas).flatMap(area => area.userScripts);
-  return { phone, services, userScripts, system, ...areas };
+  return { phone, services, userScripts, system, documents, shop, ...areas };
 }
 
 export type Simulator = ReturnType<typeof createSimulator>;

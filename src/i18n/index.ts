@@ -5,13 +5,17 @@ import { audio } from './en/audio';
 import { camera } from './en/camera';
 import { common } from './en/common';
 import { connectivity } from './en/connectivity';
+import { cosmetic } from './en/cosmetic';
 import { depth } from './en/depth';
 import { hardware } from './en/hardware';
+import { history } from './en/history';
 import { home } from './en/home';
 import { results } from './en/results';
 import { runner } from './en/runner';
 import { screen } from './en/screen';
 import { sensors } from './en/sensors';
+import { settings } from './en/settings';
+import { shop } from './en/shop';
 
 const ENGLISH_RESOURCES = {
   app: {
@@ -19,13 +23,17 @@ const ENGLISH_RESOURCES = {
     camera,
     common,
     connectivity,
+    cosmetic,
     depth,
     hardware,
+    history,
     home,
     results,
     runner,
     screen,
     sensors,
+    settings,
+    shop,
   },
   result: RESULT_TEXTS,
 };

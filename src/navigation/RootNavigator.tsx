@@ -2,13 +2,16 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 
+import { CosmeticNotesScreen } from '@/screens/cosmetic/CosmeticNotesScreen';
 import { CategoryScreen } from '@/screens/home/CategoryScreen';
-import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ResultDetailScreen } from '@/screens/results/ResultDetailScreen';
 import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import type { RootRoutes } from '@/screens/routes';
 import { RunnerScreen } from '@/screens/runner/RunnerScreen';
+import { SendToShopScreen } from '@/screens/shop/SendToShopScreen';
 import { colors } from '@/theme';
+
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootRoutes>();
 
@@ -21,12 +24,14 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-        <Stack.Screen name="Tabs" component={HomeScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Category" component={CategoryScreen} />
         {/* The back swipe would take the touch tests' drags from the left edge. */}
         <Stack.Screen name="Runner" component={RunnerScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
+        <Stack.Screen name="CosmeticNotes" component={CosmeticNotesScreen} />
+        <Stack.Screen name="SendToShop" component={SendToShopScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,14 +1,18 @@
 import type { Category, TestKey } from '@probewise/core';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { RunRequest } from '@/store/thunks/checkup';
 
+export type TabRoutes = { Home: undefined; History: undefined; Settings: undefined };
+
 export type RootRoutes = {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes>;
   Category: { category: Category };
   Runner: RunRequest;
   Results: { sessionId: string };
+  CosmeticNotes: { sessionId: string };
+  SendToShop: { sessionId: string };
   ResultDetail: { sessionId: string; testKey: TestKey };
 };
 

@@ -1,17 +1,22 @@
+import { readShopUrl } from '@/config/environment';
+
 import { createAudioServices } from './audio/createAudioServices';
 import { createCameraServices } from './camera/createCameraServices';
 import { createConnectivityServices } from './connectivity/createConnectivityServices';
 import { createLocalCrashReporter } from './crash/crashReporter';
 import { createDepthServices } from './depth/createDepthServices';
 import { createDeviceService } from './device/createDeviceService';
+import { documentAdapter } from './documents/documentAdapter';
 import { createHardwareServices } from './hardware/createHardwareServices';
 import { createPermissionService } from './permissions/createPermissionService';
 import { createSensorsServices } from './sensors/createSensorsServices';
 import type { Services } from './services';
+import { createShopGateway } from './shop/createShopGateway';
 import { createSystemServices } from './system/createSystemServices';
 
 export function createPhoneServices(): Services {
   const systemServices = createSystemServices();
+  const shopUrl = readShopUrl();
   return {
     ...systemServices,
     ...createAudioServices(),
@@ -21,6 +26,8 @@ export function createPhoneServices(): Services {
     ...createSensorsServices(),
     ...createConnectivityServices(),
     device: createDeviceService(),
+    documents: documentAdapter,
+    shopGateway: shopUrl === null ? null : createShopGateway(shopUrl),
     permissions: createPermissionService(),
     crashReporter: createLocalCrashReporter(systemServices.keyValueStorage),
   };

@@ -4,9 +4,11 @@ import type { ConnectivityServices } from './connectivity/connectivityServices';
 import type { CrashReporter } from './crash/crashReporter';
 import type { DepthServices } from './depth/depthServices';
 import type { DeviceService } from './device/deviceService';
+import type { DocumentService } from './documents/documentService';
 import type { HardwareServices } from './hardware/hardwareServices';
 import type { PermissionService } from './permissions/permissionService';
 import type { SensorsServices } from './sensors/sensorsServices';
+import type { ShopGateway } from './shop/shopGateway';
 import type { SystemServices } from './system/systemServices';
 
 /** Everything that the app takes from the device. The entry point passes it in. */
@@ -22,4 +24,7 @@ export interface Services
   device: DeviceService;
   permissions: PermissionService;
   crashReporter: CrashReporter;
+  documents: DocumentService;
+  /** Null in a build without a server address. */
+  shopGateway: ShopGateway | null;
 }

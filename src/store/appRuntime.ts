@@ -12,10 +12,12 @@ import { readProblemChanged, storedDataLoaded, writeFailingChanged } from './sli
 import type { AppThunk, ThunkDependencies } from './thunks/appThunk';
 import { detectDevice } from './thunks/checkup';
 import { reconcileHistory } from './thunks/reconcileHistory';
+import { startTransferQueue } from './thunks/transferQueue';
 
 function finishLaunch(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     await dispatch(reconcileHistory()).catch(() => dispatch(readProblemChanged('failed')));
+    dispatch(startTransferQueue());
     dispatch(storedDataLoaded());
     dispatch(detectDevice()).catch((error: unknown) =>
       services.crashReporter.reportError(error, 'detectDevice')

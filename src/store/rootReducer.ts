@@ -6,6 +6,7 @@ import { historySchema, historySlice } from './slices/historySlice';
 import { sessionsSlice } from './slices/sessionsSlice';
 import { settingsSchema, settingsSlice } from './slices/settingsSlice';
 import { statusSlice } from './slices/statusSlice';
+import { transfersSchema, transfersSlice } from './slices/transfersSlice';
 
 export function createRootReducer(storage: SliceStorage) {
   return combineReducers({
@@ -13,6 +14,7 @@ export function createRootReducer(storage: SliceStorage) {
     // A flush writes in this order, and History must be current before the active session changes.
     history: persistSlice(historySlice, historySchema, storage),
     activeSession: persistSlice(activeSessionSlice, activeSessionSchema, storage),
+    transfers: persistSlice(transfersSlice, transfersSchema, storage),
     sessions: sessionsSlice.reducer,
     status: statusSlice.reducer,
   });

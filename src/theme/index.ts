@@ -10,6 +10,7 @@ export const colors = {
   danger: '#FFB3AD',
   text: '#FFFFFF',
   textSecondary: '#DDE1EE',
+  placeholder: '#A9B0C8',
   card: 'rgba(255, 255, 255, 0.08)',
   cardPressed: 'rgba(255, 255, 255, 0.12)',
   border: 'rgba(255, 255, 255, 0.18)',

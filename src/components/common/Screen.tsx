@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** The content starts again from the top when this changes. */
   contentKey?: string;
+  /** Keeps the end of the content in view when the keyboard makes the screen shorter. */
+  isEndPinned?: boolean;
   children?: ReactNode;
 }
 
@@ -26,9 +28,14 @@ export function Screen({
   isTab = false,
   isScrollable = true,
   contentKey,
+  isEndPinned = false,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const contentRef = useRef<ScrollView>(null);
+  const handleResize = () => {
+    if (isEndPinned) contentRef.current?.scrollToEnd();
+  };
   const safeAreaPadding = {
     paddingTop: insets.top + spacing.sm,
     paddingBottom: isTab ? 0 : insets.bottom,
@@ -47,9 +54,12 @@ export function Screen({
           {isScrollable ? (
             <ScrollView
               key={contentKey}
+              ref={contentRef}
+              onLayout={handleResize}
+              onContentSizeChange={handleResize}
               style={styles.fill}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[screenStyles.column, styles.content]}
+              contentContainerStyle={[screenStyles.column, screenStyles.content]}
             >
               {children}
             </ScrollView>
@@ -79,12 +89,12 @@ export const screenStyles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },
+  content: { flexGrow: 1, gap: spacing.ms, paddingVertical: spacing.ms },
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: spacing.sm },
-  content: { flexGrow: 1, gap: spacing.ms, paddingVertical: spacing.ms },
   footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   footerContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.ms },
 });

@@ -9,6 +9,11 @@ export const common = {
   unexpectedError: 'That didn’t work. Please try again.',
   writeFailing:
     'Your latest changes aren’t saved yet. Free up some space and keep the app open; it keeps trying.',
+  crash: {
+    title: 'Something went wrong',
+    message: 'This is a fault in the app, not in your device. Your results so far are saved.',
+    action: 'Back to Home',
+  },
   readProblems: {
     failed: 'Some saved data couldn’t be read. It is untouched, so restart the app to try again.',
     invalid: 'Some saved data is damaged and couldn’t be opened. Everything else is safe.',

@@ -1,13 +1,17 @@
 export const results = {
   title: 'Results',
-  problems: 'Problems',
   allTests: 'All tests',
   retest: 'Retest',
   runTest: 'Test',
   retestLabel: 'Retest {{test}}',
   runTestLabel: 'Test {{test}}',
   resume: 'Resume checkup',
-  sessionId: 'ID {{id}}',
+  export: {
+    title: 'Export',
+    message: 'Share this checkup with a buyer, or keep a copy.',
+    pdf: 'PDF report',
+    json: 'Data file (JSON)',
+  },
   today: 'Today, {{time}}',
   yesterday: 'Yesterday, {{time}}',
   counts: {

@@ -1,5 +1,5 @@
 import {
-  describeGradeCap,
+  describeGradeNotice,
   formatSessionId,
   getTestDefinition,
   summarizeSession,
@@ -13,7 +13,10 @@ import { ListCard } from '@/components/common/ListCard';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
+import { WrappingRow } from '@/components/common/WrappingRow';
+import { CosmeticNoteList } from '@/components/cosmetic/CosmeticNoteList';
 import { CategoryResults } from '@/components/results/CategoryResults';
+import { ExportButton } from '@/components/results/ExportButton';
 import { formatSessionDate } from '@/components/results/formatSessionDate';
 import { GradeCard } from '@/components/results/GradeCard';
 import { ResultRow, type ResultActions } from '@/components/results/ResultRow';
@@ -33,21 +36,35 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const { session, results, deviceProfile } = record;
   const summary = summarizeSession(record);
   const failures = results.filter(({ outcome }) => outcome === 'fail');
-  const gradeNotice =
-    summary.grade === null ? tResult('grade.missingReason') : describeGradeCap(tResult, record);
+  const gradeNotice = describeGradeNotice(tResult, record);
   const actions: ResultActions = {
     onOpen: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
     onRetest: retestKey => navigation.navigate('Runner', { sessionId, retestKey }),
   };
 
   return (
-    <Screen header={<ScreenHeader title={t('results.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('results.title')} action={<ExportButton record={record} />} />}
+      footer={
+        <WrappingRow>
+          <Button
+            variant="secondary"
+            label={tResult('cosmetic.title')}
+            onPress={() => navigation.navigate('CosmeticNotes', { sessionId })}
+          />
+          <Button
+            label={t('shop.title')}
+            onPress={() => navigation.navigate('SendToShop', { sessionId })}
+          />
+        </WrappingRow>
+      }
+    >
       <GradeCard summary={summary} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {[
           deviceProfile.model,
           formatSessionDate(t, session.createdAt),
-          t('results.sessionId', { id: formatSessionId(sessionId) }),
+          tResult('sessionId', { id: formatSessionId(sessionId) }),
         ].join(' · ')}
       </AppText>
       {gradeNotice !== null && <Banner message={gradeNotice} />}
@@ -59,7 +76,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         />
       )}
       {failures.length > 0 && (
-        <Section title={t('results.problems')}>
+        <Section title={tResult('problems')}>
           <ListCard>
             {failures.map(result => (
               <ResultRow key={result.id} result={result} {...actions} />
@@ -82,6 +99,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
           ))}
         </ListCard>
       </Section>
+      <CosmeticNoteList notes={record.cosmeticNotes} />
       <UncheckedSection record={record} />
     </Screen>
   );

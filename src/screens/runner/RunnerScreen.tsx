@@ -1,8 +1,8 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { ExitDialog } from '@/components/runner/ExitDialog';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import { useRunner } from '@/hooks/useRunner';
 
 import type { ScreenProps } from '../routes';
@@ -12,10 +12,7 @@ import { StepScreen } from './StepScreen';
 export function RunnerScreen({ route, navigation }: ScreenProps<'Runner'>) {
   const { sessionId, retestKey } = route.params;
   const { state, isFinished } = useRunner(route.params);
-
-  // The close button and Android's back button both end up here.
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(!isFinished, ({ data }) => setExitAction(data.action));
+  const exitConfirmation = useExitConfirmation(!isFinished);
 
   useEffect(() => {
     if (isFinished) navigation.popTo('Results', { sessionId });
@@ -24,15 +21,8 @@ export function RunnerScreen({ route, navigation }: ScreenProps<'Runner'>) {
   return (
     <>
       {state === null ? <Screen /> : <StepScreen state={state} />}
-      {exitAction !== null && !isFinished && (
-        <ExitDialog
-          isRetest={retestKey !== undefined}
-          onCancel={() => setExitAction(null)}
-          onConfirm={() => {
-            setExitAction(null);
-            navigation.dispatch(exitAction);
-          }}
-        />
+      {exitConfirmation !== null && (
+        <ExitDialog isRetest={retestKey !== undefined} {...exitConfirmation} />
       )}
     </>
   );

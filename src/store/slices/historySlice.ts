@@ -1,8 +1,8 @@
 import { sessionSummarySchema, type SessionSummary } from '@probewise/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { allDataDeleted } from './sharedActions';
+import { allDataDeleted, sessionDeleted } from './sharedActions';
 
 export const historySchema = z.object({ summaries: z.array(sessionSummarySchema) });
 
@@ -17,7 +17,12 @@ export const historySlice = createSlice({
       summaries: action.payload,
     }),
   },
-  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(sessionDeleted, (state, action) => ({
+        summaries: current(state).summaries.filter(({ id }) => id !== action.payload),
+      }))
+      .addCase(allDataDeleted, () => initialState),
 });
 
 export const { summariesReplaced } = historySlice.actions;

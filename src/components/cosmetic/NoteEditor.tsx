@@ -1,0 +1,96 @@
+import {
+  COSMETIC_CONDITIONS,
+  countCharacters,
+  MAX_NOTE_LENGTH,
+  type CosmeticArea,
+} from '@probewise/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, radii, spacing, textStyles } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { FieldError } from '../common/FieldError';
+import { Section } from '../common/Section';
+import { SegmentedPills } from '../common/SegmentedPills';
+
+import { isConditionMissing, type NoteDraft } from './noteDrafts';
+
+interface NoteEditorProps {
+  area: CosmeticArea;
+  draft: NoteDraft;
+  onChange: (draft: NoteDraft) => void;
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function NoteEditor({ area, draft, onChange, onFocusChange }: NoteEditorProps) {
+  const { t } = useTranslation();
+  const { t: tResult } = useTranslation('result');
+  const areaName = tResult(`cosmetic.areas.${area}`);
+  const conditionLabel = t('cosmetic.conditionLabel', { area: areaName });
+  const textLabel = t('cosmetic.textLabel', { area: areaName });
+  const length = countCharacters(draft.text);
+  const excessCount = length - MAX_NOTE_LENGTH;
+
+  return (
+    <>
+      <Section title={conditionLabel}>
+        <SegmentedPills
+          label={conditionLabel}
+          values={COSMETIC_CONDITIONS}
+          selectedValue={draft.condition}
+          getLabel={condition => tResult(`cosmetic.conditions.${condition}`)}
+          onSelect={condition => onChange({ ...draft, condition })}
+        />
+        {isConditionMissing(draft) && <FieldError message={t('cosmetic.conditionMissing')} />}
+      </Section>
+      <Section title={textLabel}>
+        {/* `maxLength` would cut pasted text silently, and counts an emoji twice. */}
+        <TextInput
+          multiline
+          aria-label={textLabel}
+          value={draft.text}
+          placeholder={t('cosmetic.placeholder')}
+          placeholderTextColor={colors.placeholder}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, excessCount > 0 && styles.invalidInput]}
+          onChangeText={text => onChange({ ...draft, text })}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
+        />
+        <View style={styles.status}>
+          <AppText variant="caption" color="textSecondary">
+            {t('cosmetic.counter', { length, maxLength: MAX_NOTE_LENGTH })}
+          </AppText>
+          {excessCount > 0 && (
+            <FieldError message={t('cosmetic.tooLong', { count: excessCount })} />
+          )}
+        </View>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...textStyles.body,
+    minHeight: 88,
+    maxHeight: 150,
+    padding: spacing.ms,
+    paddingTop: spacing.ms,
+    textAlignVertical: 'top',
+    color: colors.text,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.stage,
+  },
+  invalidInput: { borderColor: colors.danger },
+  status: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

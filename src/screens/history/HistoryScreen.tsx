@@ -1,0 +1,89 @@
+import { TEST_KEYS } from '@probewise/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { MessageView } from '@/components/common/MessageView';
+import { ReadProblemBanner } from '@/components/common/ReadProblemBanner';
+import { Screen, screenStyles } from '@/components/common/Screen';
+import { TabHeading } from '@/components/common/TabHeading';
+import { HistoryRow } from '@/components/history/HistoryRow';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectSummaries } from '@/store/selectors/sessionSelectors';
+import { deleteSession } from '@/store/thunks/deletion';
+import { spacing } from '@/theme';
+
+import { useCheckupStart, useSessionOpening } from '../useSessionNavigation';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const summaries = useAppSelector(selectSummaries);
+  const [deletionCandidateId, setDeletionCandidateId] = useState<string | null>(null);
+  const checkupStart = useCheckupStart();
+  const sessionOpening = useSessionOpening();
+  const deletion = useAction(async (sessionId: string) => {
+    setDeletionCandidateId(null);
+    await dispatch(deleteSession(sessionId));
+    Toast.show({ text1: t('history.deleted') });
+  });
+
+  return (
+    <Screen isTab isScrollable={false}>
+      <FlatList
+        data={summaries}
+        windowSize={7}
+        contentContainerStyle={[screenStyles.column, screenStyles.content]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <TabHeading
+              title={t('history.title')}
+              subtitle={t(summaries.length === 0 ? 'history.subtitle' : 'history.swipeHint')}
+              count={summaries.length}
+            />
+            <ReadProblemBanner />
+          </View>
+        }
+        ListEmptyComponent={
+          <MessageView
+            icon="time-outline"
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+          >
+            <Button
+              icon="play"
+              label={t('history.emptyAction')}
+              isBusy={checkupStart.isRunning}
+              onPress={() => checkupStart.start(TEST_KEYS)}
+            />
+          </MessageView>
+        }
+        renderItem={({ item: summary }) => (
+          <HistoryRow
+            summary={summary}
+            onOpen={() => sessionOpening.start('Results', summary.id)}
+            onResume={() => sessionOpening.start('Runner', summary.id)}
+            onDelete={() => setDeletionCandidateId(summary.id)}
+          />
+        )}
+      />
+      {deletionCandidateId !== null && (
+        <ConfirmDialog
+          title={t('history.deleteTitle')}
+          message={t('history.deleteMessage')}
+          confirmLabel={t('history.delete')}
+          onConfirm={() => deletion.start(deletionCandidateId)}
+          onCancel={() => setDeletionCandidateId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.ms },
+});

@@ -1,0 +1,90 @@
+import {
+  cleanPairingCode,
+  findPairingCodeProblem,
+  type PairingCodeProblem,
+  type SessionRecord,
+} from '@probewise/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { FieldError } from '@/components/common/FieldError';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Section } from '@/components/common/Section';
+import { ActionPanel } from '@/components/runner/ActionPanel';
+import { CodeInput } from '@/components/shop/CodeInput';
+import { ConsentSummary } from '@/components/shop/ConsentSummary';
+import { TransferCard } from '@/components/shop/TransferCard';
+import { useServices } from '@/contexts/RuntimeContext';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectRecord } from '@/store/selectors/sessionSelectors';
+import { selectSessionTransfers } from '@/store/selectors/transferSelectors';
+import { queueTransfer } from '@/store/thunks/transferQueue';
+
+import type { ScreenProps } from '../routes';
+
+export function SendToShopScreen({ route }: ScreenProps<'SendToShop'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { sessionId } = route.params;
+  const hasServer = useServices().shopGateway !== null;
+  const record = useAppSelector(state => selectRecord(state, sessionId));
+  const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId));
+  const [code, setCode] = useState('');
+  const [problem, setProblem] = useState<PairingCodeProblem | null>(null);
+
+  const handleCodeChange = (text: string) => {
+    const newCode = cleanPairingCode(text);
+    const newProblem = findPairingCodeProblem(newCode);
+    if (newProblem !== 'too_long') setCode(newCode);
+    setProblem(newProblem === 'too_short' ? null : newProblem);
+  };
+  const sending = useAction(async (agreedRecord: SessionRecord) => {
+    const finalProblem = findPairingCodeProblem(code);
+    setProblem(finalProblem);
+    if (finalProblem !== null) return;
+    Keyboard.dismiss();
+    await dispatch(queueTransfer(agreedRecord, code));
+  });
+  if (record === undefined) return null;
+
+  const isSending = sending.isRunning || transfers.some(({ status }) => status === 'sending');
+  return (
+    <Screen
+      header={<ScreenHeader title={t('shop.title')} />}
+      footer={
+        hasServer ? (
+          <Button label={t('shop.send')} isBusy={isSending} onPress={() => sending.start(record)} />
+        ) : null
+      }
+      contentKey={transfers[0]?.id}
+    >
+      {transfers.map(transfer => (
+        <TransferCard key={transfer.id} transfer={transfer} />
+      ))}
+      {hasServer ? (
+        <Section title={t('shop.codeLabel')}>
+          <CodeInput label={t('shop.codeLabel')} code={code} onChangeText={handleCodeChange} />
+          {problem === null ? (
+            <AppText variant="caption" color="textSecondary">
+              {t('shop.codeHint')}
+            </AppText>
+          ) : (
+            <FieldError message={t(`shop.codeProblems.${problem}`)} />
+          )}
+        </Section>
+      ) : (
+        <ActionPanel
+          icon="information-circle"
+          title={t('shop.notSetUpTitle')}
+          message={t('shop.notSetUpMessage')}
+        />
+      )}
+      <ConsentSummary record={record} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { createTestRecord } from '../../../test/support/records';
+import { applyResultUpdate } from '../sessionRecord';
+
+function applyOutcome(record, outcome) {
+  return applyResultUpdate(record, { testKey: 'touch_grid', outcome, method: 'auto' });
+}
+
+it.each(['pass', 'fail'])('keeps a %s when a later attempt is skipped', outcome => {
+  const record = createTestRecord({ outcomes: { touch_grid: outcome } });
+
+  expect(applyOutcome(record, 'skipped')).toEqual(record);
+});
+
+it('changes only the retested result', () => {
+  const record = createTestRecord();
+
+  expect(applyOutcome(record, 'fail').results.slice(1)).toEqual(record.results.slice(1));
+});
+
+it('remembers a failure through any number of later passes', () => {
+  const record = createTestRecord({ outcomes: { touch_grid: 'fail' } });
+
+  expect(applyOutcome(applyOutcome(record, 'pass'), 'pass').results[0].hasFailedBefore).toBe(true);
+});
