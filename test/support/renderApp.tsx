@@ -4,7 +4,11 @@ import { createAppRuntime } from '@/store/appRuntime';
 import { selectActiveRecord } from '@/store/selectors/sessionSelectors';
 
 import { App } from '../../App';
+import { createSimulator } from '../../dev/simulator';
 import { attachSimulatedUser } from '../../dev/user/simulatedUser';
+
+import { createTestRecord } from './records';
+import { seedStorage } from './seedStorage';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -57,4 +61,13 @@ export function getActiveRecord(runtime) {
 
 export function getSavedResult(runtime, testKey) {
   return getActiveRecord(runtime).results.find(result => result.testKey === testKey);
+}
+
+/** Launches the app on a phone with one finished checkup, and opens its results. */
+export async function openFinishedCheckup(recordOptions = {}) {
+  const record = createTestRecord(recordOptions);
+  const simulator = createSimulator('iphone-pro', seedStorage([record]));
+  const runtime = await renderApp(simulator);
+  await pressButton(/Full checkup ·/);
+  return { record, simulator, runtime };
 }

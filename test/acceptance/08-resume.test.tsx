@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSimulator } from '../../dev/simulator';
+import { getSavedResult, pressButton, renderApp, waitForText } from '../support/renderApp';
+
+it('lists a checkup that was left as incomplete, and resumes at its next pending test', async () => {
+  const runtime = await renderApp(createSimulator('iphone-pro'));
+  await pressButton('Start full checkup');
+  await waitForText('Show the colours');
+  await pressButton('Leave checkup');
+  await pressButton('Leave');
+
+  await pressButton('History');
+  expect(screen.getByText('Incomplete')).toBeOnTheScreen();
+  await pressButton('Resume checkup');
+
+  expect(screen.getByText('Show the colours')).toBeOnTheScreen();
+  expect(getSavedResult(runtime, 'touch_grid').outcome).toBe('pass');
+});

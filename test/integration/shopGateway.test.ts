@@ -1,0 +1,47 @@
+import fastify from 'fastify';
+
+import { createShopGateway } from '@/services/shop/createShopGateway';
+
+let server;
+
+afterEach(() => server.close());
+
+async function startGateway(handleRequest) {
+  server = fastify({ forceCloseConnections: true }).post('/*', handleRequest);
+  return createShopGateway(await server.listen({ host: '127.0.0.1', port: 0 }));
+}
+
+it.each([
+  [200, { status: 'invalid' }, 'invalid'],
+  [200, { status: 'sent', submissionId: '7', shopName: 'Shop' }, 'sent'],
+  [200, { status: 'sent' }, 'retryable'],
+  [200, '<html>Sign in to this Wi-Fi</html>', 'retryable'],
+  [503, { status: 'invalid' }, 'retryable'],
+  [408, {}, 'retryable'],
+  [400, {}, 'rejected'],
+  [413, {}, 'rejected'],
+])('reads status %i with body %j as %s', async (statusCode, body, expectedStatus) => {
+  const gateway = await startGateway((_request, reply) => reply.code(statusCode).send(body));
+
+  expect((await gateway.sendSession('ABC23XYZ', {})).status).toBe(expectedStatus);
+});
+
+it('passes on the Retry-After of a 429', async () => {
+  const gateway = await startGateway((_request, reply) =>
+    reply.code(429).header('Retry-After', 42).send()
+  );
+
+  expect(await gateway.validateCode('ABC23XYZ')).toEqual({
+    status: 'retryable',
+    retryAfterSec: 42,
+  });
+});
+
+it('gives up on a silent server after 15 s', async () => {
+  const controller = new AbortController();
+  const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(controller.signal);
+  const gateway = await startGateway(() => controller.abort());
+
+  expect(await gateway.validateCode('ABC23XYZ')).toEqual({ status: 'retryable' });
+  expect(createTimeout).toHaveBeenCalledWith(15_000);
+});
