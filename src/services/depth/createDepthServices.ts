@@ -1,5 +1,6 @@
+import { createDepthCameraAdapter } from './depthCameraAdapter';
 import type { DepthServices } from './depthServices';
 
 export function createDepthServices(): DepthServices {
-  return {};
+  return { depthCamera: createDepthCameraAdapter() };
 }
