@@ -1,3 +1,11 @@
 import type { DiagnosticArea } from '../runner/step';
 
-export const depthArea: DiagnosticArea = { steps: [], probes: {} };
+import { depthSensorStep, faceMappingStep } from './depthSteps';
+
+export const depthArea: DiagnosticArea = {
+  steps: [depthSensorStep, faceMappingStep],
+  probes: {
+    depth_sensor: ({ depthCamera }) => depthCamera.isAvailable('rear'),
+    face_mapping: ({ depthCamera }) => depthCamera.isAvailable('front'),
+  },
+};

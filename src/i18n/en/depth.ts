@@ -1,1 +1,87 @@
-export const depth = {} as const;
+const commonHints = {
+  no_frames: 'Waiting for the sensor',
+  too_few_frames: 'Measuring',
+  frozen: 'The picture has stopped changing',
+  intermittent: 'Keep the sensor clear a little longer',
+  excess_noise: 'Move out of direct sunlight',
+  static_depth: 'Now move slowly closer',
+  flat_face: 'Look straight at the screen',
+  wrong_scale: 'Hold it about 30 cm from your face',
+  no_face: 'Put your face in the oval',
+  too_close: 'Hold it a little further away',
+  too_far: 'Bring it a little closer',
+} as const;
+
+export const depth = {
+  rear: {
+    instruction: 'Point the rear cameras at the floor or a wall.',
+    view: 'Live view of the distances that the depth sensor measures',
+    position: 'Indoors, aim at a plain wall about 1 m away.',
+    onTrack: 'Good. Keep moving slowly',
+    hints: {
+      ...commonHints,
+      no_signal: 'Aim at a nearby wall. Take off the case and wipe the sensor',
+      dead_zone: 'Sweep slowly across a plain wall',
+    },
+  },
+  front: {
+    instruction: 'Your face is measured here and never saved.',
+    view: 'Live 3D view of your face, inside an oval guide',
+    position: 'Put your face in the oval, about 30 cm away.',
+    onTrack: 'Good. Hold it there',
+    hints: {
+      ...commonHints,
+      no_signal: 'Wipe the front camera, then face it',
+      dead_zone: 'Move your head a little',
+    },
+  },
+  passed: 'All checks passed',
+  stage: { starting: 'Starting', stopped: 'Paused', noReadings: 'No readings' },
+  checks: {
+    signal: 'Signal',
+    blindSpots: 'Blind spots',
+    steadiness: 'Steadiness',
+    motion: 'Follows movement',
+    distance: 'Distance',
+    faceCovered: 'Face mapped',
+    relief: '3D shape',
+  },
+  checkLabels: {
+    pending: '{{label}}: not checked yet',
+    passed: '{{label}}: {{value}}, good',
+    violated: '{{label}}: {{value}}, needs attention',
+  },
+  values: {
+    waiting: 'Waiting',
+    none: 'None',
+    frozen: 'Frozen',
+    intermittent: 'Dropped out',
+    tooClose: 'Too close',
+    tooFar: 'Too far',
+    percent: '{{value}}%',
+    meters: '{{value}} m',
+    centimeters: '{{value}} cm',
+    noise: '± {{value}} mm',
+    relief: '{{value}} mm deep',
+  },
+  prompt: {
+    pass: 'Yes',
+    fail: 'No',
+    questions: {
+      rear: 'Do dots fill most of the picture?',
+      front: 'Do the dots show your whole face, with the nose standing out?',
+      frozen: 'Does the picture follow every move you make?',
+      dead_zone: 'Does every gap fill with dots as you move?',
+      excess_noise: 'Are the colours smooth, with no speckle?',
+      intermittent: 'Do the dots stay on for ten seconds without blinking?',
+      static_depth: 'Do the distances under the dots drop as you move closer?',
+      wrong_scale: 'Does the number on the left match how far away your nose is?',
+    },
+  },
+  coverage: {
+    title: 'Sensor coverage',
+    map: 'Map of the sensor’s view. {{missed}} of {{total}} areas never gave a reading.',
+    measured: 'Measured',
+    missed: 'No reading',
+  },
+} as const;

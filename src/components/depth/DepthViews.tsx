@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DepthProgress } from '@/diagnostics/depth/depthSteps';
+import type { DepthCameraSide } from '@/services/depth/depthServices';
+
+import { Hint } from '../runner/Hint';
+import type { StepViewProps } from '../runner/stepPresentation';
+
+import { CheckList } from './CheckList';
+import { DepthHint } from './DepthHint';
+import { DepthStage } from './DepthStage';
+
+type DepthViewProps = StepViewProps<DepthProgress | null>;
+
+function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCameraSide }) {
+  const { t } = useTranslation();
+  const { kind } = state.phase;
+  const assessment = progress?.assessment ?? null;
+  const isMeasuring = kind === 'starting' || kind === 'measuring';
+  return (
+    <>
+      <DepthStage
+        side={side}
+        progress={progress}
+        isStopped={kind === 'blocked' || kind === 'error'}
+      />
+      {isMeasuring && (
+        <DepthHint side={side} reason={assessment === null ? 'no_frames' : assessment.reason} />
+      )}
+      {kind === 'passed' && <Hint icon="checkmark-done" color="accent" text={t('depth.passed')} />}
+      {(isMeasuring || kind === 'passed') && <CheckList side={side} assessment={assessment} />}
+    </>
+  );
+}
+
+export function DepthSensorView(props: DepthViewProps) {
+  return <DepthView side="rear" {...props} />;
+}
+
+export function FaceMappingView(props: DepthViewProps) {
+  return <DepthView side="front" {...props} />;
+}

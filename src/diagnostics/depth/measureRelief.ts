@@ -1,0 +1,89 @@
+import type { Bounds } from '@/services/depth/depthServices';
+
+import type { RegionSamples } from './sampleRegion';
+import { getQuantile } from './statistics';
+import { FACE_LIMITS } from './thresholds';
+
+interface Point {
+  x: number;
+  y: number;
+  z: number;
+}
+
+const OUTLIER_SHARE = 0.03;
+
+/** The span of a standard normal distribution without `OUTLIER_SHARE` at each end. */
+const UNIT_NOISE_SPAN = 3.76;
+
+/**
+ * The middle of the face. `z` is inverse depth, scaled to millimetres at `distanceMm`, because
+ * that is what a plane keeps linear under perspective.
+ */
+function listCorePoints(samples: RegionSamples, bounds: Bounds, distanceMm: number): Point[] {
+  const { cellIndexes, depthsMm } = samples;
+  const { gridSize, coreRadiusShare, maxSurfaceOffsetShare } = FACE_LIMITS;
+  const centerColumn = (bounds.x + bounds.width / 2) * gridSize - 0.5;
+  const centerRow = (bounds.y + bounds.height / 2) * gridSize - 0.5;
+  const radiusX = (bounds.width / 2) * gridSize * coreRadiusShare;
+  const radiusY = (bounds.height / 2) * gridSize * coreRadiusShare;
+  const nearMm = distanceMm * (1 - maxSurfaceOffsetShare);
+  const farMm = distanceMm * (1 + maxSurfaceOffsetShare);
+  const sampleCount = cellIndexes.length;
+
+  const points: Point[] = [];
+  for (let index = 0; index < sampleCount; index += 1) {
+    const depthMm = depthsMm[index] ?? 0;
+    if (depthMm < nearMm || depthMm > farMm) continue;
+    const cellIndex = cellIndexes[index] ?? 0;
+    const column = cellIndex % gridSize;
+    const x = (column - centerColumn) / radiusX;
+    const y = ((cellIndex - column) / gridSize - centerRow) / radiusY;
+    if (x * x + y * y <= 1) points.push({ x, y, z: (distanceMm * distanceMm) / depthMm });
+  }
+  return points;
+}
+
+/** The slopes of the least-squares plane through `points`; null when they span no plane. */
+function fitPlane(points: Point[]) {
+  let [sumX, sumY, sumZ, sumXX, sumXY, sumYY, sumXZ, sumYZ] = [0, 0, 0, 0, 0, 0, 0, 0];
+  for (const { x, y, z } of points) {
+    sumX += x;
+    sumY += y;
+    sumZ += z;
+    sumXX += x * x;
+    sumXY += x * y;
+    sumYY += y * y;
+    sumXZ += x * z;
+    sumYZ += y * z;
+  }
+  const count = points.length;
+  const varianceX = sumXX - (sumX * sumX) / count;
+  const varianceY = sumYY - (sumY * sumY) / count;
+  const covarianceXY = sumXY - (sumX * sumY) / count;
+  const covarianceXZ = sumXZ - (sumX * sumZ) / count;
+  const covarianceYZ = sumYZ - (sumY * sumZ) / count;
+  const determinant = varianceX * varianceY - covarianceXY ** 2;
+  if (count < 3 || determinant <= 0) return null;
+  return {
+    slopeX: (covarianceXZ * varianceY - covarianceYZ * covarianceXY) / determinant,
+    slopeY: (covarianceYZ * varianceX - covarianceXZ * covarianceXY) / determinant,
+  };
+}
+
+/** How far the face departs from its best-fitting plane, beyond what noise accounts for. */
+export function measureReliefMm(
+  samples: RegionSamples,
+  bounds: Bounds,
+  distanceMm: number
+): number {
+  const points = listCorePoints(samples, bounds, distanceMm);
+  const plane = fitPlane(points);
+  if (plane === null) return 0;
+
+  const { slopeX, slopeY } = plane;
+  const offsetsMm = new Float32Array(points.map(({ x, y, z }) => z - slopeX * x - slopeY * y));
+  offsetsMm.sort();
+  const spanMm = getQuantile(offsetsMm, 1 - OUTLIER_SHARE) - getQuantile(offsetsMm, OUTLIER_SHARE);
+  const noiseSpanMm = UNIT_NOISE_SPAN * samples.noiseShare * distanceMm;
+  return Math.sqrt(Math.max(0, spanMm ** 2 - noiseSpanMm ** 2));
+}
