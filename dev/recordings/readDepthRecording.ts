@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { frameSchema, parseFields } from '@/diagnostics/depth/validateFrame';
+import {
+  MAX_FRAME_SIDE_PX,
+  type DepthCameraSide,
+  type DepthFrame,
+} from '@/services/depth/depthServices';
+import { convertToError } from '@/utils/async';
+import { z } from 'zod';
+
+const MAX_CONFIDENCE = 2;
+
+const metaSchema = frameSchema.pick({ kind: true, width: true, height: true }).extend({
+  frameCount: z.int().nonnegative(),
+  frameIntervalMs: z.number().positive().default(100),
+  intrinsics: z.object({ fx: z.number().positive() }).nullish(),
+  faceBounds: frameSchema.shape.faceBounds.default(null),
+  expected: z.string().optional(),
+});
+
+type Meta = z.infer<typeof metaSchema>;
+
+export interface DepthRecording {
+  side: DepthCameraSide;
+  frames: DepthFrame[];
+  /** `pass` when the frames suffice for one; `not_fail` for a healthy sensor in a poor scene. */
+  expected: string | undefined;
+}
+
+function decodeFile<Content>(
+  directory: string,
+  fileName: string,
+  decode: (bytes: Buffer) => Content
+) {
+  try {
+    return decode(readFileSync(path.join(directory, fileName)));
+  } catch (error) {
+    throw new Error(`${path.join(directory, fileName)}: ${convertToError(error).message}`);
+  }
+}
+
+function decompressPixels(compressedBytes: Buffer, meta: Meta, bytesPerPixel: number): Buffer {
+  const { frameCount, height, width } = meta;
+  const bytes = gunzipSync(compressedBytes);
+  if (bytes.length !== frameCount * height * width * bytesPerPixel) {
+    throw new Error(
+      `length ${bytes.length / bytesPerPixel} does not match frameCount ${frameCount} × height ${height} × width ${width}`
+    );
+  }
+  return bytes;
+}
+
+function decodeConfidence(compressedBytes: Buffer, meta: Meta): Buffer {
+  const levels = decompressPixels(compressedBytes, meta, 1);
+  const invalidLevel = levels.find(level => level > MAX_CONFIDENCE);
+  if (invalidLevel !== undefined) {
+    throw new Error(`confidence is ${invalidLevel} (expected 0 to ${MAX_CONFIDENCE})`);
+  }
+  return levels;
+}
+
+/** Subsamples one frame as the native module does. */
+function extractFrame(
+  meta: Meta,
+  depthBytes: Buffer,
+  levels: Buffer | null,
+  frameIndex: number
+): DepthFrame {
+  const stride = Math.ceil(Math.max(meta.width, meta.height) / MAX_FRAME_SIDE_PX);
+  const width = Math.floor(meta.width / stride);
+  const height = Math.floor(meta.height / stride);
+  const sourceIndexes = Array.from({ length: width * height }, (_, index) => {
+    const sourceRow = frameIndex * meta.height + Math.floor(index / width) * stride;
+    return sourceRow * meta.width + (index % width) * stride;
+  });
+  return {
+    kind: meta.kind,
+    width,
+    height,
+    timestampMs: frameIndex * meta.frameIntervalMs,
+    depthMm: Uint16Array.from(sourceIndexes, index => depthBytes.readUInt16LE(index * 2)),
+    confidence: levels && Uint8Array.from(sourceIndexes, index => levels.readUInt8(index)),
+    rotationDegrees: 0,
+    focalLengthPx: meta.intrinsics == null ? null : meta.intrinsics.fx / stride,
+    faceBounds: meta.faceBounds,
+  };
+}
+
+/** Reads the format in docs/depth-tests.md. An error names the file, the field and its value. */
+export function readDepthRecording(directory: string): DepthRecording {
+  const meta = decodeFile(directory, 'meta.json', bytes =>
+    parseFields('meta', metaSchema, JSON.parse(bytes.toString()))
+  );
+  const depthBytes = decodeFile(directory, 'depth.u16.gz', bytes =>
+    decompressPixels(bytes, meta, 2)
+  );
+  const levels =
+    meta.kind === 'lidar'
+      ? decodeFile(directory, 'confidence.u8.gz', bytes => decodeConfidence(bytes, meta))
+      : null;
+  return {
+    side: meta.kind === 'truedepth' ? 'front' : 'rear',
+    frames: Array.from({ length: meta.frameCount }, (_, frameIndex) =>
+      extractFrame(meta, depthBytes, levels, frameIndex)
+    ),
+    expected: meta.expected,
+  };
+}
