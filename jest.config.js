@@ -1,7 +1,14 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 function createNodeProject(displayName, testMatch) {
-  return { displayName, testMatch, moduleNameMapper, testEnvironment: 'node' };
+  return {
+    displayName,
+    testMatch,
+    moduleNameMapper,
+    testEnvironment: 'node',
+    // Fastify's request injection needs `cookie`, which is an ES module.
+    transformIgnorePatterns: ['^(?!.*/cookie/).*/node_modules/'],
+  };
 }
 
 module.exports = {

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { computeGrade } from './grade';
 import { sessionRecordSchema, type SessionRecord } from './session';
 
+/** The largest request body or station frame. A full checkup is about 15 KB. */
+export const MAX_MESSAGE_BYTES = 256 * 1024;
+
 /** Accepts a score that its sender rounded to one decimal. */
 const SCORE_TOLERANCE = 0.1;
 

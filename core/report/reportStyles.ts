@@ -31,4 +31,5 @@ export const REPORT_STYLES = `
 .report .detail, .report footer { font-size: 11px; font-weight: 400; }
 .report .note { overflow: hidden; white-space: pre-wrap; unicode-bidi: plaintext; }
 .report footer { margin-top: 20px; break-inside: avoid; }
+@media screen and (max-width: 560px) { .report th, .report .status { width: 30%; } }
 `;

@@ -1,5 +1,20 @@
 import { z } from 'zod';
 
+import { payloadSchema } from '../model/payload';
+
+import { normalizePairingCode } from './pairingCode';
+
+/** A malformed code becomes the empty string, which no shop has issued. */
+export const validateCodeRequestSchema = z.object({
+  code: z
+    .string()
+    .max(100)
+    .transform(text => normalizePairingCode(text) ?? ''),
+});
+export const sendSessionRequestSchema = validateCodeRequestSchema.extend({
+  payload: payloadSchema,
+});
+
 const invalidReplySchema = z.object({ status: z.literal('invalid') });
 
 export const validateCodeReplySchema = z.discriminatedUnion('status', [
@@ -14,3 +29,13 @@ export const sendSessionReplySchema = z.discriminatedUnion('status', [
 
 export type ValidateCodeReply = z.infer<typeof validateCodeReplySchema>;
 export type SendSessionReply = z.infer<typeof sendSessionReplySchema>;
+
+/** Names the first invalid fields, such as `payload.session.grade: …`. */
+export function describeValidationError({ issues }: z.ZodError): string {
+  return issues
+    .slice(0, 3)
+    .map(({ path, message }) =>
+      path.length === 0 ? message : `${path.join('.').slice(0, 100)}: ${message}`
+    )
+    .join('; ');
+}

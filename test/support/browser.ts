@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import fastify from 'fastify';
 import { chromium } from 'playwright-core';
 
-import { findChromium } from './prerequisites';
+import { findChromium } from './findChromium';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const CHROMIUM_ARGUMENTS = [

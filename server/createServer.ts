@@ -1,0 +1,54 @@
+import { MAX_MESSAGE_BYTES } from '@probewise/core';
+import closeWithGrace from 'close-with-grace';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import { addApiRoutes } from './api/apiRoutes';
+import type { ServerConfig } from './config';
+import { addConsole } from './console/addConsole';
+import { connectDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrations';
+import { createFailureLimiter } from './failureLimiter';
+import { createErrorHandler } from './httpErrors';
+
+/** Customers on a shop's Wi-Fi share one address, so codes get more attempts than passwords. */
+const MAX_WRONG_CODES = 20;
+const MAX_WRONG_PASSWORDS = 10;
+
+/** Migrates the database and builds the server, without listening. */
+export async function createServer(config: ServerConfig) {
+  const { pool, database } = connectDatabase(config.DATABASE_URL);
+  await migrateDatabase(database);
+
+  const server = fastify({
+    bodyLimit: MAX_MESSAGE_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: config.TRUST_PROXY ?? false,
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: {
+        req: ({ method, routeOptions, ip }) => ({ method, route: routeOptions.url, ip }),
+      },
+    },
+  });
+  server.addHook('onClose', () => database.destroy());
+  server.setErrorHandler(
+    createErrorHandler(database, (reply, { message }) => reply.send({ message }))
+  );
+
+  addApiRoutes(server, database, createFailureLimiter(pool, 'code', MAX_WRONG_CODES));
+  const passwordLimiter = createFailureLimiter(pool, 'password', MAX_WRONG_PASSWORDS);
+  await server.register(scope => addConsole(scope, database, passwordLimiter));
+  return { server, database };
+}
+
+/** Serves until SIGINT or SIGTERM, then finishes the open requests and exits. */
+export async function serveUntilSignal(server: FastifyInstance, config: ServerConfig) {
+  closeWithGrace(async ({ err, signal }) => {
+    server.log[err === undefined ? 'info' : 'error'](
+      { signal, stack: err?.stack },
+      'shutting down'
+    );
+    await server.close();
+  });
+  return server.listen({ host: config.HOST, port: config.PORT });
+}

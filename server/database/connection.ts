@@ -1,0 +1,28 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Pool } from 'pg';
+
+import type { DatabaseSchema } from './schema';
+
+export type Database = Kysely<DatabaseSchema>;
+
+/** Short enough to answer 503 within the app's own 15 s timeout. */
+const TIMEOUT_MS = 5000;
+
+export function connectDatabase(connectionString: string) {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+  });
+  // A lost connection fails its query and is replaced. Its unheard `error` event would end the process.
+  const ignoreError = () => undefined;
+  pool.on('error', ignoreError).on('connect', client => client.on('error', ignoreError));
+  return { pool, database: new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool }) }) };
+}
+
+export function isDatabaseReachable(database: Database): Promise<boolean> {
+  return sql`select 1`.execute(database).then(
+    () => true,
+    () => false
+  );
+}

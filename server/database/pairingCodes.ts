@@ -1,0 +1,89 @@
+import { randomInt } from 'node:crypto';
+
+import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@probewise/core';
+import { addDays } from 'date-fns/addDays';
+import type { Selectable } from 'kysely';
+
+import type { Database } from './connection';
+import { createPage, PAGE_SIZE } from './paging';
+import type { PairingCodesTable } from './schema';
+
+export const DEFAULT_VALID_DAYS = 7;
+export const MAX_VALID_DAYS = 365;
+export const MAX_TICKET_LENGTH = 60;
+
+export type PairingCode = Selectable<PairingCodesTable>;
+export type CodeState = 'active' | 'used' | 'expired' | 'revoked';
+
+interface CodeOptions {
+  ticket: string;
+  validDays: number;
+  isReusable: boolean;
+}
+
+export function getCodeState(pairingCode: PairingCode): CodeState {
+  if (pairingCode.revoked_at !== null) return 'revoked';
+  if (pairingCode.expires_at <= new Date()) return 'expired';
+  return pairingCode.session_id === null ? 'active' : 'used';
+}
+
+function generateCode(): string {
+  const pickCharacter = () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)];
+  return Array.from({ length: PAIRING_CODE_LENGTH }, pickCharacter).join('');
+}
+
+export async function issueCode(
+  database: Database,
+  shopId: string,
+  options: CodeOptions
+): Promise<PairingCode> {
+  const pairingCode = await database
+    .insertInto('pairing_codes')
+    .values({
+      code: generateCode(),
+      shop_id: shopId,
+      ticket: options.ticket,
+      is_reusable: options.isReusable,
+      expires_at: addDays(new Date(), options.validDays),
+    })
+    .onConflict(conflict => conflict.column('code').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return pairingCode ?? issueCode(database, shopId, options);
+}
+
+export function findCode(database: Database, code: string) {
+  return database
+    .selectFrom('pairing_codes')
+    .innerJoin('shops', 'shops.id', 'shop_id')
+    .selectAll('pairing_codes')
+    .select('shops.name as shopName')
+    .where('code', '=', code)
+    .executeTakeFirst();
+}
+
+function selectShopCodes(database: Database, shopId: string) {
+  return database.selectFrom('pairing_codes').selectAll().where('shop_id', '=', shopId);
+}
+
+export function findShopCode(database: Database, shopId: string, id: string) {
+  return selectShopCodes(database, shopId).where('id', '=', id).executeTakeFirst();
+}
+
+export async function listCodes(database: Database, shopId: string, cursor: string) {
+  const rows = await selectShopCodes(database, shopId)
+    .where('sequence_number', '<', cursor)
+    .orderBy('sequence_number', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return createPage(rows);
+}
+
+export async function revokeCode(database: Database, shopId: string, id: string): Promise<void> {
+  await database
+    .updateTable('pairing_codes')
+    .set({ revoked_at: new Date() })
+    .where('shop_id', '=', shopId)
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,105 @@
+import { createHash } from 'node:crypto';
+
+import { summarizeSession, type Payload, type SessionSummary } from '@probewise/core';
+import { sql } from 'kysely';
+import { stringify as stringifySorted } from 'safe-stable-stringify';
+
+import type { Database } from './connection';
+import { createPage, PAGE_SIZE } from './paging';
+
+interface Receipt {
+  submissionId: string;
+  shopName: string;
+}
+
+interface Overview {
+  model: string;
+  summary: SessionSummary;
+}
+
+/**
+ * Claims the code and stores the payload in one statement, so that concurrent requests neither
+ * share a single-use code nor store a payload twice.
+ */
+async function insertSubmission(database: Database, code: string, payload: Payload, hash: Buffer) {
+  const sessionId = payload.session.id;
+  const overview: Overview = {
+    model: payload.deviceProfile.model,
+    summary: summarizeSession(payload),
+  };
+  const isLiveCode = sql`code = ${code} and revoked_at is null and expires_at > now()`;
+  const { rows } = await sql<Receipt>`
+    with claimed_code as (
+      update pairing_codes set session_id = ${sessionId}
+      where ${isLiveCode} and not is_reusable and (session_id is null or session_id = ${sessionId})
+      returning shop_id, code, ticket
+    ), usable_code as (
+      select shop_id, code, ticket from pairing_codes where ${isLiveCode} and is_reusable
+      union all select * from claimed_code
+    )
+    insert into submissions (shop_id, code, ticket, payload_hash, payload, overview)
+    select *, ${hash}, ${JSON.stringify(payload)}, ${JSON.stringify(overview)} from usable_code
+    -- The update changes nothing, and makes a repeated payload return its stored row.
+    on conflict (payload_hash, shop_id) do update set ticket = submissions.ticket
+    returning id as "submissionId", (select name from shops where shops.id = shop_id) as "shopName"
+  `.execute(database);
+  return rows[0];
+}
+
+function findReceipt(database: Database, code: string, hash: Buffer) {
+  return database
+    .selectFrom('submissions')
+    .innerJoin('shops', 'shops.id', 'shop_id')
+    .select(['submissions.id as submissionId', 'shops.name as shopName'])
+    .where('payload_hash', '=', hash)
+    .where('code', '=', code)
+    .executeTakeFirst();
+}
+
+/**
+ * Resolves to undefined when the code cannot be used. The retry of a stored request succeeds even
+ * if its code has expired or been revoked since.
+ */
+export async function storeSubmission(
+  database: Database,
+  code: string,
+  payload: Payload
+): Promise<Receipt | undefined> {
+  const hash = createHash('sha256').update(stringifySorted(payload)).digest();
+  const receipt = await insertSubmission(database, code, payload, hash);
+  return receipt ?? findReceipt(database, code, hash);
+}
+
+export async function listSubmissions(database: Database, shopId: string, cursor: string) {
+  const rows = await database
+    .selectFrom('submissions')
+    .select(['id', 'sequence_number', 'ticket', 'overview', 'received_at'])
+    .where('shop_id', '=', shopId)
+    .where('sequence_number', '<', cursor)
+    .orderBy('sequence_number', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return createPage(rows.map(row => ({ ...row, overview: JSON.parse(row.overview) as Overview })));
+}
+
+export type SubmissionRow = Awaited<ReturnType<typeof listSubmissions>>['rows'][number];
+
+export async function findSubmission(database: Database, shopId: string, id: string) {
+  const row = await database
+    .selectFrom('submissions')
+    .select(['id', 'ticket', 'payload', 'received_at'])
+    .where('shop_id', '=', shopId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row === undefined ? undefined : { ...row, payload: JSON.parse(row.payload) as Payload };
+}
+
+export type Submission = NonNullable<Awaited<ReturnType<typeof findSubmission>>>;
+
+export async function deleteSubmission(database: Database, shopId: string, id: string) {
+  await database
+    .deleteFrom('submissions')
+    .where('shop_id', '=', shopId)
+    .where('id', '=', id)
+    .execute();
+}

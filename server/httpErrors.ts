@@ -1,0 +1,46 @@
+import { describeValidationError, MAX_MESSAGE_BYTES } from '@probewise/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+
+import { isDatabaseReachable, type Database } from './database/connection';
+
+/** PostgreSQL's error classes for connection failure, lack of resources and shutdown. */
+const OUTAGE_ERROR_CODE = /^(08|53|57)/;
+
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+    readonly headers: Record<string, number> = {}
+  ) {
+    super(message);
+  }
+}
+
+async function classifyError(database: Database, error: FastifyError): Promise<HttpError> {
+  if (error instanceof HttpError) return error;
+  if (error instanceof ZodError) return new HttpError(400, describeValidationError(error));
+
+  const { statusCode = 500, message, code } = error;
+  if (statusCode === 413)
+    return new HttpError(413, `The request body is over ${MAX_MESSAGE_BYTES} bytes.`);
+  if (statusCode < 500) return new HttpError(statusCode, message);
+  if (OUTAGE_ERROR_CODE.test(code) || !(await isDatabaseReachable(database))) {
+    return new HttpError(503, 'The database is unavailable. Try again in a moment.');
+  }
+  return new HttpError(500, 'The server failed to handle the request.');
+}
+
+export function createErrorHandler(
+  database: Database,
+  sendError: (reply: FastifyReply, error: HttpError) => FastifyReply
+) {
+  return async (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const httpError = await classifyError(database, error);
+    if (httpError.statusCode >= 500) {
+      // A database error's other fields can quote a code or a note.
+      request.log.error({ errorCode: error.code, stack: error.stack }, 'request failed');
+    }
+    return sendError(reply.code(httpError.statusCode).headers(httpError.headers), httpError);
+  };
+}
