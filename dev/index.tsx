@@ -1,4 +1,5 @@
 import { PERMISSION_KINDS } from '@/services/permissions/permissionService';
+import { createShopGateway } from '@/services/shop/createShopGateway';
 import { createAppRuntime } from '@/store/appRuntime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
@@ -23,6 +24,9 @@ const absentPermissions =
 for (const kind of PERMISSION_KINDS) {
   if (!absentPermissions.includes(kind)) simulator.phone.permissions[kind] = 'undetermined';
 }
+
+const shopUrl = query.get('shopUrl') ?? process.env.EXPO_PUBLIC_DEV_SHOP_URL ?? '';
+if (shopUrl !== '') simulator.services.shopGateway = createShopGateway(shopUrl);
 
 const runtime = createAppRuntime(simulator.services);
 attachSimulatedUser(simulator, runtime.runnerChannel, 'gestures');

@@ -12,7 +12,8 @@ interface PreviewPanelProps {
 }
 
 /** The controls beside the phone in a desktop browser. */
-export function PreviewPanel({ deviceId, simulator: { phone } }: PreviewPanelProps) {
+export function PreviewPanel({ deviceId, simulator }: PreviewPanelProps) {
+  const { phone } = simulator;
   const activities = useSyncExternalStore(phone.subscribeToActivities, () =>
     phone.listActivities().join(' · ')
   );
@@ -35,6 +36,15 @@ export function PreviewPanel({ deviceId, simulator: { phone } }: PreviewPanelPro
             </option>
           ))}
         </select>
+      </label>
+      <h3>Surroundings</h3>
+      <label>
+        <input
+          type="checkbox"
+          defaultChecked
+          onChange={event => simulator.connectivity.setOnline(event.target.checked)}
+        />
+        Online
       </label>
       <h3>What the phone is doing</h3>
       <output>{activities === '' ? 'Idle' : activities}</output>

@@ -56,7 +56,7 @@ export function TransferCard({ transfer }: TransferCardProps) {
     code === undefined ? t('shop.transfer.byCable') : t('shop.transfer.byCode', { code });
   const canRetry = status === 'failed' && code !== undefined && lastError !== 'invalid_code';
   return (
-    <ActionPanel {...STATUS_ICONS[status]} title={title} message={`${route} · ${message}`}>
+    <ActionPanel {...STATUS_ICONS[status]} title={title} message={`${route}\n${message}`}>
       {status === 'queued' && (
         <Button
           variant="secondary"

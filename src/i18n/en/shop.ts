@@ -12,6 +12,7 @@ export const shop = {
   notSetUpMessage:
     'This copy of Probewise has no shop server. You can still plug in at a shop’s station, or export the report.',
   send: 'Agree and send',
+  done: 'Done',
   consent: {
     title: 'What will be sent',
     results: 'This checkup',

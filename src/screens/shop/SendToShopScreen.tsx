@@ -27,7 +27,7 @@ import { queueTransfer } from '@/store/thunks/transferQueue';
 
 import type { ScreenProps } from '../routes';
 
-export function SendToShopScreen({ route }: ScreenProps<'SendToShop'>) {
+export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sessionId } = route.params;
@@ -35,6 +35,7 @@ export function SendToShopScreen({ route }: ScreenProps<'SendToShop'>) {
   const record = useAppSelector(state => selectRecord(state, sessionId));
   const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId));
   const [code, setCode] = useState('');
+  const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<PairingCodeProblem | null>(null);
 
   const handleCodeChange = (text: string) => {
@@ -48,19 +49,25 @@ export function SendToShopScreen({ route }: ScreenProps<'SendToShop'>) {
     setProblem(finalProblem);
     if (finalProblem !== null) return;
     Keyboard.dismiss();
+    setSubmittedCode(code);
     await dispatch(queueTransfer(agreedRecord, code));
   });
   if (record === undefined) return null;
 
   const isSending = sending.isRunning || transfers.some(({ status }) => status === 'sending');
+  const isHandedOver =
+    code === submittedCode &&
+    transfers.some(transfer => transfer.code === code && transfer.status !== 'failed');
+  const mainButton =
+    isHandedOver && !isSending ? (
+      <Button label={t('shop.done')} onPress={() => navigation.goBack()} />
+    ) : (
+      <Button label={t('shop.send')} isBusy={isSending} onPress={() => sending.start(record)} />
+    );
   return (
     <Screen
       header={<ScreenHeader title={t('shop.title')} />}
-      footer={
-        hasServer ? (
-          <Button label={t('shop.send')} isBusy={isSending} onPress={() => sending.start(record)} />
-        ) : null
-      }
+      footer={hasServer ? mainButton : null}
       contentKey={transfers[0]?.id}
     >
       {transfers.map(transfer => (

@@ -1,0 +1,5 @@
+import { startDevServer } from '../shop/startDevServer';
+
+import { runCommand } from './runCommand';
+
+runCommand(startDevServer);
