@@ -2,15 +2,133 @@ import type { AreaTexts } from '../areaTexts';
 
 export const connectivityTexts = {
   tests: {
-    wifi: { name: 'Wi-Fi', description: '', passed: '' },
-    cellular_network: { name: 'Mobile network', description: '', passed: '' },
-    cellular_call: { name: 'Phone call', description: '', passed: '' },
-    bluetooth: { name: 'Bluetooth', description: '', passed: '' },
-    gps: { name: 'GPS', description: '', passed: '' },
-    nfc: { name: 'NFC', description: '', passed: '' },
-    charging_wired: { name: 'Cable charging', description: '', passed: '' },
-    charging_wireless: { name: 'Wireless charging', description: '', passed: '' },
+    wifi: {
+      name: 'Wi-Fi',
+      description: 'Must be joined to a network',
+      passed: 'Joined to a network',
+      limitation: 'Speed, range and internet access were not tested.',
+      affects: 'Getting online without mobile data.',
+    },
+    cellular_network: {
+      name: 'Mobile network',
+      description: 'Must be registered on a mobile network',
+      passed: 'Registered on a network',
+      limitation: 'The device may still be locked to one carrier.',
+      affects: 'Calls, texts and mobile data.',
+    },
+    cellular_call: {
+      name: 'Phone call',
+      description: 'You make a short call to any number',
+      passedManually: 'A call connected',
+      failedManually: 'A call did not connect',
+      affects: 'Making and taking phone calls.',
+    },
+    bluetooth: {
+      name: 'Bluetooth',
+      description: 'Must power on',
+      passed: 'On; antenna not tested',
+      timedOut: 'Bluetooth never finished starting',
+      limitation: 'The chip powers on. The antenna was not tested.',
+      affects: 'Wireless headphones, watches and cars.',
+    },
+    gps: {
+      name: 'GPS',
+      description: 'Must find an accurate position in 30 seconds',
+      passed: 'Found a position within {{gpsAccuracyM}} m',
+      timedOut: 'No accurate position in 30 seconds outdoors',
+      affects: 'Navigation, and tracking runs and rides.',
+    },
+    nfc: {
+      name: 'NFC',
+      description: 'The chip for contactless payment must be on',
+      passed: 'On; antenna not tested',
+      limitation: 'The chip is available and switched on. The antenna was not tested.',
+      affects: 'Contactless payments, travel cards and tags.',
+    },
+    charging_wired: {
+      name: 'Cable charging',
+      description: 'Power must arrive when you connect a cable',
+      passed: 'Power arrived through the cable',
+      timedOut: 'No power arrived through the cable',
+      limitation: 'Charging speed and data through the port were not tested.',
+      affects: 'Charging with a cable. Lint in the port or a faulty cable looks the same.',
+    },
+    charging_wireless: {
+      name: 'Wireless charging',
+      description: 'Power must arrive on a charging pad',
+      passed: 'Power arrived from the pad',
+      failedManually: 'No power arrived from the pad',
+      timedOut: 'No power arrived from the pad',
+      limitation: 'Charging speed was not tested.',
+      affects: 'Charging on a pad. A thick case or a phone placed off centre looks the same.',
+    },
   },
-  reasons: {},
-  measurements: {},
+  reasons: {
+    wifi_not_joined: {
+      summary: 'Not joined to a Wi-Fi network',
+      advice: 'Switch on Wi-Fi and join any network. It doesn’t need internet access.',
+    },
+    sim_absent: {
+      summary: 'No SIM',
+      advice: 'Put in an active SIM, or skip this test.',
+      failLabel: 'A SIM is in',
+    },
+    sim_locked: {
+      summary: 'The SIM is locked',
+      advice: 'Enter its PIN. If the device is locked to a carrier, use a SIM from that carrier.',
+    },
+    cellular_no_service: {
+      summary: 'No mobile service',
+      advice: 'Turn off airplane mode, and move to a place with signal.',
+    },
+    sim_or_service_missing: {
+      summary: 'No SIM or no service',
+      advice: 'Is an active SIM in? If so, turn off airplane mode and move to a place with signal.',
+    },
+    call_unavailable: {
+      summary: 'No SIM or credit for a call',
+      advice: 'Run this test again with a SIM that can make calls.',
+    },
+    bluetooth_off: {
+      summary: 'Bluetooth is off',
+      advice: 'Switch it on in Settings and come back.',
+    },
+    nfc_off: { summary: 'NFC is off', advice: 'Switch it on in Settings and come back.' },
+    location_off: { summary: 'Location is off', advice: 'Switch it on in Settings and come back.' },
+    location_approximate: {
+      summary: 'Precise location is needed',
+      advice:
+        'An approximate position doesn’t use GPS. Allow precise location for Probewise in Settings.',
+    },
+    gps_no_fix: {
+      summary: 'No satellite position here',
+      advice:
+        'Buildings block satellites, so try outdoors. Without internet, a first position can take several minutes.',
+      skipLabel: 'I’m indoors',
+      failLabel: 'It fails outdoors',
+    },
+    gps_mocked: {
+      summary: 'An app is faking the location',
+      advice: 'Turn off the mock location app in Developer options, then try again.',
+    },
+    charger_missing: {
+      summary: 'No charger at hand',
+      advice: 'Run this test again when you have one.',
+    },
+    charging_coil_unknown: {
+      summary: 'No power from the pad',
+      advice:
+        'Many phones have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
+      failLabel: 'It should work',
+    },
+  },
+  measurements: {
+    isWifiJoined: { label: 'Joined to a network' },
+    isCellularRegistered: { label: 'Registered on a network' },
+    simState: { label: 'SIM', options: { ready: 'Ready', unknown: 'Not shown to apps' } },
+    isRadioOn: { label: 'Switched on' },
+    gpsAccuracyM: { label: 'Accuracy', value: '± {{value}} m', limit: 'Within 20 m' },
+    visibleSatelliteCount: { label: 'Satellites heard' },
+    usedSatelliteCount: { label: 'Satellites used', limit: 'At least 4' },
+  },
 } as const satisfies AreaTexts;

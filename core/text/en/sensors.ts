@@ -1,16 +1,182 @@
 import type { AreaTexts } from '../areaTexts';
 
+const NO_READINGS = 'The sensor gave no readings';
+
 export const sensorsTexts = {
   tests: {
-    biometrics: { name: 'Face or fingerprint unlock', description: '', passed: '' },
-    accelerometer: { name: 'Accelerometer', description: '', passed: '' },
-    gyroscope: { name: 'Gyroscope', description: '', passed: '' },
-    compass: { name: 'Compass', description: '', passed: '' },
-    proximity: { name: 'Proximity sensor', description: '', passed: '' },
-    ambient_light: { name: 'Light sensor', description: '', passed: '' },
-    barometer: { name: 'Barometer', description: '', passed: '' },
-    ultra_wideband: { name: 'Ultra-wideband', description: '', passed: '' },
+    biometrics: {
+      name: 'Face or fingerprint unlock',
+      description: 'The system must recognise you, without a passcode',
+      passed: 'Recognised without a passcode',
+      limitation: 'If a face or finger was added for this test, remove it in Settings.',
+      affects: 'Unlocking, signing in and paying without a passcode.',
+    },
+    accelerometer: {
+      name: 'Accelerometer',
+      description: 'Measures gravity while the device is still',
+      passed: 'Measured gravity as {{gravityG}} g',
+      timedOut: NO_READINGS,
+      affects: 'Screen rotation, step counting and games.',
+    },
+    gyroscope: {
+      name: 'Gyroscope',
+      description: 'Must follow a turn of the device',
+      passed: 'Followed a turn of {{gyroscopeTurnDeg}}°',
+      timedOut: NO_READINGS,
+      affects: 'Steady video, panoramas, games and augmented reality.',
+    },
+    compass: {
+      name: 'Compass',
+      description: 'The heading must change as the device turns',
+      passed: 'The heading changed by {{compassTurnDeg}}°',
+      timedOut: NO_READINGS,
+      limitation: 'The test shows that the heading moves, not that it points exactly north.',
+      affects: 'The direction you face in maps.',
+    },
+    proximity: {
+      name: 'Proximity sensor',
+      description: 'Must notice a hand near the top of the screen',
+      passed: 'Noticed a hand come and go',
+      passedManually: 'The screen was seen to go dark in a call',
+      failedManually: 'Did not react to being covered',
+      affects: 'The screen stays on against your ear in calls, or stays dark after them.',
+    },
+    ambient_light: {
+      name: 'Light sensor',
+      description: 'Must notice when it is covered',
+      passed: 'Fell from {{brightestLux}} to {{darkestLux}} lux when covered',
+      passedManually: 'The brightness was seen to follow the light',
+      failedManually: 'The brightness did not follow the light',
+      affects: 'Automatic screen brightness.',
+    },
+    barometer: {
+      name: 'Barometer',
+      description: 'Reads the air pressure',
+      passed: 'Air pressure is {{pressureHpa}} hPa',
+      timedOut: NO_READINGS,
+      affects: 'Altitude, and counting the floors you climb.',
+    },
+    ultra_wideband: {
+      name: 'Ultra-wideband',
+      description: 'Checks that the chip for precise finding answers',
+      passed: 'Chip answers; ranging not tested',
+      limitation: 'Measuring a distance needs a second device, and was not tested.',
+      affects: 'Precise finding of tags, and digital car keys.',
+    },
   },
-  reasons: {},
-  measurements: {},
+  reasons: {
+    accelerometer_stuck: {
+      summary: 'Its readings never change',
+      advice: 'If the device was lying on a table, hold it in your hand and try again.',
+    },
+    accelerometer_erratic: {
+      summary: 'Its readings jump while the device is still',
+      advice: 'A working sensor gives a steady reading at rest.',
+    },
+    gravity_out_of_range: {
+      summary: 'Measured gravity as {{gravityG}} g',
+      advice: 'A device at rest should read close to 1 g.',
+    },
+    device_moving: {
+      summary: 'The device seems to be moving',
+      advice: 'Put it down on a table, then try again.',
+      failLabel: 'It was still',
+    },
+    tilt_needed: {
+      summary: 'Too little movement to tell',
+      advice: 'Hold the device in your hand, a little tilted, and try again.',
+      failLabel: 'I was holding it',
+    },
+    pressure_out_of_range: {
+      summary: 'Measured air pressure as {{pressureHpa}} hPa',
+      advice: 'No inhabited place has that air pressure.',
+    },
+    uwb_off: {
+      summary: 'Ultra-wideband is off',
+      advice:
+        'Turn off airplane mode and allow ultra-wideband in Settings. Some countries disable it; skip the test there.',
+    },
+    uwb_session_failed: {
+      summary: 'The chip did not answer',
+      advice: 'The system reported an error on every attempt.',
+    },
+    turn_not_detected: {
+      summary: 'Not enough turning was detected',
+      advice: 'Try again, and turn the device a full circle, flat like a plate.',
+      failLabel: 'I did turn it',
+    },
+    gyroscope_unresponsive: {
+      summary: 'Did not follow the turn',
+      advice: 'The device was turned, but the gyroscope did not measure it.',
+    },
+    compass_unresponsive: {
+      summary: 'The heading did not follow the turn',
+      advice: 'If the device has a magnetic case, take it off and try again.',
+    },
+    magnetic_interference: {
+      summary: 'A magnet may be in the way',
+      advice:
+        'Take off the case and step away from metal. Wave the device in a figure of eight, then try again.',
+      failLabel: 'I did all that',
+    },
+    room_too_dark: {
+      summary: 'Too dark to test the light sensor',
+      advice: 'Face a lamp or a window, then try again.',
+      failLabel: 'It’s bright here',
+    },
+    light_sensor_dark: {
+      summary: 'Reads darkness in a bright place',
+      advice: 'The sensor is broken, or a screen protector covers it.',
+    },
+    biometrics_not_enrolled: {
+      summary: 'No face or fingerprint is set up',
+      advice:
+        'Add yours in Settings and come back. Remove it after the test if the device isn’t yours.',
+    },
+    biometrics_cancelled: {
+      summary: 'The scan was cancelled',
+      advice: 'Try again with the face or finger that is set up on this device.',
+    },
+    biometrics_rejected: {
+      summary: 'Not recognised',
+      advice:
+        'Only a face or finger that is set up on this device can match. Ask its owner to try.',
+    },
+    biometrics_locked_out: {
+      summary: 'Locked after too many attempts',
+      advice: 'Lock the device and unlock it with its passcode, then try again.',
+    },
+    biometrics_unavailable: {
+      summary: 'The sensor is not available',
+      advice: 'Check in Settings that face or fingerprint unlock is switched on.',
+    },
+    face_id_denied: {
+      summary: 'Permission needed',
+      advice:
+        'Allow Face ID for Probewise in Settings. If Settings says that Face ID is not available, it is broken.',
+    },
+  },
+  measurements: {
+    gravityG: { label: 'Gravity at rest', value: '{{value}} g', limit: '0.8 to 1.2 g' },
+    changingAxisCount: { label: 'Directions with changing readings', limit: 'All 3' },
+    pressureHpa: { label: 'Air pressure', value: '{{value}} hPa', limit: '300 to 1100 hPa' },
+    isUwbSessionOpened: { label: 'Chip opened a session' },
+    gyroscopeTurnDeg: { label: 'Turn measured', value: '{{value}}°', limit: 'At least 90°' },
+    peakTurnRateDps: { label: 'Fastest turning', value: '{{value}}° a second' },
+    compassTurnDeg: { label: 'Change of heading', value: '{{value}}°', limit: 'At least 90°' },
+    magneticFieldUt: { label: 'Magnetic field at the sensor', value: '{{value}} µT' },
+    hasProximityFlipped: { label: 'Reacted to a hand in the app' },
+    proximitySensorName: { label: 'Sensor' },
+    brightestLux: { label: 'Uncovered', value: '{{value}} lux', limit: 'At least 10 lux' },
+    darkestLux: { label: 'Covered', value: '{{value}} lux', limit: 'At most half as much' },
+    biometricKind: {
+      label: 'Recognised by',
+      options: {
+        face: 'Face',
+        fingerprint: 'Fingerprint',
+        iris: 'Iris',
+        several: 'Face or fingerprint',
+      },
+    },
+  },
 } as const satisfies AreaTexts;

@@ -1,19 +1,37 @@
-import type { HardwareServices } from '@/services/hardware/hardwareServices';
+import type { HardwareServices, SettingsPage } from '@/services/hardware/hardwareServices';
 
-import type { UserScript } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
+
+import { createFakeBattery } from './createFakeBattery';
+import { createFakeButtons } from './createFakeButtons';
+import { createFakeVibrator } from './createFakeVibrator';
 
 export function createFakeHardware(phone: SimulatedPhone) {
   const totalBytes = phone.spec.totalStorageBytes;
-  const state = { freeBytes: Math.round(totalBytes * 0.556), batteryLevel: 0.78 };
+  const state = {
+    freeBytes: Math.round(totalBytes * 0.556),
+    openedSettingsPage: null as SettingsPage | null,
+  };
+  const battery = createFakeBattery(phone);
+  const buttons = createFakeButtons(phone);
+  const vibrator = createFakeVibrator(phone);
+
   const services: HardwareServices = {
     disk: {
       getSpace: () => ({ totalBytes, freeBytes: state.freeBytes }),
       writeAndReadBack: content =>
-        Promise.resolve(phone.isWorking('storage') ? content : content.slice(1)),
+        content.length > state.freeBytes
+          ? Promise.reject(new Error('ENOSPC: no space left on device'))
+          : Promise.resolve(phone.isWorking('storage') ? content : content.slice(1)),
     },
-    battery: { getLevel: () => Promise.resolve(state.batteryLevel) },
+    battery: battery.service,
+    vibrator: vibrator.service,
+    subscribeToScreenLock: buttons.subscribeToScreenLock,
+    openSystemSettings: page => {
+      state.openedSettingsPage = page;
+      return Promise.resolve();
+    },
   };
-  const userScripts: UserScript[] = [];
-  return { services, userScripts, state };
+  const userScripts = [battery.userScript, buttons.userScript, vibrator.userScript];
+  return { services, userScripts, state, battery: battery.state, buttons: buttons.state };
 }

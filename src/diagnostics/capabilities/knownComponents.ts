@@ -1,7 +1,7 @@
 import type { ComponentKey } from '@probewise/core';
 
 import { findAppleModel } from '@/config/appleModels';
-import type { DeviceService } from '@/services/device/deviceService';
+import type { DeviceInfo, DeviceService } from '@/services/device/deviceService';
 
 /** True or false where the model is known to have or to lack a component. */
 export type KnownComponents = Partial<Record<ComponentKey, boolean>>;
@@ -26,6 +26,15 @@ const COMPONENTS_BY_ANDROID_FEATURE: Record<string, ComponentKey> = {
   'android.hardware.wifi': 'wifi',
 };
 
+/** Components without a probe, which an Android device lacks unless it declares their feature. */
+const UNDECLARED_ANDROID_COMPONENTS: KnownComponents = {
+  bluetooth: false,
+  button_camera: false,
+  button_mute: false,
+  gps: false,
+  wifi: false,
+};
+
 /** Every iPhone and iPad in the model table has these. */
 const COMMON_APPLE_COMPONENTS: KnownComponents = {
   accelerometer: true,
@@ -36,11 +45,30 @@ const COMMON_APPLE_COMPONENTS: KnownComponents = {
   gyroscope: true,
 };
 
-export async function readKnownComponents(device: DeviceService): Promise<KnownComponents> {
-  const appleModel = findAppleModel(device.info.modelId);
-  if (appleModel !== null) return { ...COMMON_APPLE_COMPONENTS, ...appleModel.hardware };
+function listAppleComponents({ modelId, isTablet }: DeviceInfo): KnownComponents {
+  // No API lists these, so a model that is not in the table gets those of its product line.
+  const productLineComponents = {
+    button_camera: false,
+    button_mute: !isTablet,
+    charging_wireless: !isTablet,
+  };
+  const hardware = findAppleModel(modelId)?.hardware;
+  if (hardware === undefined) return productLineComponents;
 
-  const knownComponents: KnownComponents = {};
+  // No model with Camera Control has a ring switch.
+  const hasRingSwitch = !isTablet && hardware.button_camera !== true;
+  return {
+    ...productLineComponents,
+    ...COMMON_APPLE_COMPONENTS,
+    ...hardware,
+    button_mute: hasRingSwitch || hardware.action_button === true,
+  };
+}
+
+export async function readKnownComponents(device: DeviceService): Promise<KnownComponents> {
+  if (device.info.platform === 'ios') return listAppleComponents(device.info);
+
+  const knownComponents: KnownComponents = { ...UNDECLARED_ANDROID_COMPONENTS };
   for (const feature of await device.listFeatures()) {
     const component = COMPONENTS_BY_ANDROID_FEATURE[feature];
     if (component !== undefined) knownComponents[component] = true;

@@ -1,1 +1,51 @@
-export const sensors = {} as const;
+export const sensors = {
+  biometrics: {
+    instruction: 'Use a face or finger that is set up on this device.',
+    systemPrompt: 'Test the sensor',
+    drawing: 'Scanner',
+    hints: {
+      face: 'Look at the screen',
+      iris: 'Look at the screen',
+      fingerprint: 'Touch the sensor',
+      several: 'Touch the sensor or look at the screen',
+    },
+    matched: 'Recognised',
+    reminder: {
+      title: 'Added your face or finger for this test?',
+      message: 'Remove it now if the device isn’t yours, or you can still unlock it.',
+    },
+  },
+  turn: {
+    title: 'Gyroscope and compass',
+    instruction: 'Hold the device flat and turn it like a plate.',
+    drawing: 'A dial that turns with the device',
+    start: 'Start turning, either way',
+    keepTurning: 'Keep turning',
+    done: 'That’s enough',
+    angle: '{{degrees}}°',
+    target: 'of {{degrees}}°',
+  },
+  cover: {
+    title: 'Proximity and light',
+    instruction: 'Cover the top of the screen with your hand, then lift it.',
+    drawing: 'The sensors at the top of the screen',
+    coverHint: 'Cover the top of the screen',
+    liftHint: 'Now lift your hand',
+    done: 'Your hand was noticed',
+    proximity: 'Proximity',
+    near: 'Near',
+    far: 'Clear',
+    light: 'Light',
+    lux: 'lux',
+    pass: 'Yes, it does',
+    fail: 'No, it doesn’t',
+    proximityPrompt: {
+      question: 'In a call, does the screen go dark at your ear and light up again?',
+      hint: 'Some sensors work only during calls. Try one, with the case off.',
+    },
+    lightPrompt: {
+      question: 'Does the screen brightness follow the light?',
+      hint: 'Auto-Brightness must be on. Cover the top edge, then hold it to a bright light.',
+    },
+  },
+} as const;

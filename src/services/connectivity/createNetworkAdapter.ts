@@ -2,13 +2,14 @@ import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 
 import type { NetworkService } from './connectivityServices';
 
-const UNASSIGNED_ADDRESS = '0.0.0.0';
+/** No address, or a link-local one, which the device gives itself. */
+const UNASSIGNED_ADDRESS_PATTERN = /^(0\.0\.0\.0$|169\.254\.)/;
 
 /** For a named interface, `isConnected` still describes the default one; only `details` differ. */
 async function hasWifiAddress(): Promise<boolean> {
   const { details } = await NetInfo.fetch('wifi');
   const address = details !== null && 'ipAddress' in details ? details.ipAddress : null;
-  return typeof address === 'string' && address !== UNASSIGNED_ADDRESS;
+  return typeof address === 'string' && !UNASSIGNED_ADDRESS_PATTERN.test(address);
 }
 
 export function createNetworkAdapter(): NetworkService {
@@ -18,8 +19,7 @@ export function createNetworkAdapter(): NetworkService {
     isOnline: async () => (await NetInfo.fetch()).isConnected === true,
     subscribeToOnline: listener =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected === true)),
-    // iOS sends no change events in the background, so the cached state can be out of date.
     isWifiJoined: async () =>
-      (await NetInfo.refresh()).type === NetInfoStateType.wifi || hasWifiAddress(),
+      (await NetInfo.fetch()).type === NetInfoStateType.wifi || hasWifiAddress(),
   };
 }

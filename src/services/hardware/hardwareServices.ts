@@ -1,3 +1,5 @@
+import type { Subscribe } from '@/utils/emitter';
+
 export interface DiskSpace {
   totalBytes: number;
   freeBytes: number;
@@ -10,12 +12,54 @@ export interface DiskService {
   writeAndReadBack: (content: string) => Promise<string>;
 }
 
+/** `paused` is connected to power without charging, as under a charge limit. */
+export type ChargeState = 'unknown' | 'unplugged' | 'charging' | 'full' | 'paused';
+export type PowerSource = 'none' | 'cable' | 'wireless' | 'other';
+
+export interface PowerStatus {
+  chargeState: ChargeState;
+  /** Null on iOS, which does not tell. */
+  source: PowerSource | null;
+}
+
+export type BatteryHealth = 'good' | 'overheated' | 'cold' | 'dead' | 'overvoltage' | 'failed';
+
+/** A field is null where the system does not report it; on iOS both are. */
+export interface BatteryCondition {
+  health: BatteryHealth | null;
+  cycleCount: number | null;
+}
+
 export interface BatteryService {
   /** 0 to 1. Null when the system does not report it. */
   getLevel: () => Promise<number | null>;
+  getPowerStatus: () => Promise<PowerStatus>;
+  getCondition: () => Promise<BatteryCondition>;
+  isLowPowerMode: () => Promise<boolean>;
 }
+
+/** A `tap` is one haptic impact; a `buzz` runs the motor at full strength. */
+export type VibrationPulse = 'tap' | 'buzz';
+
+/** iOS fixes the length of a buzz at this value. */
+export const BUZZ_DURATION_MS = 400;
+
+export interface VibratorService {
+  isAvailable: () => Promise<boolean>;
+  /** Resolves when the pulse has been requested, whether or not the motor moves. */
+  startPulse: (pulse: VibrationPulse) => Promise<void>;
+  stopPulse: () => void;
+}
+
+export type SettingsPage =
+  'wifi' | 'mobileNetwork' | 'bluetooth' | 'nfc' | 'location' | 'security' | 'main';
 
 export interface HardwareServices {
   disk: DiskService;
   battery: BatteryService;
+  vibrator: VibratorService;
+  /** The screen went off (Android), or the device locked with a passcode set (iOS). */
+  subscribeToScreenLock: Subscribe<void>;
+  /** iOS lets an app open only its own page, whatever `page` is. */
+  openSystemSettings: (page: SettingsPage) => Promise<void>;
 }

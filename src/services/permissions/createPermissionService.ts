@@ -3,13 +3,24 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import { Camera } from 'expo-camera';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Pedometer } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { DeviceHardware } from '../../../modules/device-hardware';
 
 import type { Permission, PermissionService } from './permissionService';
 
 const ALWAYS_GRANTED: Permission = {
   getStatus: () => Promise.resolve('granted'),
   requestAccess: () => Promise.resolve(true),
+};
+
+const UWB_PERMISSION = 'android.permission.UWB_RANGING';
+
+/** Android does not say whether it will show the dialog again; a request then fails at once. */
+const ANDROID_NEARBY_DEVICES: Permission = {
+  getStatus: async () =>
+    (await PermissionsAndroid.check(UWB_PERMISSION)) ? 'granted' : 'undetermined',
+  requestAccess: async () => (await PermissionsAndroid.request(UWB_PERMISSION)) === 'granted',
 };
 
 function adaptExpoPermission(
@@ -27,6 +38,7 @@ function adaptExpoPermission(
 }
 
 export function createPermissionService(): PermissionService {
+  const isIos = Platform.OS === 'ios';
   return {
     camera: adaptExpoPermission(
       Camera.getCameraPermissionsAsync,
@@ -35,11 +47,17 @@ export function createPermissionService(): PermissionService {
     microphone: adaptExpoPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
     location: adaptExpoPermission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
     // Barometer's own permission calls always answer "granted"; Pedometer's reach Core Motion.
-    motion:
-      Platform.OS === 'ios'
-        ? adaptExpoPermission(Pedometer.getPermissionsAsync, Pedometer.requestPermissionsAsync)
-        : ALWAYS_GRANTED,
-    bluetooth: ALWAYS_GRANTED,
-    nearbyDevices: ALWAYS_GRANTED,
+    motion: isIos
+      ? adaptExpoPermission(Pedometer.getPermissionsAsync, Pedometer.requestPermissionsAsync)
+      : ALWAYS_GRANTED,
+    // Android reads the adapter's power state without a runtime permission.
+    bluetooth: isIos
+      ? adaptExpoPermission(
+          () => DeviceHardware.getBluetoothPermission(),
+          () => DeviceHardware.requestBluetoothPermission()
+        )
+      : ALWAYS_GRANTED,
+    // iOS asks only when a session starts ranging, which the test never does.
+    nearbyDevices: isIos ? ALWAYS_GRANTED : ANDROID_NEARBY_DEVICES,
   };
 }

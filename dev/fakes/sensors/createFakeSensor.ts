@@ -1,0 +1,36 @@
+import type { Sensor } from '@/services/sensors/sensorsServices';
+import type { ComponentKey } from '@probewise/core';
+
+import type { SimulatedPhone } from '../SimulatedPhone';
+
+interface FakeSensorOptions<Reading> {
+  component: ComponentKey;
+  getIntervalMs: () => number;
+  readSensor: () => Reading;
+  /** Drops a reading that equals the previous one. */
+  isOnChange?: boolean;
+}
+
+/** A sensor that samples on a timer while it has a listener. An absent one stays silent. */
+export function createFakeSensor<Reading>(
+  phone: SimulatedPhone,
+  { component, getIntervalMs, readSensor, isOnChange = false }: FakeSensorOptions<Reading>
+): Sensor<Reading> {
+  return {
+    isAvailable: () => Promise.resolve(phone.components.has(component)),
+    subscribeToReadings: listener => {
+      let previousReading: Reading | undefined;
+      const stopActivity = phone.startActivity('Reading sensors');
+      const timer = setInterval(() => {
+        const reading = readSensor();
+        if (!phone.components.has(component) || (isOnChange && reading === previousReading)) return;
+        previousReading = reading;
+        listener(reading);
+      }, getIntervalMs());
+      return () => {
+        clearInterval(timer);
+        stopActivity();
+      };
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { Circle, G, Path } from 'react-native-svg';
+
+import type { CallInput, CallProgress } from '@/diagnostics/connectivity/callStep';
+import { colors } from '@/theme';
+
+import { Button } from '../common/Button';
+import { WrappingRow } from '../common/WrappingRow';
+import { DrawingLayer } from '../drawing/DrawingLayer';
+import { DrawingStage } from '../drawing/DrawingStage';
+import { PhoneOutline } from '../drawing/PhoneOutline';
+import { PulseRing } from '../drawing/PulseRing';
+import { PromptPanel } from '../runner/PromptPanel';
+import type { StepViewProps } from '../runner/stepPresentation';
+
+import { PhoneNumberField } from './PhoneNumberField';
+
+type CallProps = StepViewProps<CallProgress, CallInput>;
+
+const HANDSET_PATH = 'M-11-13l6-1l4 9l-4 3q3 6 8 8l3-4l9 4l-1 6q-2 4-9 2q-15-5-19-19q-1-6 3-8z';
+const MAST_TOP = { x: 68, y: -30 };
+const MAST_PATH = 'M46 72L68-22L90 72M60 14h16l-23 28h30L46 72';
+const MAST_WAVES_PATH = 'M56-41q-8 11 0 22M47-49q-14 19 0 38M80-41q8 11 0 22M89-49q14 19 0 38';
+
+export function CallView({ state, progress, sendInput }: CallProps) {
+  const { t } = useTranslation();
+  const isMeasuring = state.phase.kind === 'measuring';
+  const isPlaced = progress?.stage === 'question';
+  const signalColor = isPlaced ? colors.accent : colors.borderStrong;
+  return (
+    <>
+      {/* The field comes first, so that it stays above the keyboard. */}
+      {isMeasuring && progress?.stage === 'dial' && (
+        <PhoneNumberField
+          {...progress}
+          onChange={phoneNumber => sendInput({ type: 'edit', phoneNumber })}
+        />
+      )}
+      <DrawingStage label={t('connectivity.call.drawing')}>
+        <DrawingLayer>
+          <G transform="translate(-64 0) scale(0.76)">
+            <PhoneOutline />
+            <Circle r={26} fill={colors.accent} />
+            <Path d={HANDSET_PATH} fill={colors.onAccent} />
+          </G>
+          <Path
+            d="M-19-12q22-20 48-19"
+            stroke={signalColor}
+            strokeWidth={3}
+            strokeDasharray={[0.1, 8]}
+          />
+          <Path d={MAST_PATH} stroke={colors.textSecondary} />
+          <Path d={MAST_WAVES_PATH} stroke={signalColor} />
+          <Circle cx={MAST_TOP.x} cy={MAST_TOP.y} r={5} fill={signalColor} />
+        </DrawingLayer>
+        {isMeasuring && isPlaced && <PulseRing {...MAST_TOP} radius={46} color="accent" />}
+      </DrawingStage>
+    </>
+  );
+}
+
+export function CallActions({ progress, sendTap }: CallProps) {
+  const { t } = useTranslation();
+  if (progress === null) return null;
+  const noSimButton = (
+    <Button
+      variant="link"
+      label={t('connectivity.call.noSim')}
+      onPress={() => sendTap({ type: 'answer', answer: 'noSim' })}
+    />
+  );
+  if (progress.stage === 'dial') {
+    return (
+      <>
+        <Button
+          icon="call"
+          label={t('connectivity.call.dial')}
+          onPress={() => sendTap({ type: 'dial' })}
+        />
+        {noSimButton}
+      </>
+    );
+  }
+  return (
+    <>
+      <PromptPanel
+        question={t('connectivity.call.question')}
+        hint={t('connectivity.call.hint')}
+        passLabel={t('connectivity.call.pass')}
+        failLabel={t('connectivity.call.fail')}
+        onAnswer={answer =>
+          sendTap({ type: 'answer', answer: answer === 'pass' ? 'connected' : 'notConnected' })
+        }
+      />
+      <WrappingRow>
+        {noSimButton}
+        <Button
+          variant="link"
+          icon="refresh"
+          label={t('connectivity.call.redial')}
+          onPress={() => sendTap({ type: 'redial' })}
+        />
+      </WrappingRow>
+    </>
+  );
+}

@@ -1,0 +1,167 @@
+import { useTranslation } from 'react-i18next';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+
+import { useServices } from '@/contexts/RuntimeContext';
+import {
+  getCharger,
+  type ChargingInput,
+  type ChargingProgress,
+} from '@/diagnostics/connectivity/chargingStep';
+import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
+import { colors, fonts } from '@/theme';
+
+import { Button } from '../common/Button';
+import { DrawingLayer } from '../drawing/DrawingLayer';
+import { DrawingStage } from '../drawing/DrawingStage';
+import { LiveHint } from '../drawing/LiveHint';
+import { PhoneOutline } from '../drawing/PhoneOutline';
+import { CountdownRing } from '../runner/CountdownRing';
+import type { StepViewProps } from '../runner/stepPresentation';
+
+type ChargingProps = StepViewProps<ChargingProgress, ChargingInput>;
+
+const CHARGE_HEIGHT = 54;
+
+/** How far below the port the plug waits, as a percentage of the stage. */
+const PLUG_TRAVEL_PERCENT = 7;
+
+interface BatteryGaugeProps {
+  level: number | null;
+  isPowered: boolean;
+}
+
+function BatteryGauge({ level, isPowered }: BatteryGaugeProps) {
+  const { t } = useTranslation();
+  const height = CHARGE_HEIGHT * (level ?? 0);
+  return (
+    <>
+      <Rect
+        transform="translate(-19 -44)"
+        width={38}
+        height={62}
+        rx={8}
+        stroke={colors.textSecondary}
+      />
+      <Path d="M-6-49h12" stroke={colors.textSecondary} strokeWidth={3} />
+      <Rect
+        transform={`translate(-15 ${14 - height})`}
+        width={30}
+        height={height}
+        rx={4}
+        fill={isPowered ? colors.accent : colors.borderStrong}
+      />
+      {isPowered && (
+        <Path
+          d="M3-22l-11 18h7l-2 13l11-18h-7z"
+          fill={colors.text}
+          stroke={colors.surface}
+          strokeWidth={1.5}
+        />
+      )}
+      {level !== null && (
+        <Text
+          dy={46}
+          textAnchor="middle"
+          fontFamily={fonts.figure}
+          fontSize={20}
+          fill={colors.text}
+        >
+          {t('connectivity.charging.level', { percent: Math.round(100 * level) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function ChargingView({ state, progress }: ChargingProps) {
+  const { t } = useTranslation();
+  const charger = getCharger(state.activeTestKeys);
+  const stage = progress?.charger === charger ? progress.stage : 'connect';
+  const isPowered = stage === 'confirm' || stage === 'done';
+  const waitingColor = stage === 'disconnect' ? colors.border : colors.warning;
+  const chargerColor = isPowered ? colors.accent : waitingColor;
+  const insertion = useAnimatedFraction(stage === 'connect' ? 0 : 1);
+  const plugStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: `${PLUG_TRAVEL_PERCENT * (1 - insertion.get())}%` }],
+  }));
+  const isCountingDown = stage === 'detect' && state.phase.kind === 'measuring';
+
+  return (
+    <>
+      <DrawingStage
+        label={t('connectivity.charging.drawing')}
+        badge={isCountingDown && <CountdownRing state={state} />}
+      >
+        {charger === 'cable' ? (
+          <DrawingLayer key="plug" style={plugStyle}>
+            <Rect
+              transform="translate(-6 53)"
+              width={12}
+              height={12}
+              rx={2}
+              fill={colors.textSecondary}
+            />
+            <Rect transform="translate(-10 63)" width={20} height={22} rx={5} fill={chargerColor} />
+            <Path d="M0 85v14" stroke={chargerColor} strokeWidth={5} />
+          </DrawingLayer>
+        ) : (
+          <DrawingLayer key="pad">
+            <Circle
+              r={104}
+              fill={isPowered ? colors.accentSoft : colors.card}
+              stroke={chargerColor}
+              strokeWidth={3}
+            />
+            <Circle r={90} stroke={colors.border} strokeWidth={1} />
+            <Circle r={64} stroke={chargerColor} strokeDasharray={[0.1, 7]} />
+          </DrawingLayer>
+        )}
+        <DrawingLayer>
+          <G transform={`translate(0 ${charger === 'cable' ? -20 : 0}) scale(0.85)`}>
+            <PhoneOutline />
+            <BatteryGauge level={progress?.batteryLevel ?? null} isPowered={isPowered} />
+          </G>
+        </DrawingLayer>
+      </DrawingStage>
+      <LiveHint
+        state={state}
+        icon={stage === 'disconnect' ? 'flash-off-outline' : 'flash-outline'}
+        text={t(
+          stage === 'detect' || stage === 'done'
+            ? `connectivity.charging.${stage}`
+            : `connectivity.charging.${charger}.${stage}`
+        )}
+        passedText={t('connectivity.charging.done')}
+      />
+    </>
+  );
+}
+
+export function ChargingActions({ progress, sendTap }: ChargingProps) {
+  const { t } = useTranslation();
+  const { platform } = useServices().device.info;
+  if (progress === null) return null;
+  const { charger, stage } = progress;
+  return (
+    <>
+      <Button
+        label={t(`connectivity.charging.${charger}.connected`)}
+        isDisabled={stage !== 'connect' && stage !== 'confirm'}
+        onPress={() => sendTap('connected')}
+      />
+      <Button
+        variant="link"
+        label={t(`connectivity.charging.${charger}.noCharger`)}
+        onPress={() => sendTap('noCharger')}
+      />
+      {charger === 'wireless' && platform === 'android' && (
+        <Button
+          variant="link"
+          label={t('connectivity.charging.noCoil')}
+          onPress={() => sendTap('noCoil')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { G, Line, Path } from 'react-native-svg';
+
+import { useServices } from '@/contexts/RuntimeContext';
+import {
+  BUTTON_TEST_KEYS,
+  getActiveButton,
+  type ButtonTestKey,
+} from '@/diagnostics/hardware/buttonsStep';
+import type { DeviceInfo } from '@/services/device/deviceService';
+import { colors, spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { WrappingRow } from '../common/WrappingRow';
+import { DrawingLayer } from '../drawing/DrawingLayer';
+import { DrawingStage } from '../drawing/DrawingStage';
+import { PHONE_HALF_HEIGHT, PHONE_HALF_WIDTH, PhoneOutline } from '../drawing/PhoneOutline';
+import { PulseRing } from '../drawing/PulseRing';
+import { OUTCOME_ICONS } from '../results/icons';
+import type { StepViewProps } from '../runner/stepPresentation';
+
+const BUTTON_SYMBOLS: Record<ButtonTestKey, string> = {
+  button_volume_up: 'M-20-6h7l9-8v28l-9-8h-7zM6 0h14M13-7v14',
+  button_volume_down: 'M-20-6h7l9-8v28l-9-8h-7zM6 0h14',
+  button_power: 'M0-17v15M-9-11a15 15 0 1 0 18 0',
+  button_mute: 'M-15 9h30l-4-6v-8a11 11 0 0 0-22 0v8zM-4 15h8',
+  button_camera: 'M-18-8h9l3-5h12l3 5h9v22h-36zM-6 2a6 6 0 1 0 12 0a6 6 0 1 0-12 0',
+};
+
+const ACTIVE_ICON = { name: 'radio-button-on', color: 'warning' } as const;
+
+/** `rotation` turns a button on the right edge to face outwards from its own edge. */
+const LEFT_EDGE = { x: -PHONE_HALF_WIDTH - 3, rotation: 180 };
+const RIGHT_EDGE = { x: PHONE_HALF_WIDTH + 3, rotation: 0 };
+const TOP_EDGE = { y: -PHONE_HALF_HEIGHT - 3, rotation: -90 };
+
+function getButtonLayout({ platform, isTablet }: DeviceInfo) {
+  const iphoneLayout = {
+    button_mute: { ...LEFT_EDGE, y: -62, length: 7 },
+    button_volume_up: { ...LEFT_EDGE, y: -40, length: 15 },
+    button_volume_down: { ...LEFT_EDGE, y: -17, length: 15 },
+    button_power: { ...RIGHT_EDGE, y: -30, length: 26 },
+    button_camera: { ...RIGHT_EDGE, y: 40, length: 18 },
+  };
+  if (platform === 'ios' && !isTablet) return iphoneLayout;
+  return {
+    ...iphoneLayout,
+    button_volume_up: { ...RIGHT_EDGE, y: -58, length: 15 },
+    button_volume_down: { ...RIGHT_EDGE, y: -36, length: 15 },
+    button_power:
+      platform === 'ios'
+        ? { ...TOP_EDGE, x: 20, length: 15 }
+        : { ...RIGHT_EDGE, y: -2, length: 15 },
+  };
+}
+
+export function ButtonsView({ state }: StepViewProps<never>) {
+  const { t } = useTranslation();
+  const { t: tResult } = useTranslation('result');
+  const layout = getButtonLayout(useServices().device.info);
+  const activeButton = getActiveButton(state.activeTestKeys);
+  const buttons = BUTTON_TEST_KEYS.filter(key => state.stepTestKeys.includes(key)).map(key => {
+    const outcome = state.results[key]?.outcome ?? 'pending';
+    const isAwaited = key === activeButton && outcome === 'pending';
+    const icon = isAwaited ? ACTIVE_ICON : OUTCOME_ICONS[outcome];
+    return {
+      key,
+      outcome,
+      isAwaited,
+      icon,
+      label: t(`hardware.buttons.${key}.label`),
+      ...layout[key],
+    };
+  });
+  const awaitedButton = buttons.find(({ isAwaited }) => isAwaited);
+
+  return (
+    <>
+      <DrawingStage
+        label={t('hardware.buttons.drawing', {
+          button: t(`hardware.buttons.${activeButton}.label`),
+        })}
+      >
+        <DrawingLayer>
+          <PhoneOutline />
+          <Path d={BUTTON_SYMBOLS[activeButton]} stroke={colors.text} strokeWidth={2.5} />
+          {buttons.map(({ key, x, y, rotation, length, icon, isAwaited }) => (
+            <G
+              key={key}
+              transform={`translate(${x} ${y}) rotate(${rotation})`}
+              stroke={colors[icon.color]}
+            >
+              <Line y1={-length / 2} y2={length / 2} strokeWidth={isAwaited ? 5 : 3.5} />
+              {isAwaited && <Path d="M19 0H8M13-5l-5 5l5 5" />}
+            </G>
+          ))}
+        </DrawingLayer>
+        {awaitedButton !== undefined && (
+          <PulseRing x={awaitedButton.x} y={awaitedButton.y} radius={28} />
+        )}
+      </DrawingStage>
+      {buttons.length > 1 && (
+        <Card>
+          <WrappingRow>
+            {buttons.map(({ key, label, outcome, icon }) => (
+              <View
+                key={key}
+                accessible
+                aria-label={`${label}, ${tResult(`outcomes.${outcome}`)}`}
+                style={styles.status}
+              >
+                <Icon {...icon} />
+                <AppText>{label}</AppText>
+              </View>
+            ))}
+          </WrappingRow>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

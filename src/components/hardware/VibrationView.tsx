@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { Line, Path } from 'react-native-svg';
+
+import { VIBRATION_PATTERN, type VibrationProgress } from '@/diagnostics/hardware/vibrationStep';
+import { colors } from '@/theme';
+
+import { DrawingLayer } from '../drawing/DrawingLayer';
+import { DrawingStage } from '../drawing/DrawingStage';
+import { PhoneOutline } from '../drawing/PhoneOutline';
+import type { StepViewProps } from '../runner/stepPresentation';
+
+const SHAKE_DEG = 2;
+const SHAKE_TIMING = { duration: 40 };
+const BAR_SPACING = 14;
+const BAR_HALF_HEIGHTS = { buzz: 24, tap: 8 };
+const WAVES_PATH =
+  'M62-24q9 24 0 48M76-36q13 36 0 72M90-48q17 48 0 96M-62-24q-9 24 0 48M-76-36q-13 36 0 72M-90-48q-17 48 0 96';
+
+export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
+  const { t } = useTranslation();
+  const { isVibrating = false, startedPulseCount = 0 } = progress ?? {};
+  const angleDeg = useSharedValue(0);
+  useEffect(() => {
+    const tiltTo = (degrees: number) => withTiming(degrees, SHAKE_TIMING);
+    angleDeg.set(
+      isVibrating
+        ? withRepeat(withSequence(tiltTo(SHAKE_DEG), tiltTo(-SHAKE_DEG), tiltTo(0)), -1)
+        : tiltTo(0)
+    );
+  }, [angleDeg, isVibrating]);
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
+
+  return (
+    <DrawingStage label={t('hardware.vibration.drawing')}>
+      <DrawingLayer>
+        <Path d={WAVES_PATH} stroke={isVibrating ? colors.accent : colors.track} strokeWidth={3} />
+      </DrawingLayer>
+      <DrawingLayer style={shakeStyle}>
+        <PhoneOutline />
+        {VIBRATION_PATTERN.map((pulse, index) => {
+          const x = BAR_SPACING * (index - (VIBRATION_PATTERN.length - 1) / 2);
+          return (
+            <Line
+              key={index}
+              x1={x}
+              x2={x}
+              y1={-BAR_HALF_HEIGHTS[pulse]}
+              y2={BAR_HALF_HEIGHTS[pulse]}
+              strokeWidth={7}
+              stroke={index < startedPulseCount ? colors.accent : colors.track}
+            />
+          );
+        })}
+      </DrawingLayer>
+    </DrawingStage>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Measured } from '@probewise/core';
+
+import type { LocationFix, SatelliteStatus } from '@/services/connectivity/connectivityServices';
+import type { DeviceInfo } from '@/services/device/deviceService';
+
+import type { Verdict } from '../runner/verdict';
+
+/** Satellites give 3 to 15 m. Wi-Fi positioning gives 30 m or worse, cell towers about 1 km. */
+export const MAX_HORIZONTAL_ERROR_M = 20;
+export const MAX_VERTICAL_ERROR_M = 30;
+
+/** A position and the receiver's clock are four unknowns. */
+export const MIN_SATELLITE_COUNT = 4;
+
+const MAX_FIX_AGE_MS = 10_000;
+
+export interface GpsReadings {
+  /** The newest fix that is fresh and not mocked. */
+  fix: LocationFix | null;
+  /** Null on iOS. */
+  satellites: SatelliteStatus | null;
+  hasMockedFix: boolean;
+}
+
+/** A fix that closely follows another is live, even if the device's clock is wrong after a reset. */
+export function isFreshFix(fix: LocationFix, previousFix: LocationFix | null): boolean {
+  const intervalMs = fix.timestampMs - (previousFix ?? fix).timestampMs;
+  const isStreaming = intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS;
+  return isStreaming || Math.abs(Date.now() - fix.timestampMs) <= MAX_FIX_AGE_MS;
+}
+
+export function hasSatelliteFix(
+  { fix, satellites }: GpsReadings,
+  platform: DeviceInfo['platform']
+): boolean {
+  if (fix === null || (fix.horizontalAccuracyM ?? Infinity) > MAX_HORIZONTAL_ERROR_M) return false;
+  // iOS names no source. An accurate altitude is the closest evidence of satellites.
+  return platform === 'android'
+    ? (satellites?.usedCount ?? 0) >= MIN_SATELLITE_COUNT
+    : (fix.verticalAccuracyM ?? Infinity) <= MAX_VERTICAL_ERROR_M;
+}
+
+export function summarizeGps({ fix, satellites }: GpsReadings): Measured {
+  return {
+    ...(fix?.horizontalAccuracyM != null && { gpsAccuracyM: Math.ceil(fix.horizontalAccuracyM) }),
+    ...(satellites !== null && {
+      visibleSatelliteCount: satellites.visibleCount,
+      usedSatelliteCount: satellites.usedCount,
+    }),
+  };
+}
+
+export function judgeGps(readings: GpsReadings, platform: DeviceInfo['platform']): Verdict {
+  const measured = summarizeGps(readings);
+  if (hasSatelliteFix(readings, platform)) return { status: 'pass', measured };
+  if (readings.hasMockedFix) return { status: 'blocked', reason: 'gps_mocked', measured };
+  // The timeout is recorded as a failure only after the user could say that they are indoors.
+  const failure = { status: 'fail', reason: 'timeout' } as const;
+  return { status: 'blocked', reason: 'gps_no_fix', measured, failure };
+}

@@ -1,0 +1,58 @@
+import type { MotionSample } from '@/services/sensors/sensorsServices';
+import type { Services } from '@/services/services';
+import { observeUntil } from '@/utils/async';
+
+import type { Verdict } from '../runner/verdict';
+
+import { computeMagnitude } from './vector';
+
+const MIN_GRAVITY_G = 0.8;
+const MAX_GRAVITY_G = 1.2;
+
+/** The spread of a device held in a steady hand. Walking or a car gives several times more. */
+const MAX_REST_SPREAD_G = 0.1;
+const WINDOW_SAMPLE_COUNT = 10;
+
+/** Longer than a lift or a vehicle sustains an acceleration. */
+const OBSERVATION_SEC = 8;
+
+const AXES = ['x', 'y', 'z'] as const;
+
+function judgeSamples(samples: readonly MotionSample[]): Verdict {
+  const magnitudes = samples.slice(-WINDOW_SAMPLE_COUNT).map(computeMagnitude);
+  const gravityG = magnitudes.reduce((sum, magnitude) => sum + magnitude, 0) / magnitudes.length;
+  const isAtRest = Math.max(...magnitudes) - Math.min(...magnitudes) <= MAX_REST_SPREAD_G;
+  const changingAxisCount = AXES.filter(axis =>
+    samples.some(sample => sample[axis] !== samples[0]?.[axis])
+  ).length;
+  const measured = { gravityG: Number(gravityG.toFixed(2)), changingAxisCount };
+
+  if (changingAxisCount === 0) return { status: 'fail', reason: 'accelerometer_stuck', measured };
+  if (!isAtRest) {
+    const failure = { status: 'fail', reason: 'accelerometer_erratic', method: 'manual' } as const;
+    return { status: 'blocked', reason: 'device_moving', measured, failure };
+  }
+  if (gravityG < MIN_GRAVITY_G || gravityG > MAX_GRAVITY_G) {
+    return { status: 'fail', reason: 'gravity_out_of_range', measured };
+  }
+  // A coarse sensor on a table can repeat a value on one axis.
+  if (changingAxisCount < AXES.length) {
+    const failure = { status: 'fail', reason: 'accelerometer_stuck', method: 'manual' } as const;
+    return { status: 'blocked', reason: 'tilt_needed', measured, failure };
+  }
+  return { status: 'pass', measured };
+}
+
+export async function checkAccelerometer(
+  { accelerometer }: Services,
+  signal: AbortSignal
+): Promise<Verdict> {
+  const samples: MotionSample[] = [];
+  const lastSample = await observeUntil(accelerometer.subscribeToReadings, signal, sample => {
+    if (Number.isFinite(computeMagnitude(sample))) samples.push(sample);
+    if (samples.length < WINDOW_SAMPLE_COUNT) return false;
+    const elapsedSec = sample.timestampSec - (samples[0] ?? sample).timestampSec;
+    return elapsedSec >= OBSERVATION_SEC || judgeSamples(samples).status === 'pass';
+  });
+  return lastSample === null ? { status: 'inconclusive' } : judgeSamples(samples);
+}

@@ -1,0 +1,32 @@
+import type { Services } from '@/services/services';
+import { observeUntil } from '@/utils/async';
+
+import type { Verdict } from '../runner/verdict';
+
+const MIN_PRESSURE_HPA = 300;
+const MAX_PRESSURE_HPA = 1100;
+
+/** A sensor that has just powered up can report 0 for its first samples. */
+const MAX_SAMPLE_COUNT = 5;
+
+function isPlausible(pressureHpa: number): boolean {
+  return pressureHpa >= MIN_PRESSURE_HPA && pressureHpa <= MAX_PRESSURE_HPA;
+}
+
+export async function checkBarometer(
+  { barometer }: Services,
+  signal: AbortSignal
+): Promise<Verdict> {
+  let sampleCount = 0;
+  const pressureHpa = await observeUntil(barometer.subscribeToReadings, signal, reading => {
+    if (!Number.isFinite(reading)) return false;
+    sampleCount += 1;
+    return isPlausible(reading) || sampleCount >= MAX_SAMPLE_COUNT;
+  });
+  if (pressureHpa === null) return { status: 'inconclusive' };
+
+  const measured = { pressureHpa: Math.round(pressureHpa) };
+  return isPlausible(pressureHpa)
+    ? { status: 'pass', measured }
+    : { status: 'fail', reason: 'pressure_out_of_range', measured };
+}

@@ -1,0 +1,45 @@
+import type { Measured, Reason } from '@probewise/core';
+
+import type { Verdict } from '../runner/verdict';
+
+import type { HeadingTracker } from './HeadingTracker';
+import type { RotationTracker } from './RotationTracker';
+
+export const REQUIRED_TURN_DEG = 90;
+
+/** A sensor is at fault only once the other has measured twice the turn that it needs. */
+const CONCLUSIVE_TURN_DEG = 2 * REQUIRED_TURN_DEG;
+
+/** Blocked for `reason`, unless the user rules that reason out and so confirms `fault`. */
+function askAboutFault(reason: Reason, fault: Reason, measured: Measured): Verdict {
+  const failure = { status: 'fail', reason: fault, method: 'manual' } as const;
+  return { status: 'blocked', reason, measured, failure };
+}
+
+export function judgeGyroscope(gyroscope: RotationTracker, compassTurnDeg: number): Verdict {
+  if (gyroscope.sampleCount === 0) return { status: 'inconclusive' };
+  const measured = {
+    gyroscopeTurnDeg: Math.floor(gyroscope.turnedDeg),
+    peakTurnRateDps: Math.round(gyroscope.peakRateDps),
+  };
+  if (gyroscope.turnedDeg >= REQUIRED_TURN_DEG) return { status: 'pass', measured };
+  return compassTurnDeg >= CONCLUSIVE_TURN_DEG && !gyroscope.hasResponded
+    ? { status: 'fail', reason: 'gyroscope_unresponsive', measured }
+    : askAboutFault('turn_not_detected', 'gyroscope_unresponsive', measured);
+}
+
+export function judgeCompass(compass: HeadingTracker, gyroscopeTurnDeg: number): Verdict {
+  if (compass.sampleCount === 0) return { status: 'inconclusive' };
+  const measured = {
+    compassTurnDeg: Math.floor(compass.turnedDeg),
+    magneticFieldUt: Math.round(compass.fieldUt),
+  };
+  if (compass.turnedDeg >= REQUIRED_TURN_DEG) return { status: 'pass', measured };
+  if (gyroscopeTurnDeg < CONCLUSIVE_TURN_DEG) {
+    return askAboutFault('turn_not_detected', 'compass_unresponsive', measured);
+  }
+  // A reading that moves without following the turn can be the work of nearby metal.
+  return compass.isFieldNatural && !compass.hasResponded
+    ? { status: 'fail', reason: 'compass_unresponsive', measured }
+    : askAboutFault('magnetic_interference', 'compass_unresponsive', measured);
+}

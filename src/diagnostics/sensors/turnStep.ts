@@ -1,0 +1,42 @@
+import type { Step } from '../runner/step';
+
+import { HeadingTracker } from './HeadingTracker';
+import { judgeCompass, judgeGyroscope } from './judgeTurn';
+import { judgeUntilSettled } from './judgeUntilSettled';
+import { RotationTracker } from './RotationTracker';
+
+export interface TurnProgress {
+  /** The rotation in the plane of the screen, anticlockwise positive. */
+  yawDeg: number;
+  gyroscopeTurnDeg: number;
+  compassTurnDeg: number;
+}
+
+export const turnStep: Step<TurnProgress, never> = {
+  id: 'turn',
+  testKeys: ['gyroscope', 'compass'],
+  runProcedure({ services, testKeys, signal, reportProgress }) {
+    const gyroscope = new RotationTracker();
+    const compass = new HeadingTracker();
+    return judgeUntilSettled({
+      testKeys,
+      signal,
+      // Both run even for a single test: each is the evidence that the other was turned.
+      subscriptions: [
+        services.gyroscope.subscribeToReadings(sample => gyroscope.addSample(sample)),
+        services.magnetometer.subscribeToReadings(sample => compass.addSample(sample)),
+      ],
+      judgeReadings: () => {
+        reportProgress({
+          yawDeg: gyroscope.rotation.z,
+          gyroscopeTurnDeg: gyroscope.turnedDeg,
+          compassTurnDeg: compass.turnedDeg,
+        });
+        return {
+          gyroscope: judgeGyroscope(gyroscope, compass.turnedDeg),
+          compass: judgeCompass(compass, gyroscope.turnedDeg),
+        };
+      },
+    });
+  },
+};

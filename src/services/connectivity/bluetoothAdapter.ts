@@ -1,0 +1,22 @@
+import { BleManager, type State } from 'react-native-ble-plx';
+
+import { convertSubscription } from '@/utils/convertSubscription';
+
+import type { BluetoothService, BluetoothState } from './connectivityServices';
+
+const BLUETOOTH_STATES: Record<State, BluetoothState> = {
+  Unknown: 'unknown',
+  Resetting: 'unknown',
+  PoweredOn: 'on',
+  PoweredOff: 'off',
+  Unauthorized: 'unauthorized',
+  Unsupported: 'unsupported',
+};
+
+export const bluetoothAdapter: BluetoothService = {
+  // BleManager is a singleton. Its first construction shows the iOS dialog, so it must not be at launch.
+  subscribeToState: listener =>
+    convertSubscription(
+      new BleManager().onStateChange(state => listener(BLUETOOTH_STATES[state]), true)
+    ),
+};
