@@ -5,6 +5,54 @@ import packageJson from './package.json';
 const APP_ID = 'app.probewise';
 const BACKGROUND_COLOR = '#2B216C';
 
+const PURPOSES = {
+  camera:
+    'Probewise tests each camera, the flash and the depth and face-mapping sensors. No picture or face data is saved or sent.',
+  microphone:
+    'Probewise listens for a test tone to check each microphone and speaker. No sound is saved or sent.',
+  location:
+    'Probewise checks how accurate a GPS position is. Where you are is never saved or sent.',
+  motion: 'Probewise reads the air pressure to test the barometer. It reads no fitness data.',
+  faceId: 'Probewise asks for one Face ID match to check that Face ID works.',
+  bluetooth: 'Probewise checks that Bluetooth powers on. It doesn’t look for other devices.',
+  nfc: 'Probewise checks that the NFC chip is available. It reads no cards or tags.',
+  nearbyInteraction:
+    'Probewise checks that the ultra-wideband chip answers. It contacts no other device.',
+};
+
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  // Without it, expo-sensors gives about five motion samples a second from Android 12 on.
+  'HIGH_SAMPLING_RATE_SENSORS',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'NFC',
+  'RECORD_AUDIO',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'UWB_RANGING',
+  'VIBRATE',
+];
+
+/** Declared by the app template or by a library, for features that the app does not use. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'ACTIVITY_RECOGNITION',
+  'BLUETOOTH_ADMIN',
+  'BLUETOOTH_CONNECT',
+  'BLUETOOTH_SCAN',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+function qualifyPermission(name: string): string {
+  return `android.permission.${name}`;
+}
+
 const config: ExpoConfig = {
   name: 'Probewise',
   slug: 'probewise',
@@ -15,10 +63,19 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSBluetoothAlwaysUsageDescription: PURPOSES.bluetooth,
+      NSNearbyInteractionUsageDescription: PURPOSES.nearbyInteraction,
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
+    permissions: ANDROID_PERMISSIONS.map(qualifyPermission),
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map(qualifyPermission),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -30,6 +87,30 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    ['expo-audio', { microphonePermission: PURPOSES.microphone, enableBackgroundPlayback: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: PURPOSES.camera,
+        microphonePermission: PURPOSES.microphone,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: PURPOSES.faceId }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PURPOSES.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: PURPOSES.motion,
+      },
+    ],
+    ['expo-sensors', { motionPermission: PURPOSES.motion }],
+    ['react-native-nfc-manager', { nfcPermission: PURPOSES.nfc, includeNdefEntitlement: false }],
+    './plugins/withOptionalHardware',
+    './plugins/withLocalStorage',
+    './plugins/withTones',
   ],
 };
 
