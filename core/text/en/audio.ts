@@ -1,15 +1,105 @@
 import type { AreaTexts } from '../areaTexts';
 
+const SPEAKER_TEXTS = {
+  passed: 'Tone {{snrDb}} dB above the noise',
+  passedManually: 'The tone was heard clearly',
+  failedManually: 'The tone was missing or unclear',
+  limitation: 'One tone shows that it makes sound. Rattles at other pitches can go unnoticed.',
+} as const;
+
+const MICROPHONE_TEXTS = {
+  description: 'Listens for a tone from the speakers',
+  passed: SPEAKER_TEXTS.passed,
+  passedManually: 'Its recording was clear',
+  failedManually: 'Its recording was silent or unclear',
+  limitation: 'One tone shows that it picks up sound. Slight muffling can go unnoticed.',
+} as const;
+
 export const audioTexts = {
   tests: {
-    loudspeaker: { name: 'Loudspeaker', description: '', passed: '' },
-    earpiece: { name: 'Earpiece', description: '', passed: '' },
-    microphone_bottom: { name: 'Bottom microphone', description: '', passed: '' },
-    microphone_front: { name: 'Front microphone', description: '', passed: '' },
-    microphone_back: { name: 'Back microphone', description: '', passed: '' },
-    microphone_extra: { name: 'Other microphones', description: '', passed: '' },
-    headphones: { name: 'Headphones', description: '', passed: '' },
+    loudspeaker: {
+      ...SPEAKER_TEXTS,
+      name: 'Loudspeaker',
+      description: 'Plays a tone left, then right, while a microphone listens',
+      affects: 'Ringtones, alarms, music and speakerphone calls.',
+    },
+    earpiece: {
+      ...SPEAKER_TEXTS,
+      name: 'Earpiece',
+      description: 'Plays a tone on the speaker that you hold to your ear',
+      affects: 'Hearing the other person on a call.',
+    },
+    microphone_bottom: {
+      ...MICROPHONE_TEXTS,
+      name: 'Bottom microphone',
+      affects: 'Being heard on calls and in voice messages.',
+    },
+    microphone_front: {
+      ...MICROPHONE_TEXTS,
+      name: 'Front microphone',
+      affects: 'Speakerphone, video calls, selfie videos and the voice assistant.',
+    },
+    microphone_back: {
+      ...MICROPHONE_TEXTS,
+      name: 'Back microphone',
+      affects: 'Sound in videos, and noise reduction on calls.',
+    },
+    microphone_extra: {
+      ...MICROPHONE_TEXTS,
+      name: 'Other microphones',
+      affects: 'Stereo recording, and noise reduction on calls.',
+    },
+    headphones: {
+      name: 'Headphones',
+      description: 'You listen for a tone in each ear of wired headphones',
+      passedManually: 'The tone was heard in both ears',
+      failedManually: 'The tone was missing or unclear in an ear',
+      limitation: 'A headset’s microphone and buttons were not tested.',
+      affects: 'Listening with wired headphones.',
+    },
   },
-  reasons: {},
-  measurements: {},
+  reasons: {
+    audio_accessory_connected: {
+      summary: 'Sound is going to an accessory',
+      advice: 'Unplug headphones, and disconnect Bluetooth earbuds, speakers or car audio.',
+    },
+    audio_muted: {
+      summary: 'The volume stayed off',
+      advice: 'Turn off Do Not Disturb, try again and press volume up while the test runs.',
+    },
+    speaker_not_selected: {
+      summary: 'The device would not use this speaker',
+      advice: 'Try again. If it happens again, check whether you can hear it on a call.',
+      failLabel: 'It’s silent',
+    },
+    microphone_not_selected: {
+      summary: 'The device would not use this microphone',
+      advice:
+        'That can hide a fault. Record a voice memo and a video with each camera, and listen for one that is faint or silent.',
+      failLabel: 'It’s faulty',
+    },
+    no_working_speaker: {
+      summary: 'No working speaker to test it with',
+      advice: 'The microphones listen to the speakers. Retest once a speaker works.',
+    },
+    no_headphones: {
+      summary: 'No headphones at hand',
+      advice: 'Retest with a pair of wired headphones.',
+    },
+    headphones_not_recognized: {
+      summary: 'The device did not notice the headphones',
+      advice: 'Push the plug all the way in, clear any lint from the port, or try another pair.',
+    },
+  },
+  measurements: {
+    peakHz: { label: 'Pitch heard', value: '{{value}} Hz', limit: '950 to 1050 Hz' },
+    snrDb: {
+      label: 'Level above the noise',
+      value: '{{value}} dB',
+      limit: 'At least 20 dB, and steady',
+    },
+    isLeftChannelHeard: { label: 'Left channel picked up' },
+    isRightChannelHeard: { label: 'Right channel picked up' },
+    areHeadphonesDetected: { label: 'Plug noticed' },
+  },
 } as const satisfies AreaTexts;

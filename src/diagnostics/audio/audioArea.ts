@@ -1,3 +1,25 @@
-import type { DiagnosticArea } from '../runner/step';
+import type { ComponentProbe, DiagnosticArea } from '../runner/step';
 
-export const audioArea: DiagnosticArea = { steps: [], probes: {} };
+import { headphonesStep } from './headphonesStep';
+import { loopbackStep } from './loopbackStep';
+import { listMicrophones, MICROPHONE_KEYS, type MicrophoneKey } from './microphones';
+
+function createMicrophoneProbe(key: MicrophoneKey): ComponentProbe {
+  return async services => {
+    const microphones = await listMicrophones(services);
+    // iOS may list nothing until the app is allowed to record.
+    if (microphones.length === 0 && services.device.info.platform === 'ios') return null;
+    return microphones.some(({ testKey }) => testKey === key);
+  };
+}
+
+export const audioArea: DiagnosticArea = {
+  steps: [loopbackStep, headphonesStep],
+  probes: {
+    ...Object.fromEntries(MICROPHONE_KEYS.map(key => [key, createMicrophoneProbe(key)])),
+    earpiece: ({ audioLoopback }) => audioLoopback.hasEarpiece(),
+    // No API lists an empty port.
+    headphones: async ({ audioLoopback }) =>
+      (await audioLoopback.listAccessories()).includes('wired') ? true : null,
+  },
+};

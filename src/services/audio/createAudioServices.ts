@@ -1,6 +1,13 @@
+import { audioLoopbackAdapter } from './audioLoopbackAdapter';
+import { audioPlayerAdapter } from './audioPlayerAdapter';
 import type { AudioServices } from './audioServices';
-import { volumeAdapter } from './volumeAdapter';
+import { callVolumeAdapter, volumeAdapter } from './volumeAdapter';
 
 export function createAudioServices(): AudioServices {
-  return { volume: volumeAdapter };
+  return {
+    volume: volumeAdapter,
+    callVolume: callVolumeAdapter,
+    audioLoopback: audioLoopbackAdapter,
+    audioPlayer: audioPlayerAdapter,
+  };
 }

@@ -1,6 +1,6 @@
-import { VolumeManager } from 'react-native-volume-manager';
+import { VolumeManager, type VolumeResult } from 'react-native-volume-manager';
 
-import type { VolumeService } from './audioServices';
+import type { VolumeControl, VolumeService } from './audioServices';
 
 export const volumeAdapter: VolumeService = {
   getVolume: async () => (await VolumeManager.getVolume()).volume,
@@ -11,4 +11,11 @@ export const volumeAdapter: VolumeService = {
     });
     return () => subscription.remove();
   },
+};
+
+export const callVolumeAdapter: VolumeControl = {
+  // Android returns the level of every stream, although the types list only the media volume.
+  getVolume: async () =>
+    ((await VolumeManager.getVolume()) as VolumeResult & { call: number }).call,
+  setVolume: volume => VolumeManager.setVolume(volume, { type: 'call', showUI: false }),
 };

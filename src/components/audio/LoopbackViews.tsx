@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type {
+  LoopbackActivity,
+  LoopbackInput,
+  LoopbackProgress,
+} from '@/diagnostics/audio/loopbackProgress';
+import { spacing } from '@/theme';
+
+import { AppText } from '../common/AppText';
+import { PromptPanel } from '../runner/PromptPanel';
+import { Stage } from '../runner/Stage';
+import type { StepViewProps } from '../runner/stepPresentation';
+import { TestStatusList } from '../runner/TestStatusList';
+
+import { SoundPathDrawing } from './SoundPathDrawing';
+import { SpectrumChart } from './SpectrumChart';
+
+type LoopbackProps = StepViewProps<LoopbackProgress, LoopbackInput>;
+
+function useActivityCaption(activity: LoopbackActivity): string {
+  const { t } = useTranslation();
+  const { t: tResult } = useTranslation('result');
+  switch (activity.kind) {
+    case 'trial':
+      return t('audio.loopback.trial', {
+        source: t(`audio.loopback.sources.${activity.source}`),
+        microphone: tResult(`tests.${activity.microphoneKey}.name`),
+      });
+    case 'tone':
+      return t('audio.loopback.tone', { source: t(`audio.loopback.sources.${activity.source}`) });
+    case 'voice':
+      return t('audio.loopback.voice');
+    case 'playback':
+      return t(
+        `audio.loopback.${activity.source === 'earpiece' ? 'earpiecePlayback' : 'playback'}`
+      );
+    default:
+      return t('audio.loopback.idle');
+  }
+}
+
+/** The caption is not announced, because a screen reader's voice would be recorded. */
+export function LoopbackView({ state, progress }: LoopbackProps) {
+  const { t } = useTranslation();
+  const activity = progress?.activity ?? { kind: 'idle' };
+  const caption = useActivityCaption(activity);
+  return (
+    <>
+      <Stage label={`${t('audio.loopback.spectrum')}. ${caption}`} minHeight={164}>
+        {size => (
+          <View style={[styles.content, size]}>
+            <AppText
+              variant="bodyStrong"
+              color={activity.kind === 'voice' ? 'warning' : 'text'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {caption}
+            </AppText>
+            <View style={styles.drawings}>
+              <SoundPathDrawing
+                activity={activity}
+                width={Math.min(size.width / 5, size.height / 3)}
+              />
+              <SpectrumChart analysis={progress?.analysis} />
+            </View>
+          </View>
+        )}
+      </Stage>
+      {state.phase.kind !== 'prompt' && activity.kind !== 'question' && (
+        <TestStatusList state={state} verdicts={progress?.verdicts} />
+      )}
+    </>
+  );
+}
+
+export function LoopbackActions({ progress, sendTap }: LoopbackProps) {
+  const { t } = useTranslation();
+  if (progress?.activity.kind !== 'question') return null;
+  return (
+    <PromptPanel
+      question={t('audio.loopback.question')}
+      hint={t('audio.loopback.questionHint')}
+      passLabel={t('audio.loopback.audible')}
+      failLabel={t('audio.loopback.inaudible')}
+      onAnswer={answer => sendTap({ wereTonesAudible: answer === 'pass' })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
+  drawings: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+});

@@ -1,0 +1,60 @@
+import { createSimulator } from '../../../../dev/simulator';
+import { simulateTest } from '../../../../test/support/simulateTests';
+
+function testHeadphones(configure = () => {}, deviceId = 'android-budget') {
+  const simulator = createSimulator(deviceId);
+  configure(simulator);
+  return simulateTest(simulator, 'headphones');
+}
+
+it('passes when the route changes and both ears hear the tone', async () => {
+  expect(await testHeadphones()).toMatchObject({
+    outcome: 'pass',
+    measured: { areHeadphonesDetected: true },
+  });
+});
+
+it('fails a port that gives no sound', async () => {
+  const result = await testHeadphones(({ phone }) => phone.brokenComponents.add('headphones'));
+
+  expect(result.outcome).toBe('fail');
+});
+
+it.each(['left', 'right'])('fails a port whose %s channel is dead', async channel => {
+  const result = await testHeadphones(({ audio }) => (audio.hardware.deadChannel = channel));
+
+  expect(result.outcome).toBe('fail');
+});
+
+it('fails a port that does not sense the plug, also with Bluetooth earbuds connected', async () => {
+  const result = await testHeadphones(({ audio }) => {
+    audio.state.isPlugSensed = false;
+    audio.hardware.setAccessories(['wireless']);
+  });
+
+  expect(result).toMatchObject({ outcome: 'fail', reason: 'headphones_not_recognized' });
+});
+
+it('is skipped when the user has no headphones', async () => {
+  const result = await testHeadphones(({ audio }) => (audio.state.hasHeadphonesAtHand = false));
+
+  expect(result).toMatchObject({ outcome: 'skipped', reason: 'no_headphones' });
+});
+
+it.each(['android-budget', 'iphone-pro'])('is unsupported on %s without a port', async deviceId => {
+  const result = await testHeadphones(
+    ({ phone }) => phone.components.delete('headphones'),
+    deviceId
+  );
+
+  expect(result.outcome).toBe('unsupported');
+});
+
+it('runs on a model without a port when an adapter is connected', async () => {
+  const result = await testHeadphones(
+    ({ audio }) => audio.hardware.setAccessories(['wired']),
+    'iphone-pro'
+  );
+
+  expect(result.outcome).toBe('pass');
+});

@@ -1,0 +1,192 @@
+import { createSimulator } from '../../../../dev/simulator';
+import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
+import { simulateTest } from '../../../../test/support/simulateTests';
+import { listMicrophones } from '../microphones';
+
+const SPEAKERS = ['loudspeaker', 'earpiece'];
+const MICROPHONES = ['microphone_bottom', 'microphone_front', 'microphone_back'];
+const PARTS = [...SPEAKERS, ...MICROPHONES];
+
+function createPhone(brokenComponents = [], deviceId = 'iphone-pro') {
+  const simulator = createSimulator(deviceId);
+  for (const component of brokenComponents) simulator.phone.brokenComponents.add(component);
+  return simulator;
+}
+
+describe.each([...PARTS, 'microphone_extra'])('%s', testKey => {
+  it('passes automatically on its own when it works', async () => {
+    const simulator = createPhone();
+    simulator.phone.components.add(testKey);
+
+    expect(await simulateTest(simulator, testKey)).toMatchObject({
+      outcome: 'pass',
+      method: 'auto',
+      measured: { peakHz: 1000 },
+    });
+  });
+
+  it('fails on its own when it is dead', async () => {
+    const simulator = createPhone([testKey]);
+    simulator.phone.components.add(testKey);
+
+    expect((await simulateTest(simulator, testKey)).outcome).toBe('fail');
+  });
+
+  it('fails no other part when it is dead', async () => {
+    const simulator = createPhone([testKey]);
+    simulator.phone.components.add(testKey);
+    const otherParts = PARTS.filter(part => part !== testKey);
+
+    const outcomes = await simulateOutcomes(simulator, [testKey, ...otherParts]);
+
+    expect(outcomes).toEqual({ fail: [testKey], pass: otherParts });
+  });
+});
+
+it('proves five working parts with three recordings', async () => {
+  const simulator = createPhone();
+  const recordAudio = jest.spyOn(simulator.services.audioLoopback, 'recordAudio');
+
+  expect(await simulateOutcomes(simulator, PARTS)).toEqual({ pass: PARTS });
+  expect(recordAudio).toHaveBeenCalledTimes(3);
+});
+
+it('fails a loudspeaker with one dead channel, and names the channel', async () => {
+  const simulator = createPhone();
+  simulator.audio.hardware.deadChannel = 'right';
+
+  expect(await simulateTest(simulator, 'loudspeaker')).toMatchObject({
+    outcome: 'fail',
+    measured: { isLeftChannelHeard: true, isRightChannelHeard: false },
+  });
+});
+
+it('skips the microphones when no speaker works', async () => {
+  const outcomes = await simulateOutcomes(createPhone(SPEAKERS), PARTS);
+
+  expect(outcomes).toEqual({ fail: SPEAKERS, skipped: MICROPHONES });
+});
+
+it('fails dead microphones although the user hears the speakers', async () => {
+  const outcomes = await simulateOutcomes(createPhone(MICROPHONES), PARTS);
+
+  expect(outcomes).toEqual({ pass: SPEAKERS, fail: MICROPHONES });
+});
+
+it('plays a recording back on the earpiece when the loudspeaker is dead', async () => {
+  const simulator = createPhone(['loudspeaker', 'microphone_back']);
+  const playRecording = jest.spyOn(simulator.services.audioPlayer, 'playRecording');
+
+  await simulateTest(simulator, 'microphone_back');
+
+  expect(playRecording.mock.calls[0][1]).toBe('earpiece');
+});
+
+describe('volume', () => {
+  it.each(['iphone-pro', 'android-tof'])('is raised from zero on %s', async deviceId => {
+    const simulator = createPhone([], deviceId);
+    simulator.audio.volume.state.volume = 0;
+    simulator.audio.hardware.callVolume = 0;
+
+    expect(await simulateOutcomes(simulator, SPEAKERS)).toEqual({ pass: SPEAKERS });
+  });
+
+  it('fails nothing when the system keeps it at zero', async () => {
+    const simulator = createPhone();
+    simulator.audio.volume.state.volume = 0;
+    jest.spyOn(simulator.services.volume, 'setVolume').mockResolvedValue();
+
+    expect(await simulateOutcomes(simulator, PARTS)).toEqual({ skipped: PARTS });
+  });
+
+  it('is restored on both streams when the recorder throws', async () => {
+    const simulator = createPhone([], 'android-tof');
+    jest.spyOn(simulator.services.audioLoopback, 'recordAudio').mockRejectedValue(new Error());
+
+    await simulateTest(simulator, 'earpiece');
+
+    expect(simulator.audio.volume.state.volume).toBe(0.25);
+    expect(simulator.audio.hardware.callVolume).toBe(0.4);
+  });
+});
+
+describe('routes', () => {
+  it.each(['wired', 'wireless'])('plays no tone into a %s accessory', async accessory => {
+    const simulator = createPhone();
+    simulator.audio.hardware.setAccessories([accessory]);
+
+    const result = await simulateTest(simulator, 'loudspeaker');
+
+    expect(result).toMatchObject({ outcome: 'skipped', reason: 'audio_accessory_connected' });
+    expect(simulator.audio.hardware.audibility).toEqual({});
+  });
+
+  it('does not pass a dead microphone when earbuds take the input during capture', async () => {
+    const simulator = createPhone(['microphone_bottom']);
+    simulator.phone.subscribeToActivities(() => {
+      simulator.audio.hardware.inputSubstitutes = { microphone_bottom: 'external' };
+    });
+
+    const result = await simulateTest(simulator, 'microphone_bottom');
+
+    expect(result).toMatchObject({ outcome: 'skipped', reason: 'audio_accessory_connected' });
+  });
+
+  it.each([
+    ['loudspeaker', 'earpiece'],
+    ['earpiece', 'loudspeaker'],
+  ])('does not pass a dead %s on the tone of the %s', async (speaker, substitute) => {
+    const simulator = createPhone([speaker]);
+    simulator.audio.hardware.outputSubstitutes = { [speaker]: substitute };
+
+    const outcomes = await simulateOutcomes(simulator, PARTS);
+
+    expect(outcomes).toEqual({ fail: [speaker], pass: [substitute, ...MICROPHONES] });
+  });
+
+  it.each([
+    ['dead', 'fail', ['microphone_back']],
+    ['working', 'skipped', []],
+  ])('records a %s microphone that the system replaces as %s', async (_, outcome, broken) => {
+    const simulator = createPhone(broken);
+    simulator.audio.hardware.inputSubstitutes = { microphone_back: 'microphone_front' };
+
+    const result = await simulateTest(simulator, 'microphone_back');
+
+    expect(result).toMatchObject({ outcome, reason: 'microphone_not_selected' });
+  });
+
+  it('fails nothing while a call holds the audio hardware', async () => {
+    const simulator = createPhone();
+    simulator.audio.hardware.isBusy = true;
+
+    expect(await simulateOutcomes(simulator, PARTS)).toEqual({ skipped: PARTS });
+  });
+});
+
+it.each([
+  ['noise suppression removes the tone', { isToneSuppressed: true }],
+  ['noise masks the tone', { roomNoiseRms: 0.3 }],
+])('passes working parts at their prompts when %s', async (_, conditions) => {
+  const simulator = createPhone();
+  Object.assign(simulator.audio.hardware, conditions);
+
+  expect(await simulateOutcomes(simulator, PARTS)).toEqual({ pass: PARTS });
+});
+
+it.each([
+  ['android-tof', ['', ''], ['bottom', 'extra']],
+  ['android-tof', ['top', 'back'], ['bottom', 'back']],
+  ['android-tof', ['bottom', 'back', 'back'], ['bottom', 'back', 'extra']],
+  ['tablet-wifi', ['front', 'top'], ['front', 'extra']],
+  ['tablet-wifi', [''], ['bottom']],
+])('on %s assigns the locations %j to %j', async (deviceId, locations, expectedPositions) => {
+  const { services } = createSimulator(deviceId);
+  jest
+    .spyOn(services.audioLoopback, 'listMicrophones')
+    .mockResolvedValue(locations.map((location, index) => ({ id: String(index), location })));
+
+  const testKeys = (await listMicrophones(services)).map(({ testKey }) => testKey);
+
+  expect(testKeys).toEqual(expectedPositions.map(position => `microphone_${position}`));
+});

@@ -1,0 +1,15 @@
+import type { AudioAccessory, AudioLoopbackService } from '@/services/audio/audioServices';
+import { observeUntil, runInScope } from '@/utils/async';
+
+/** Resolves to true once the accessories satisfy `isExpected`, or to false when `signal` aborts. */
+export function waitForAccessories(
+  loopback: AudioLoopbackService,
+  signal: AbortSignal,
+  isExpected: (accessories: AudioAccessory[]) => boolean
+): Promise<boolean> {
+  return runInScope(signal, async scopeSignal => {
+    const change = observeUntil(loopback.subscribeToAccessories, scopeSignal, isExpected);
+    if (!isExpected(await loopback.listAccessories())) await change;
+    return !signal.aborted;
+  });
+}
