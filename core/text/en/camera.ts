@@ -1,15 +1,97 @@
 import type { AreaTexts } from '../areaTexts';
 
+const LENS_TEXTS = {
+  description: 'Must show a live picture with detail',
+  passed: 'Live picture with detail',
+  passedManually: 'The picture looked clear and live',
+  failedManually: 'The picture was missing or faulty',
+  limitation: 'Dust, scratches and image stabilisation were not tested.',
+} as const;
+
+const AIM_ADVICE = 'Uncover the lens and point it at something well lit, with detail.';
+
 export const cameraTexts = {
   tests: {
-    camera_main: { name: 'Main camera', description: '', passed: '' },
-    camera_ultrawide: { name: 'Ultra-wide camera', description: '', passed: '' },
-    camera_telephoto: { name: 'Telephoto camera', description: '', passed: '' },
-    camera_front: { name: 'Front camera', description: '', passed: '' },
-    camera_extra: { name: 'Other cameras', description: '', passed: '' },
-    autofocus: { name: 'Autofocus', description: '', passed: '' },
-    flash: { name: 'Flash', description: '', passed: '' },
+    camera_main: {
+      ...LENS_TEXTS,
+      name: 'Main camera',
+      affects: 'Most photos and videos, and scanning codes.',
+    },
+    camera_ultrawide: {
+      ...LENS_TEXTS,
+      name: 'Ultra-wide camera',
+      affects: 'Wide shots, and close-ups on some models.',
+    },
+    camera_telephoto: {
+      ...LENS_TEXTS,
+      name: 'Telephoto camera',
+      affects: 'Zoomed photos and portraits.',
+    },
+    camera_front: { ...LENS_TEXTS, name: 'Front camera', affects: 'Selfies and video calls.' },
+    camera_extra: {
+      ...LENS_TEXTS,
+      name: 'Other cameras',
+      affects: 'Special camera modes, such as close-ups or extra zoom.',
+    },
+    autofocus: {
+      name: 'Autofocus',
+      description: 'Moves the main lens and compares the sharpness',
+      passed: '{{sharpnessRatio}} times sharper in focus',
+      passedManually: 'Near and far things came into focus',
+      failedManually: 'The picture stayed blurred',
+      limitation: 'Only the main camera’s focus was tested.',
+      affects: 'Sharp photos, and scanning codes and documents.',
+    },
+    flash: {
+      name: 'Flash',
+      description: 'You watch the light on the back blink',
+      passedManually: 'The light blinked',
+      failedManually: 'No light was seen',
+      affects: 'The torch, and photos in the dark.',
+    },
   },
-  reasons: {},
-  measurements: {},
+  reasons: {
+    picture_missing: {
+      summary: 'The camera sent no picture',
+      advice: 'Restart the device and retest. If nothing changes, the camera needs repair.',
+    },
+    picture_black: { summary: 'The picture was black', advice: AIM_ADVICE },
+    picture_flat: { summary: 'The picture had no detail', advice: AIM_ADVICE },
+    picture_frozen: {
+      summary: 'The picture was frozen',
+      advice: 'A working camera’s picture follows when you move the device.',
+    },
+    lens_unavailable: {
+      summary: 'This camera would not open',
+      advice: 'Some makers keep a lens for their own Camera app. Check whether it works there.',
+      failLabel: 'It fails there too',
+    },
+    focus_not_locked: {
+      summary: 'The camera never found focus',
+      advice: 'Hold still and aim at something well lit, about an arm’s length away.',
+    },
+    focus_unchanged: {
+      summary: 'Focusing did not change the picture',
+      advice: 'The lens may be stuck, which often follows a drop.',
+    },
+    needs_main_camera: {
+      summary: 'Needs a picture from the main camera',
+      advice: `${AIM_ADVICE} If that camera is broken, skip this test.`,
+    },
+    torch_unavailable: {
+      summary: 'The device has switched the flash off',
+      advice: 'That happens when it is hot. Let it cool down, then try again.',
+    },
+  },
+  measurements: {
+    pictureCount: { label: 'Pictures checked' },
+    pictureBrightnessPercent: { label: 'Brightness', value: '{{value}}%', limit: 'At least 8%' },
+    pictureDetail: { label: 'Detail score', limit: 'At least 1.5' },
+    isFocusLocked: { label: 'Found focus' },
+    sharpnessRatio: {
+      label: 'Sharper in focus than out of it',
+      value: '{{value}} times',
+      limit: 'At least 1.4 times',
+    },
+  },
 } as const satisfies AreaTexts;

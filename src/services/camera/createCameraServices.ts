@@ -1,5 +1,7 @@
+import { cameraProbeAdapter } from './cameraProbeAdapter';
 import type { CameraServices } from './cameraServices';
+import { createPreviewAdapter } from './createPreviewAdapter';
 
 export function createCameraServices(): CameraServices {
-  return {};
+  return { cameraProbe: cameraProbeAdapter, cameraPreview: createPreviewAdapter() };
 }

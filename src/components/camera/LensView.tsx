@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/RuntimeContext';
+import type { LensProgress } from '@/diagnostics/camera/lensStep';
+
+import { Icon } from '../common/Icon';
+import { Stage } from '../runner/Stage';
+import type { StepViewProps } from '../runner/stepPresentation';
+import { TestStatusList } from '../runner/TestStatusList';
+
+import { SampledFrames } from './SampledFrames';
+import { StageLabel } from './StageLabel';
+import { ViewfinderMarks } from './ViewfinderMarks';
+
+export function LensView({ state, progress }: StepViewProps<LensProgress>) {
+  const { t } = useTranslation();
+  const { t: tResult } = useTranslation('result');
+  const { cameraPreview } = useServices();
+  const isFocusing = progress?.isFocusing === true;
+  return (
+    <>
+      <Stage label={t('camera.lenses.viewfinder')}>
+        {size => (
+          <>
+            <Icon name="aperture-outline" size={48} color="borderStrong" />
+            <SampledFrames
+              frames={progress?.frames ?? []}
+              isMirrored={progress?.lens.facing === 'front'}
+              {...size}
+            />
+            <cameraPreview.View />
+            <ViewfinderMarks isFocusing={isFocusing} {...size} />
+            {progress !== null && (
+              <StageLabel
+                icon={isFocusing ? 'scan-outline' : 'camera-outline'}
+                color="accent"
+                text={
+                  isFocusing
+                    ? t('camera.lenses.focusing')
+                    : tResult(`tests.${progress.lens.testKey}.name`)
+                }
+              />
+            )}
+          </>
+        )}
+      </Stage>
+      {state.phase.kind !== 'prompt' && (
+        <TestStatusList state={state} verdicts={progress?.verdicts} />
+      )}
+    </>
+  );
+}

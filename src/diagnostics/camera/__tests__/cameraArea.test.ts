@@ -1,0 +1,148 @@
+import { createSimulator } from '../../../../dev/simulator';
+import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
+import { simulateTest } from '../../../../test/support/simulateTests';
+import { LENS_KEYS } from '../lenses';
+
+const TEST_KEYS = [...LENS_KEYS, 'autofocus', 'flash'];
+
+function createCameraPhone(conditions = {}, deviceId = 'android-tof') {
+  const simulator = createSimulator(deviceId);
+  simulator.phone.components.add('camera_extra');
+  Object.assign(simulator.camera.hardware, conditions);
+  return simulator;
+}
+
+describe.each(['iphone-pro', 'android-tof'])('on %s', deviceId => {
+  it.each(TEST_KEYS)('passes a working %s', async testKey => {
+    const result = await simulateTest(createCameraPhone({}, deviceId), testKey);
+
+    const method = testKey === 'flash' ? 'manual' : 'auto';
+    expect(result).toMatchObject({ outcome: 'pass', method });
+  });
+
+  it.each(TEST_KEYS)('fails a broken %s and nothing else', async testKey => {
+    const simulator = createCameraPhone({}, deviceId);
+    simulator.phone.brokenComponents.add(testKey);
+
+    expect((await simulateOutcomes(simulator, TEST_KEYS)).fail).toEqual([testKey]);
+  });
+});
+
+it.each([
+  ['black', 'picture_black'],
+  ['flat', 'picture_flat'],
+  ['stripes', 'picture_flat'],
+  ['static', 'picture_flat'],
+  ['frozen', 'picture_frozen'],
+  ['noFrames', 'picture_missing'],
+])('asks about a lens whose fault is %s, and keeps the reason %s', async (fault, reason) => {
+  const simulator = createCameraPhone({ faults: { camera_telephoto: fault } });
+
+  const result = await simulateTest(simulator, 'camera_telephoto');
+
+  expect(result).toMatchObject({ outcome: 'fail', method: 'manual', reason });
+});
+
+it('passes a covered lens that is uncovered at the prompt', async () => {
+  const simulator = createCameraPhone({ faults: { camera_main: 'black' } });
+  simulator.phone.subscribeToActivities(() => {
+    if (simulator.phone.listActivities().length === 0) simulator.camera.hardware.faults = {};
+  });
+
+  const result = await simulateTest(simulator, 'camera_main');
+
+  expect(result).toMatchObject({ outcome: 'pass', method: 'manual' });
+});
+
+it('opens a live preview of every lens on iOS', async () => {
+  const simulator = createCameraPhone({}, 'iphone-pro');
+  const openPreview = jest.spyOn(simulator.services.cameraPreview, 'openPreview');
+
+  await simulateOutcomes(simulator, LENS_KEYS);
+
+  expect(openPreview.mock.calls.map(([{ lensName }]) => lensName)).toEqual(LENS_KEYS);
+});
+
+it('skips a working lens that the vendor keeps from apps', async () => {
+  const simulator = createCameraPhone({ faults: { camera_ultrawide: 'refused' } });
+
+  const result = await simulateTest(simulator, 'camera_ultrawide');
+
+  expect(result).toMatchObject({ outcome: 'skipped', reason: 'lens_unavailable' });
+});
+
+it('fails nothing while another app holds the camera', async () => {
+  const outcomes = await simulateOutcomes(createCameraPhone({ isBusy: true }), TEST_KEYS);
+
+  expect(outcomes).toEqual({ skipped: TEST_KEYS });
+});
+
+it('does not blame a lens whose stream is interrupted', async () => {
+  const simulator = createCameraPhone({ faults: { camera_front: 'noFrames' } });
+  simulator.phone.subscribeToActivities(() => (simulator.camera.hardware.isBusy = true));
+
+  const result = await simulateTest(simulator, 'camera_front');
+
+  expect(result).toMatchObject({ outcome: 'skipped', reason: 'interrupted' });
+});
+
+describe('enumeration', () => {
+  it.each([
+    ['android-budget', 'camera_main'],
+    ['android-budget', 'camera_front'],
+    ['android-tof', 'camera_main'],
+    ['iphone-pro', 'camera_main'],
+    ['iphone-pro', 'camera_telephoto'],
+  ])('on %s fails a removed %s', async (deviceId, testKey) => {
+    const simulator = createSimulator(deviceId);
+    simulator.phone.components.delete(testKey);
+
+    const result = await simulateTest(simulator, testKey);
+
+    expect(result).toMatchObject({ outcome: 'fail', reason: 'not_detected' });
+  });
+
+  it('tests every lens when the list is empty for a moment', async () => {
+    const simulator = createCameraPhone({ isListEmpty: true });
+    const { listLenses } = simulator.services.cameraProbe;
+    jest.spyOn(simulator.services.cameraProbe, 'listLenses').mockImplementation(() => {
+      setTimeout(() => (simulator.camera.hardware.isListEmpty = false), 300);
+      return listLenses();
+    });
+
+    expect(await simulateOutcomes(simulator, TEST_KEYS)).toEqual({ pass: TEST_KEYS });
+  });
+});
+
+describe('autofocus', () => {
+  it('is unsupported on a fixed-focus lens, which still passes', async () => {
+    const simulator = createCameraPhone();
+    simulator.phone.components.delete('autofocus');
+
+    const outcomes = await simulateOutcomes(simulator, ['camera_main', 'autofocus']);
+
+    expect(outcomes).toEqual({ pass: ['camera_main'], unsupported: ['autofocus'] });
+  });
+
+  it('does not accept the focus lock of a stuck actuator', async () => {
+    const simulator = createCameraPhone();
+    simulator.phone.brokenComponents.add('autofocus');
+
+    expect(await simulateTest(simulator, 'autofocus')).toMatchObject({
+      reason: 'focus_unchanged',
+      measured: { isFocusLocked: true },
+    });
+  });
+
+  it('asks the user when no focus lock arrives', async () => {
+    const result = await simulateTest(createCameraPhone({ canLockFocus: false }), 'autofocus');
+
+    expect(result).toMatchObject({ outcome: 'pass', method: 'manual' });
+  });
+});
+
+it('skips the flash while heat keeps the torch off', async () => {
+  const result = await simulateTest(createCameraPhone({ isOverheated: true }), 'flash');
+
+  expect(result).toMatchObject({ outcome: 'skipped', reason: 'torch_unavailable' });
+});
