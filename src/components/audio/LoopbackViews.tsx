@@ -46,6 +46,8 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
   const { t } = useTranslation();
   const activity = progress?.activity ?? { kind: 'idle' };
   const caption = useActivityCaption(activity);
+  // The latest recording of a blocked test came from another part.
+  const analysis = state.phase.kind === 'blocked' ? undefined : progress?.analysis;
   return (
     <>
       <Stage label={`${t('audio.loopback.spectrum')}. ${caption}`} minHeight={164}>
@@ -63,7 +65,7 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
                 activity={activity}
                 width={Math.min(size.width / 5, size.height / 3)}
               />
-              <SpectrumChart analysis={progress?.analysis} />
+              <SpectrumChart analysis={analysis} />
             </View>
           </View>
         )}

@@ -1,6 +1,6 @@
 import type { CameraFrame, OpenStatus, PreviewTarget } from '@/services/camera/cameraServices';
 import type { Services } from '@/services/services';
-import { raceWithAbort, waitForDuration } from '@/utils/async';
+import { raceWithAbort, runInScope, waitForDuration } from '@/utils/async';
 
 const FRAME_INTERVAL_MS = 40;
 
@@ -20,7 +20,7 @@ export async function runWithLens<Result>(
   task: () => Promise<Result>
 ): Promise<Result | Exclude<OpenStatus, 'opened'>> {
   const openLens = async () =>
-    signal.aborted ? null : raceWithAbort(cameraProbe.openLens(lensId), signal, 0);
+    signal.aborted ? null : runInScope(signal, scopeSignal => raceWithAbort(cameraProbe.openLens(lensId), scopeSignal, 0));
   try {
     let status = await openLens();
     if (status === 'busy')
@@ -40,7 +40,8 @@ export async function runWithPreview(
   task: () => Promise<void>
 ): Promise<boolean> {
   try {
-    if (!(await cameraPreview.openPreview(target, signal))) return false;
+    const isOpen = await runInScope(signal, scopeSignal => cameraPreview.openPreview(target, scopeSignal));
+if (!isOpen) return false;
     await task();
     return true;
   } finally {

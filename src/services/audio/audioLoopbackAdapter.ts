@@ -1,3 +1,5 @@
+import { convertSubscription } from '@/utils/convertSubscription';
+
 import { AudioLoopback } from '../../../modules/audio-loopback';
 
 import { getToneName, type AudioLoopbackService } from './audioServices';
@@ -10,12 +12,9 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
     })),
   hasEarpiece: () => AudioLoopback.hasEarpiece(),
   listAccessories: () => AudioLoopback.listAccessories(),
-  subscribeToAccessories: listener => {
-    const subscription = AudioLoopback.addListener('onAccessoriesChange', ({ accessories }) =>
+  subscribeToAccessories: listener => convertSubscription(AudioLoopback.addListener('onAccessoriesChange', ({ accessories }) =>
       listener(accessories)
-    );
-    return () => subscription.remove();
-  },
+    )),
   recordAudio: async ({ toneChannel, ...request }) => {
     const toneName = toneChannel === null ? null : getToneName(toneChannel);
     const recording = await AudioLoopback.recordAudio({ ...request, toneName });

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import SoundPlayer from 'react-native-sound-player';
 
 import { observeUntil } from '@/utils/async';
+import { convertSubscription } from '@/utils/convertSubscription';
 import type { Subscribe } from '@/utils/emitter';
 
 import { getToneName, type AudioPlayerService, type Speaker } from './audioServices';
@@ -23,7 +24,7 @@ async function playFile(uri: string, signal: AbortSignal): Promise<void> {
   const startPlayback: Subscribe<AudioStatus> = listener => {
     const subscription = player.addListener('playbackStatusUpdate', listener);
     player.play();
-    return () => subscription.remove();
+    return convertSubscription(subscription);
   };
   try {
     await observeUntil(startPlayback, signal, ({ error, didJustFinish }) => {

@@ -1,3 +1,5 @@
+import { convertSubscription } from '@/utils/convertSubscription';
+
 import { CameraProbe } from '../../../modules/camera-probe';
 
 import type { CameraProbeService } from './cameraServices';
@@ -9,9 +11,6 @@ export const cameraProbeAdapter: CameraProbeService = {
   readFrame: () => CameraProbe.readFrame(),
   wasInterrupted: () => CameraProbe.wasInterrupted(),
   startAutofocus: () => CameraProbe.startAutofocus(),
-  subscribeToFocusLock: listener => {
-    const subscription = CameraProbe.addListener('onFocusLock', listener);
-    return () => subscription.remove();
-  },
+  subscribeToFocusLock: listener => convertSubscription(CameraProbe.addListener('onFocusLock', listener)),
   setLensPosition: lensPosition => CameraProbe.setLensPosition(lensPosition),
 };
