@@ -20,7 +20,11 @@ export async function runWithLens<Result>(
   task: () => Promise<Result>
 ): Promise<Result | Exclude<OpenStatus, 'opened'>> {
   const openLens = async () =>
-    signal.aborted ? null : runInScope(signal, scopeSignal => raceWithAbort(cameraProbe.openLens(lensId), scopeSignal, 0));
+    signal.aborted
+      ? null
+      : runInScope(signal, scopeSignal =>
+          raceWithAbort(cameraProbe.openLens(lensId), scopeSignal, 0)
+        );
   try {
     let status = await openLens();
     if (status === 'busy')
@@ -40,8 +44,10 @@ export async function runWithPreview(
   task: () => Promise<void>
 ): Promise<boolean> {
   try {
-    const isOpen = await runInScope(signal, scopeSignal => cameraPreview.openPreview(target, scopeSignal));
-if (!isOpen) return false;
+    const isOpen = await runInScope(signal, scopeSignal =>
+      cameraPreview.openPreview(target, scopeSignal)
+    );
+    if (!isOpen) return false;
     await task();
     return true;
   } finally {

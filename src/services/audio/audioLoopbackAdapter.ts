@@ -12,9 +12,10 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
     })),
   hasEarpiece: () => AudioLoopback.hasEarpiece(),
   listAccessories: () => AudioLoopback.listAccessories(),
-  subscribeToAccessories: listener => convertSubscription(AudioLoopback.addListener('onAccessoriesChange', ({ accessories }) =>
-      listener(accessories)
-    )),
+  subscribeToAccessories: listener =>
+    convertSubscription(
+      AudioLoopback.addListener('onAccessoriesChange', ({ accessories }) => listener(accessories))
+    ),
   recordAudio: async ({ toneChannel, ...request }) => {
     const toneName = toneChannel === null ? null : getToneName(toneChannel);
     const recording = await AudioLoopback.recordAudio({ ...request, toneName });

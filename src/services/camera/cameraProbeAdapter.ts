@@ -11,6 +11,7 @@ export const cameraProbeAdapter: CameraProbeService = {
   readFrame: () => CameraProbe.readFrame(),
   wasInterrupted: () => CameraProbe.wasInterrupted(),
   startAutofocus: () => CameraProbe.startAutofocus(),
-  subscribeToFocusLock: listener => convertSubscription(CameraProbe.addListener('onFocusLock', listener)),
+  subscribeToFocusLock: listener =>
+    convertSubscription(CameraProbe.addListener('onFocusLock', listener)),
   setLensPosition: lensPosition => CameraProbe.setLensPosition(lensPosition),
 };
