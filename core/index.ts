@@ -10,6 +10,8 @@ export * from './report/renderReport';
 export * from './report/reportStyles';
 export * from './shop/pairingCode';
 export * from './shop/shopProtocol';
+export * from './station/frames';
+export * from './station/stationProtocol';
 export * from './text/describeResult';
 export * from './text/describeSession';
 export * from './text/resultTexts';

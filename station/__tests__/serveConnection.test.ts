@@ -1,0 +1,109 @@
+import fs from 'node:fs/promises';
+
+import { encodeFrame, encodeSession } from '@probewise/core';
+
+import { createTestPayload } from '../../test/support/records';
+import { createStationFixture } from '../../test/support/station/stationFixture';
+import { serveConnection } from '../serveConnection';
+import { terminalLog } from '../stationLog';
+
+let station;
+
+beforeEach(async () => {
+  station = await createStationFixture();
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await station.stopStation();
+});
+
+/** Delivers `chunks` on one connection, and resolves to the station's replies after its hello. */
+async function deliverChunks(chunks, options = station.options) {
+  const replies = [];
+  const writeBytes = async frame =>
+    replies.push(JSON.parse(Buffer.from(frame.subarray(4)).toString()));
+  await serveConnection('Phone', { chunks, writeBytes, closeConnection: async () => {} }, options);
+  return replies.slice(1);
+}
+
+it('stores nothing and says so when the cable is pulled at any byte', async () => {
+  const frame = encodeSession(createTestPayload());
+
+  for (let length = 1; length < frame.length; length += 1)
+    await deliverChunks([frame.subarray(0, length)]);
+
+  expect(await station.listFiles()).toEqual([]);
+  expect(station.statusLines).toEqual(
+    Array(frame.length - 1).fill(
+      'Phone: checkup not stored: the connection ended in the middle of a frame'
+    )
+  );
+});
+
+it.each([
+  ['invalid JSON', Uint8Array.of(0, 0, 0, 1, 0x7b), /not valid UTF-8 JSON/],
+  [
+    'an unknown version',
+    encodeSession({ ...createTestPayload(), schemaVersion: 2 }),
+    /^payload.schemaVersion/,
+  ],
+  ['an unknown message', encodeFrame({ type: 'hello', protocolVersion: 2 }), /^type/],
+])(
+  'refuses %s with the cause and accepts the next frame',
+  async (_name, frame, expectedMessage) => {
+    const replies = await deliverChunks([frame, encodeSession(createTestPayload())]);
+
+    expect(replies).toMatchObject([
+      { type: 'error', message: expect.stringMatching(expectedMessage) },
+      { type: 'ack' },
+    ]);
+    expect(await station.listFiles()).toHaveLength(2);
+  }
+);
+
+it('leaves no partial file when the disk fills during the second write', async () => {
+  const { writeFile } = fs;
+  jest
+    .spyOn(fs, 'writeFile')
+    .mockImplementationOnce(writeFile)
+    .mockImplementationOnce(async filePath => {
+      await writeFile(filePath, '{"schemaVer');
+      throw new Error('ENOSPC: no space left on device');
+    });
+
+  const replies = await deliverChunks([encodeSession(createTestPayload())]);
+
+  expect(replies).toEqual([{ type: 'error', message: 'ENOSPC: no space left on device' }]);
+  expect(await station.listFiles()).toEqual([]);
+});
+
+it('acknowledges a repeated payload and stores it once', async () => {
+  const frame = encodeSession(createTestPayload());
+
+  expect(await deliverChunks([frame, frame])).toMatchObject([{ type: 'ack' }, { type: 'ack' }]);
+  expect(await station.listFiles()).toHaveLength(2);
+});
+
+it('keeps both versions of a session that changed', async () => {
+  const payload = createTestPayload({ notes: [{ text: 'Dent' }] });
+
+  await deliverChunks([payload, { ...payload, cosmeticNotes: [] }].map(encodeSession));
+
+  expect(await station.readPayloads()).toHaveLength(2);
+});
+
+it('prints one line for the clerk, whatever the model name holds', async () => {
+  const printLine = jest.spyOn(console, 'log').mockImplementation(() => {});
+  const payload = createTestPayload({ outcomes: { flash: 'fail' } });
+  payload.deviceProfile.model = 'Pixel\n\u001b8';
+
+  await deliverChunks([encodeSession(payload)], { ...station.options, log: terminalLog });
+
+  expect(printLine.mock.calls[0][0].split(' | ')).toEqual([
+    expect.stringMatching(/^\w{4}-\w{4}$/),
+    'Pixel  8',
+    'Grade A (Full checkup, 45 of 45 tested)',
+    '1 problem found: Flash',
+    expect.stringMatching(/\.html$/),
+  ]);
+});

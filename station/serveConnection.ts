@@ -1,0 +1,114 @@
+import { setTimeout as waitForDuration } from 'node:timers/promises';
+
+import {
+  createResultTranslator,
+  describeCoverage,
+  describeProblemCount,
+  describeScope,
+  encodeAck,
+  encodeError,
+  encodeHello,
+  formatSessionId,
+  FrameDecoder,
+  listTestNames,
+  parseSessionMessage,
+  STATION_TIMEOUT_MS,
+  summarizeSession,
+  type Payload,
+} from '@probewise/core';
+
+import { describeError, type StationLog } from './stationLog';
+import { storeCheckup } from './storeCheckup';
+import type { PhoneConnection } from './transports/transport';
+
+export interface StationOptions {
+  shopName: string;
+  outputDirectory: string;
+  pollIntervalMs: number;
+  log: StationLog;
+}
+
+const t = createResultTranslator();
+
+function describeCheckup(payload: Payload, reportPath: string): string {
+  const summary = summarizeSession(payload);
+  const failedKeys = payload.results
+    .filter(({ outcome }) => outcome === 'fail')
+    .map(({ testKey }) => testKey);
+  const grade =
+    summary.grade == null ? t('grade.missing') : t('grade.letter', { grade: summary.grade });
+  const problemCount = describeProblemCount(t, summary);
+  return [
+    formatSessionId(summary.id),
+    payload.deviceProfile.model,
+    `${grade} (${describeScope(t, summary)}, ${describeCoverage(t, summary)})`,
+    failedKeys.length === 0 ? problemCount : `${problemCount}: ${listTestNames(t, failedKeys)}`,
+    reportPath,
+  ].join(' | ');
+}
+
+/** Resolves to the frame that answers `body`. */
+async function receiveCheckup(
+  portName: string,
+  body: Uint8Array,
+  { outputDirectory, log }: StationOptions
+) {
+  try {
+    const payload = parseSessionMessage(body);
+    log.printCheckup(describeCheckup(payload, await storeCheckup(t, outputDirectory, payload)));
+    return encodeAck(payload.session.id);
+  } catch (error) {
+    log.printStatus(`${portName}: checkup not stored: ${describeError(error)}`);
+    return encodeError(describeError(error));
+  }
+}
+
+async function sendHellos(
+  connection: PhoneConnection,
+  options: StationOptions,
+  signal: AbortSignal
+) {
+  do {
+    // A write to an accessory completes only when the app reads it.
+    await connection.writeBytes(encodeHello(options.shopName));
+    await waitForDuration(options.pollIntervalMs, undefined, { signal });
+  } while (connection.needsRepeatedHello);
+}
+
+/** Serves one phone until its connection ends. */
+export async function serveConnection(
+  portName: string,
+  connection: PhoneConnection,
+  options: StationOptions
+): Promise<void> {
+  const decoder = new FrameDecoder();
+  const helloController = new AbortController();
+  // A failed write also ends the reads below, where it is reported.
+  const ignoreError = () => undefined;
+  sendHellos(connection, options, helloController.signal).catch(ignoreError);
+
+  let cause = 'the connection ended in the middle of a frame';
+  const stallTimer = setTimeout(() => {
+    if (!decoder.hasPartialFrame) return;
+    options.log.printStatus(`${portName}: no data for ${STATION_TIMEOUT_MS / 1000} s`);
+    void connection.closeConnection();
+  }, STATION_TIMEOUT_MS).unref();
+
+  try {
+    for await (const chunk of connection.chunks) {
+      stallTimer.refresh();
+      for (const body of decoder.decodeChunk(chunk)) {
+        await connection.writeBytes(await receiveCheckup(portName, body, options));
+      }
+    }
+  } catch (error) {
+    cause = describeError(error);
+    stallTimer.refresh();
+    if (decoder.hasPartialFrame) await connection.writeBytes(encodeError(cause)).catch(ignoreError);
+  }
+
+  if (decoder.hasPartialFrame) options.log.printStatus(`${portName}: checkup not stored: ${cause}`);
+  clearTimeout(stallTimer);
+  helloController.abort();
+  await connection.closeConnection();
+}
