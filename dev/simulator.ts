@@ -12,6 +12,7 @@ import { createFakeScreen } from './fakes/screen/createFakeScreen';
 import { createFakeSensors } from './fakes/sensors/createFakeSensors';
 import { createFakeShop } from './fakes/shop/createFakeShop';
 import { SimulatedPhone } from './fakes/SimulatedPhone';
+import { createFakeStation } from './fakes/station/createFakeStation';
 import { createFakeSystem } from './fakes/system/createFakeSystem';
 import { MemoryStorage } from './fakes/system/MemoryStorage';
 
@@ -33,6 +34,7 @@ export function createSimulator(
   };
   const documents = createFakeDocuments();
   const shop = createFakeShop(areas.connectivity.services.network.isOnline);
+  const station = createFakeStation();
   const services: Services = {
     ...system.services,
     ...areas.audio.services,
@@ -43,9 +45,10 @@ export function createSimulator(
     ...areas.connectivity.services,
     documents: documents.service,
     shopGateway: shop.gateway,
+    stationLink: station.link,
   };
   const userScripts = Object.values(areas).flatMap(area => area.userScripts);
-  return { phone, services, userScripts, system, documents, shop, ...areas };
+  return { phone, services, userScripts, system, documents, shop, station, ...areas };
 }
 
 export type Simulator = ReturnType<typeof createSimulator>;

@@ -46,6 +46,13 @@ export function PreviewPanel({ deviceId, simulator }: PreviewPanelProps) {
         />
         Online
       </label>
+      <label>
+        <input
+          type="checkbox"
+          onChange={event => simulator.station.setAttached(event.target.checked)}
+        />
+        Plugged into a shop’s station
+      </label>
       <h3>What the phone is doing</h3>
       <output>{activities === '' ? 'Idle' : activities}</output>
     </aside>,

@@ -12,22 +12,27 @@ import { createPermissionService } from './permissions/createPermissionService';
 import { createSensorsServices } from './sensors/createSensorsServices';
 import type { Services } from './services';
 import { createShopGateway } from './shop/createShopGateway';
+import { createCableStream } from './station/createCableStream';
+import { createStationLink } from './station/createStationLink';
 import { createSystemServices } from './system/createSystemServices';
 
 export function createPhoneServices(): Services {
   const systemServices = createSystemServices();
+  const hardwareServices = createHardwareServices();
+  const cableStream = createCableStream(systemServices.lifecycle, hardwareServices.battery);
   const shopUrl = readShopUrl();
   return {
     ...systemServices,
     ...createAudioServices(),
     ...createCameraServices(),
     ...createDepthServices(),
-    ...createHardwareServices(),
+    ...hardwareServices,
     ...createSensorsServices(),
     ...createConnectivityServices(),
     device: createDeviceService(),
     documents: documentAdapter,
     shopGateway: shopUrl === null ? null : createShopGateway(shopUrl),
+    stationLink: createStationLink(cableStream),
     permissions: createPermissionService(),
     crashReporter: createLocalCrashReporter(systemServices.keyValueStorage),
   };

@@ -9,6 +9,7 @@ import type { HardwareServices } from './hardware/hardwareServices';
 import type { PermissionService } from './permissions/permissionService';
 import type { SensorsServices } from './sensors/sensorsServices';
 import type { ShopGateway } from './shop/shopGateway';
+import type { StationLink } from './station/stationLink';
 import type { SystemServices } from './system/systemServices';
 
 /** Everything that the app takes from the device. The entry point passes it in. */
@@ -27,4 +28,5 @@ export interface Services
   documents: DocumentService;
   /** Null in a build without a server address. */
   shopGateway: ShopGateway | null;
+  stationLink: StationLink;
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +15,7 @@ interface ScreenProps {
   isTab?: boolean;
   /** False when `children` is a list that scrolls itself. */
   isScrollable?: boolean;
-  /** The content starts again from the top when this changes. */
+  /** The content scrolls to its top when this changes. */
   contentKey?: string;
   /** Keeps the end of the content in view when the keyboard makes the screen shorter. */
   isEndPinned?: boolean;
@@ -33,6 +33,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const contentRef = useRef<ScrollView>(null);
+  useEffect(() => contentRef.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
   const handleResize = () => {
     if (isEndPinned) contentRef.current?.scrollToEnd();
   };
@@ -53,7 +54,6 @@ export function Screen({
           </View>
           {isScrollable ? (
             <ScrollView
-              key={contentKey}
               ref={contentRef}
               onLayout={handleResize}
               onContentSizeChange={handleResize}

@@ -26,6 +26,16 @@ export const shop = {
     never:
       'Nothing leaves this device until you agree. Pictures, sound, face data and your location are never sent.',
   },
+  station: {
+    question: 'Shop station connected. Send this session?',
+    consent:
+      '{{shopName}} will get this checkup’s results, its cosmetic notes and the device’s details.',
+    send: 'Send by cable',
+    retry: 'Send again',
+    incompatible: 'This station can’t be used',
+    incompatibleHint:
+      'It is for another version of Probewise. Update the app, or ask the shop for a code.',
+  },
   transfer: {
     queued: 'Queued',
     sending: 'Sending',

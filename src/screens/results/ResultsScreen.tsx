@@ -21,6 +21,8 @@ import { formatSessionDate } from '@/components/results/formatSessionDate';
 import { GradeCard } from '@/components/results/GradeCard';
 import { ResultRow, type ResultActions } from '@/components/results/ResultRow';
 import { UncheckedSection } from '@/components/results/UncheckedSection';
+import { StationBanner } from '@/components/shop/StationBanner';
+import { useStation } from '@/hooks/useStation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
 
@@ -31,6 +33,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const { t: tResult } = useTranslation('result');
   const { sessionId } = route.params;
   const record = useAppSelector(state => selectRecord(state, sessionId));
+  const hasStation = useStation() !== null;
   if (record === undefined) return null;
 
   const { session, results, deviceProfile } = record;
@@ -45,6 +48,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   return (
     <Screen
       header={<ScreenHeader title={t('results.title')} action={<ExportButton record={record} />} />}
+      contentKey={String(hasStation)}
       footer={
         <WrappingRow>
           <Button
@@ -59,6 +63,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         </WrappingRow>
       }
     >
+      <StationBanner record={record} />
       <GradeCard summary={summary} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {[

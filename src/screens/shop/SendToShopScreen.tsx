@@ -17,6 +17,7 @@ import { Section } from '@/components/common/Section';
 import { ActionPanel } from '@/components/runner/ActionPanel';
 import { CodeInput } from '@/components/shop/CodeInput';
 import { ConsentSummary } from '@/components/shop/ConsentSummary';
+import { StationBanner } from '@/components/shop/StationBanner';
 import { TransferCard } from '@/components/shop/TransferCard';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
@@ -33,7 +34,9 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   const { sessionId } = route.params;
   const hasServer = useServices().shopGateway !== null;
   const record = useAppSelector(state => selectRecord(state, sessionId));
-  const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId));
+  const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId)).filter(
+    ({ channel }) => channel === 'code'
+  );
   const [code, setCode] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<PairingCodeProblem | null>(null);
@@ -70,6 +73,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
       footer={hasServer ? mainButton : null}
       contentKey={transfers[0]?.id}
     >
+      <StationBanner record={record} />
       {transfers.map(transfer => (
         <TransferCard key={transfer.id} transfer={transfer} />
       ))}
