@@ -8,6 +8,7 @@ import type {
 } from '@/services/depth/depthServices';
 import type { Unsubscribe } from '@/utils/emitter';
 
+import { createRandom } from '../../random';
 import { defineUserScript } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
@@ -17,6 +18,9 @@ import { renderDepthFrame, type SensorModel } from './renderDepthFrame';
 
 const OPEN_DURATION_MS = 600;
 const FAULT_SEVERITY = 0.3;
+
+/** Fixed, so that a dead zone is in the same position each time the camera opens. */
+const FAULT_SEED = 8;
 
 /** A front sensor measures nothing nearer than this. */
 const MIN_FACE_DISTANCE_MM = 150;
@@ -83,7 +87,7 @@ export function createFakeDepth(phone: SimulatedPhone) {
         startTimeMs: Date.now(),
         motionStartTimeMs: Infinity,
         injectFault:
-          fault === null ? null : createFaultInjector(fault, phone.random, FAULT_SEVERITY),
+          fault === null ? null : createFaultInjector(fault, createRandom(FAULT_SEED), FAULT_SEVERITY),
         stopActivity: phone.startActivity(CAPTIONS[side]),
       };
       return new Promise(resolve => setTimeout(resolve, OPEN_DURATION_MS));

@@ -29,8 +29,11 @@ export const FACE_VIEW = {
   guideHeight: FACE_GUIDE.height * FACE_DOTS_PER_SHORT_SIDE,
 } as const;
 
-/** The bands span at least this share of the distance, so that noise on a wall stays one colour. */
-const MIN_RANGE_SHARE = 0.25;
+/** The smallest ratio of the far end to the near end, so that noise on a wall stays one colour. */
+const MIN_RANGE_FACTOR = 1.25;
+
+/** An empty room stays dim in the front view, so that the oval shows against it. */
+const MAX_FRONT_NEAR_MM = 800;
 
 /** In the front view, anything beyond this multiple of the nearest distance is background. */
 const BACKGROUND_FACTOR = 1.5;
@@ -74,16 +77,23 @@ function sampleDots(frame: DepthFrame, side: DepthCameraSide) {
   return { columnCount, rowCount, depthsMm };
 }
 
+function selectRange(sortedDepthsMm: Uint16Array, side: DepthCameraSide) {
+  if (side === 'rear') {
+    const nearMm = getQuantile(sortedDepthsMm, 0.02);
+    const farMm = Math.max(nearMm * MIN_RANGE_FACTOR, getQuantile(sortedDepthsMm, 0.98));
+    return { nearMm, farMm, backgroundMm: Infinity };
+  }
+  const noseTipMm = getQuantile(sortedDepthsMm, 0.003);
+  const nearMm = Math.min(noseTipMm, MAX_FRONT_NEAR_MM);
+  return { nearMm, farMm: nearMm * MIN_RANGE_FACTOR, backgroundMm: noseTipMm * BACKGROUND_FACTOR };
+}
+
 export function createDotField(frame: DepthFrame, side: DepthCameraSide): DotField {
   const { columnCount, rowCount, depthsMm } = sampleDots(frame, side);
   const sortedDepthsMm = sortMeasuredDepths(depthsMm);
   if (sortedDepthsMm.length === 0) return { columnCount, rowCount, paths: [], range: null };
 
-  const isFront = side === 'front';
-  const nearMm = getQuantile(sortedDepthsMm, isFront ? 0.003 : 0.02);
-  const minFarMm = nearMm * (1 + MIN_RANGE_SHARE);
-  const farMm = isFront ? minFarMm : Math.max(minFarMm, getQuantile(sortedDepthsMm, 0.98));
-  const backgroundMm = isFront ? nearMm * BACKGROUND_FACTOR : Infinity;
+  const { nearMm, farMm, backgroundMm } = selectRange(sortedDepthsMm, side);
   const bandsPerMm = DEPTH_BAND_COUNT / (farMm - nearMm);
 
   const bands = Array.from({ length: DEPTH_BAND_COUNT }, (): string[] => []);

@@ -75,7 +75,7 @@ export const FACE_LIMITS = {
   /** Skin returns 97% or more. Glasses, hair and a loose face box take some of that. */
   minSignalShare: 0.75,
   /** The projector's shadow beside the nose and the cheek is up to 3% of a face. */
-  maxBlindShare: 0.05,
+  maxBlindShare: 0.04,
   /** Structured light gives 0.5 mm and time of flight 3 mm. 5% of the nearest distance is 10 mm. */
   maxNoiseMm: 5,
   /** A nose stands 20–35 mm out from the cheeks. */
