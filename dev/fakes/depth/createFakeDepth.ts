@@ -87,7 +87,9 @@ export function createFakeDepth(phone: SimulatedPhone) {
         startTimeMs: Date.now(),
         motionStartTimeMs: Infinity,
         injectFault:
-          fault === null ? null : createFaultInjector(fault, createRandom(FAULT_SEED), FAULT_SEVERITY),
+          fault === null
+            ? null
+            : createFaultInjector(fault, createRandom(FAULT_SEED), FAULT_SEVERITY),
         stopActivity: phone.startActivity(CAPTIONS[side]),
       };
       return new Promise(resolve => setTimeout(resolve, OPEN_DURATION_MS));

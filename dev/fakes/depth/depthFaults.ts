@@ -40,8 +40,9 @@ export function mapDepth(
   frame: DepthFrame,
   convert: (depthMm: number, index: number) => number
 ): DepthFrame {
+  const { max, min, round } = Math;
   const depthMm = frame.depthMm.map((value, index) =>
-    value === 0 ? 0 : Math.min(MAX_DEPTH_MM, Math.max(1, Math.round(convert(value, index))))
+    value === 0 ? 0 : min(MAX_DEPTH_MM, max(1, round(convert(value, index))))
   );
   return { ...frame, depthMm };
 }
@@ -79,8 +80,14 @@ function createFreezer(): (frame: DepthFrame) => DepthFrame {
 
 const INJECTOR_FACTORIES: Record<FaultReason, InjectorFactory> = {
   no_frames: () => () => null,
-  no_signal: (random, severity) => frame =>
-    removeSignal(frame, () => random.nextUniform() < 0.99 + 0.01 * severity),
+  no_signal: (random, severity) => frame => {
+    const pixelCount = frame.depthMm.length;
+    const strayCount = Math.floor(pixelCount * 0.01 * (1 - severity));
+    const strayPixels = new Set(
+      Array.from({ length: strayCount }, () => Math.floor(random.nextUniform() * pixelCount))
+    );
+    return removeSignal(frame, index => !strayPixels.has(index));
+  },
   frozen: createFreezer,
   dead_zone: (random, severity) => {
     let deadPixels: Set<number> | undefined;

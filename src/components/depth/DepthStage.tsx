@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { DepthAssessment } from '@/diagnostics/depth/assessment';
+import { computeObservedShare, type DepthAssessment } from '@/diagnostics/depth/assessment';
 import type { DepthProgress } from '@/diagnostics/depth/depthSteps';
-import { LIVE_LIMITS } from '@/diagnostics/depth/thresholds';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 import { colors, spacing } from '@/theme';
 
@@ -26,7 +25,7 @@ interface DepthStageProps {
 }
 
 function getGuideProgress(assessment: DepthAssessment | null) {
-  const fraction = (assessment?.figures.observedMs ?? 0) / LIVE_LIMITS.minObservationMs;
+  const fraction = assessment === null ? 0 : computeObservedShare(assessment.figures);
   const reason = assessment?.reason ?? null;
   return reason === null || reason === 'too_few_frames'
     ? ({ fraction: Math.min(1, fraction), color: 'accent' } as const)

@@ -77,7 +77,9 @@ export class FaceAnalyzer extends DepthAnalyzer {
     this.distanceMm = distanceMm;
     this.noisesMm.addValue(samples.noiseShare * distanceMm);
     this.reliefsMm.addValue(reliefMm);
-    this.sizesMm.addValue(computeAngularSize(frame, bounds) * distanceMm);
+    // The oval guide has one size for every face, so it cannot check the scale.
+    if (hasFaceDetector(frame))
+      this.sizesMm.addValue(computeAngularSize(frame, bounds) * distanceMm);
     return null;
   }
 

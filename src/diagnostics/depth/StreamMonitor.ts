@@ -46,6 +46,7 @@ export class StreamMonitor {
     const { usableFrameCount, lostFrameCount } = this;
     return {
       usableFrameCount,
+      lostFrameCount,
       dropoutShare: computeShare(lostFrameCount, lostFrameCount + usableFrameCount),
       repeatShare: computeShare(this.repeatCount, usableFrameCount),
     };

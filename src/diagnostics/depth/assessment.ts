@@ -1,3 +1,5 @@
+import { LIVE_LIMITS } from './thresholds';
+
 /** The user is not in position, so the frame says nothing about the sensor. */
 export type PositionReason = 'no_face' | 'too_close' | 'too_far';
 
@@ -26,6 +28,7 @@ export interface GeometryFigures {
   motionShare?: number;
   /** Front only. */
   reliefMm?: number;
+  /** Front only; 0 without a face detector. */
   faceSizeMm?: number;
 }
 
@@ -34,6 +37,7 @@ export interface DepthFigures extends GeometryFigures {
   /** The frames that had a signal while the user was in position, and the time that they span. */
   usableFrameCount: number;
   observedMs: number;
+  lostFrameCount: number;
   signalShare: number;
   blindShare: number;
   noiseShare: number;
@@ -51,4 +55,12 @@ export interface DepthAssessment {
   /** Why the newest frame was not usable. */
   frameProblem: PositionReason | 'no_signal' | null;
   figures: DepthFigures;
+}
+
+/** The share of the usable time that a live pass needs; 1 or more once it is reached. */
+export function computeObservedShare({ observedMs, lostFrameCount }: DepthFigures): number {
+  const hadDropout = lostFrameCount > LIVE_LIMITS.maxIncidentalLostFrameCount;
+  return (
+    observedMs / (hadDropout ? LIVE_LIMITS.minObservationAfterLossMs : LIVE_LIMITS.minObservationMs)
+  );
 }

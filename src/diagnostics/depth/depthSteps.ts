@@ -6,7 +6,7 @@ import { observeUntil, waitForDuration } from '@/utils/async';
 import type { Step, StepContext } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
-import type { DepthAssessment } from './assessment';
+import { computeObservedShare, type DepthAssessment } from './assessment';
 import { createAnalyzer } from './createAnalyzer';
 import type { DepthAnalyzer } from './DepthAnalyzer';
 import { createDotField, type DotField } from './dotField';
@@ -44,7 +44,7 @@ function analyzeStream(context: DepthContext, side: DepthCameraSide, analyzer: D
       return Date.now() - failureStartTimeMs >= LIVE_LIMITS.failureConfirmationMs;
     }
     failureStartTimeMs = Date.now();
-    const isObserved = frameProblem === null && figures.observedMs >= LIVE_LIMITS.minObservationMs;
+    const isObserved = frameProblem === null && computeObservedShare(figures) >= 1;
     return verdict === 'pass' && isObserved;
   });
 }

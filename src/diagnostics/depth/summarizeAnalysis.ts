@@ -30,10 +30,16 @@ function summarizeFace({ figures, violations }: DepthAssessment): Measured {
     faceMaxNoiseMm: FACE_LIMITS.maxNoiseMm,
   };
   if (violations.includes('excess_noise')) return noise;
-  return {
+
+  const shape = {
     ...noise,
     hasFaceRelief: !violations.includes('flat_face'),
     faceMinReliefMm: FACE_LIMITS.minReliefMm,
+  };
+  if (figures.faceSizeMm === 0) return shape;
+
+  return {
+    ...shape,
     hasHumanFaceSize: !violations.includes('wrong_scale'),
     faceMinSizeCm: FACE_LIMITS.minSizeMm / 10,
     faceMaxSizeCm: FACE_LIMITS.maxSizeMm / 10,

@@ -32,7 +32,7 @@ export const STREAM_LIMITS = {
   maxDropoutShare: 0.15,
   /**
    * A table or a finger looks like one long dropout, so a burst counts only up to these lengths.
-   * They take 6 s and 11 s of signal to outweigh, and every further burst adds to that.
+   * A later burst takes up to 11 s of signal to outweigh, and every further burst adds to that.
    */
   maxInitialBurstFrameCount: 15,
   maxBurstFrameCount: 30,
@@ -106,6 +106,9 @@ export const LIVE_LIMITS = {
   maxFrameGapMs: 500,
   /** Long enough for a person to see the sensor work, and for dropouts to show. */
   minObservationMs: 3000,
+  /** More lost frames may be the end of a burst, so the test waits longer for the next one. */
+  maxIncidentalLostFrameCount: 2,
+  minObservationAfterLossMs: 7500,
   /** A failure must last this long, which covers a slow start and leaves time to follow the hint. */
   failureConfirmationMs: 8000,
 } as const;

@@ -69,7 +69,7 @@ export const depth = {
     fail: 'No',
     questions: {
       rear: 'Do dots fill most of the picture?',
-      front: 'Do the dots show your whole face, with the nose standing out?',
+      front: 'Is your whole face there, with the nose standing out?',
       frozen: 'Does the picture follow every move you make?',
       dead_zone: 'Does every gap fill with dots as you move?',
       excess_noise: 'Are the colours smooth, with no speckle?',
