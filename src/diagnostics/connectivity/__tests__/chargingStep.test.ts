@@ -1,0 +1,89 @@
+import { createSimulator } from '../../../../dev/simulator';
+import { simulateTest } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
+
+it.each([
+  ['iphone-pro', 'full', 'full'],
+  ['android-tof', 'paused', 'paused'],
+  ['android-tof', 'unplugged', 'paused'],
+])(
+  'passes %s that reports %s with power connected',
+  async (deviceId, reportedState, chargeState) => {
+    const simulator = createSimulator(deviceId);
+    simulator.hardware.battery.connectedChargeState = reportedState;
+
+    expect(await simulateTest(simulator, 'charging_wired')).toMatchObject({
+      outcome: 'pass',
+      measured: { chargeState },
+    });
+  }
+);
+
+it('does not pass a dead port on power from a pad connected before the test', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.brokenComponents.add('charging_wired');
+  simulator.hardware.battery.connectedCharger = 'wireless';
+
+  expect((await simulateTest(simulator, 'charging_wired')).outcome).toBe('fail');
+});
+
+it('asks to disconnect the wrong kind of charger on Android', async () => {
+  const simulator = createSimulator('android-tof');
+  simulator.hardware.battery.chosenChargers.wireless = 'cable';
+  const run = startRun(simulator, ['charging_wireless']);
+
+  await run.advanceTime(60_000);
+
+  expect(run.getProgress().stage).toBe('disconnect');
+  expect(run.results).toEqual({});
+});
+
+it('waits for the user to confirm the kind of charger on iOS', async () => {
+  const run = startRun(createSimulator('iphone-pro'), ['charging_wired']);
+
+  await run.advanceTime(60_000);
+
+  expect(run.getProgress().stage).toBe('confirm');
+  expect(run.results).toEqual({});
+});
+
+it('starts the 20 s only when the user says that the cable is in', async () => {
+  const simulator = createSimulator('android-tof');
+  simulator.phone.brokenComponents.add('charging_wired');
+  const run = startRun(simulator, ['charging_wired']);
+  await run.advanceTime(120_000);
+
+  await run.sendInput('connected');
+  await run.advanceTime(18_000);
+  expect(run.results).toEqual({});
+
+  await run.advanceTime(2000);
+  expect(run.results.charging_wired).toMatchObject({ outcome: 'fail', reason: 'timeout' });
+});
+
+it('skips without a charger', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.hardware.battery.chosenChargers.cable = null;
+
+  expect(await simulateTest(simulator, 'charging_wired')).toMatchObject({
+    outcome: 'skipped',
+    reason: 'charger_missing',
+  });
+});
+
+it('marks wireless charging unsupported when the user says that there is no coil', async () => {
+  expect((await simulateTest(createSimulator('android-budget'), 'charging_wireless')).outcome).toBe(
+    'unsupported'
+  );
+});
+
+it('does not fail an Android phone without a coil that is left on a pad', async () => {
+  const run = startRun(createSimulator('android-budget'), ['charging_wireless']);
+  await run.advanceTime(1000);
+
+  await run.sendInput('connected');
+  await run.advanceTime(60_000);
+
+  expect(run.getPhase().verdict.reason).toBe('charging_coil_unknown');
+  expect(run.results).toEqual({});
+});

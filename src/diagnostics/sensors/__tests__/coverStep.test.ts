@@ -1,0 +1,62 @@
+import { createSimulator } from '../../../../dev/simulator';
+import { simulateTest } from '../../../../test/support/simulateTests';
+
+let simulator;
+beforeEach(() => {
+  simulator = createSimulator('android-tof');
+});
+
+function replayReadings(sensorName, readings) {
+  simulator.services[sensorName].subscribeToReadings = listener => {
+    readings.forEach(reading => listener(reading));
+    return () => {};
+  };
+}
+
+it('asks about a virtual proximity sensor and records its name', async () => {
+  simulator.sensors.state.isProximityVirtual = true;
+
+  expect(await simulateTest(simulator, 'proximity')).toMatchObject({
+    outcome: 'pass',
+    method: 'manual',
+    measured: { proximitySensorName: 'Palm Proximity Sensor' },
+  });
+});
+
+it('does not pass a proximity sensor stuck on near', async () => {
+  simulator.phone.brokenComponents.add('proximity');
+  replayReadings('proximitySensor', [false, true]);
+
+  expect((await simulateTest(simulator, 'proximity')).outcome).toBe('fail');
+});
+
+it.each([[[200, 4]], [[200, 4, 260]], [[12, 0]]])(
+  'passes the light readings %j',
+  async readings => {
+    replayReadings('lightSensor', readings);
+
+    expect(await simulateTest(simulator, 'ambient_light')).toMatchObject({
+      outcome: 'pass',
+      method: 'auto',
+    });
+  }
+);
+
+it.each([[[200, 190, 205]], [[0, 200]], [[200, -1]], [[]]])(
+  'does not pass the light readings %j',
+  async readings => {
+    simulator.phone.brokenComponents.add('ambient_light');
+    replayReadings('lightSensor', readings);
+
+    expect((await simulateTest(simulator, 'ambient_light')).outcome).toBe('fail');
+  }
+);
+
+it('does not fail the light sensor in a dark room', async () => {
+  simulator.sensors.state.roomLux = 2;
+
+  expect(await simulateTest(simulator, 'ambient_light')).toMatchObject({
+    outcome: 'skipped',
+    reason: 'room_too_dark',
+  });
+});
