@@ -71,7 +71,6 @@ export const connectivityTexts = {
     sim_absent: {
       summary: 'No SIM',
       advice: 'Put in an active SIM, or skip this test.',
-      failLabel: 'A SIM is in',
     },
     sim_locked: {
       summary: 'The SIM is locked',
@@ -119,7 +118,7 @@ export const connectivityTexts = {
       summary: 'No power from the pad',
       advice:
         'Many phones have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
-      failLabel: 'It should work',
+      failLabel: 'Its coil is faulty',
     },
   },
   measurements: {

@@ -80,12 +80,10 @@ export const sensorsTexts = {
     device_moving: {
       summary: 'The device seems to be moving',
       advice: 'Put it down on a table, then try again.',
-      failLabel: 'It was still',
     },
     tilt_needed: {
       summary: 'Too little movement to tell',
       advice: 'Hold the device in your hand, a little tilted, and try again.',
-      failLabel: 'I was holding it',
     },
     pressure_out_of_range: {
       summary: 'Measured air pressure as {{pressureHpa}} hPa',
@@ -103,7 +101,6 @@ export const sensorsTexts = {
     turn_not_detected: {
       summary: 'Not enough turning was detected',
       advice: 'Try again, and turn the device a full circle, flat like a plate.',
-      failLabel: 'I did turn it',
     },
     gyroscope_unresponsive: {
       summary: 'Did not follow the turn',
@@ -117,12 +114,10 @@ export const sensorsTexts = {
       summary: 'A magnet may be in the way',
       advice:
         'Take off the case and step away from metal. Wave the device in a figure of eight, then try again.',
-      failLabel: 'I did all that',
     },
     room_too_dark: {
       summary: 'Too dark to test the light sensor',
       advice: 'Face a lamp or a window, then try again.',
-      failLabel: 'It’s bright here',
     },
     light_sensor_dark: {
       summary: 'Reads darkness in a bright place',

@@ -5,8 +5,10 @@ import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useServices } from '@/contexts/RuntimeContext';
 import {
   getCharger,
+  type Charger,
   type ChargingInput,
   type ChargingProgress,
+  type ChargingStage,
 } from '@/diagnostics/connectivity/chargingStep';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors, fonts } from '@/theme';
@@ -25,6 +27,13 @@ const CHARGE_HEIGHT = 54;
 
 /** How far below the port the plug waits, as a percentage of the stage. */
 const PLUG_TRAVEL_PERCENT = 7;
+
+function getHintKey(charger: Charger, stage: ChargingStage, hasCablePassed: boolean) {
+  if (stage === 'disconnect' && hasCablePassed) return 'connectivity.charging.cablePassed';
+  return stage === 'connect' || stage === 'confirm'
+    ? (`connectivity.charging.${charger}.${stage}` as const)
+    : (`connectivity.charging.${stage}` as const);
+}
 
 interface BatteryGaugeProps {
   level: number | null;
@@ -127,11 +136,7 @@ export function ChargingView({ state, progress }: ChargingProps) {
       <LiveHint
         state={state}
         icon={stage === 'disconnect' ? 'flash-off-outline' : 'flash-outline'}
-        text={t(
-          stage === 'detect' || stage === 'done'
-            ? `connectivity.charging.${stage}`
-            : `connectivity.charging.${charger}.${stage}`
-        )}
+        text={t(getHintKey(charger, stage, state.results.charging_wired?.outcome === 'pass'))}
         passedText={t('connectivity.charging.done')}
       />
     </>

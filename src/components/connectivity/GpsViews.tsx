@@ -17,9 +17,9 @@ import { colors } from '@/theme';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { StatCard } from '../common/StatCard';
-import { WrappingRow } from '../common/WrappingRow';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
+import { GaugeRow } from '../drawing/GaugeRow';
 import { LiveHint } from '../drawing/LiveHint';
 import { PulseRing } from '../drawing/PulseRing';
 import { CountdownRing } from '../runner/CountdownRing';
@@ -112,7 +112,7 @@ export function GpsView({ state, progress }: GpsProps) {
         text={t('connectivity.gps.searching')}
         passedText={t('connectivity.gps.done')}
       />
-      <WrappingRow>
+      <GaugeRow state={state}>
         <AccuracyCard
           icon="locate-outline"
           label={t('connectivity.gps.accuracy')}
@@ -135,7 +135,7 @@ export function GpsView({ state, progress }: GpsProps) {
             maxErrorM={MAX_VERTICAL_ERROR_M}
           />
         )}
-      </WrappingRow>
+      </GaugeRow>
     </>
   );
 }

@@ -19,7 +19,11 @@ type BiometricsProps = StepViewProps<BiometricsProgress, BiometricsInput>;
 
 const CORNERS_PATH =
   'M-70-38v-14q0-18 18-18h14M38-70h14q18 0 18 18v14M70 38v14q0 18-18 18h-14M-38 70h-14q-18 0-18-18v-14';
-const FACE_PATH = 'M-28-24v12M28-24v12M3-22v26q0 7-9 7M-26 28q26 22 52 0';
+const FACE_PATH = [
+  'M0-50c24 0 38 18 38 44c0 30-18 56-38 56s-38-26-38-56c0-26 14-44 38-44z',
+  'M-15-12v5M15-12v5',
+  'M-12 22q12 9 24 0',
+].join('');
 const FINGERPRINT_PATH = [
   'M-26-40q26-16 52 0',
   'M-40-12c14-32 66-32 80 0',

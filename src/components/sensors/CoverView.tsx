@@ -8,9 +8,9 @@ import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors } from '@/theme';
 
 import { StatCard } from '../common/StatCard';
-import { WrappingRow } from '../common/WrappingRow';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
+import { GaugeRow } from '../drawing/GaugeRow';
 import { LiveHint } from '../drawing/LiveHint';
 import { FRONT_SENSOR_Y, PhoneOutline } from '../drawing/PhoneOutline';
 import { PulseRing } from '../drawing/PulseRing';
@@ -18,7 +18,7 @@ import type { StepViewProps } from '../runner/stepPresentation';
 
 /** A hand from the right, with its fingers over the top of the phone. */
 const HAND_PATH =
-  'M72-92q-16 0-30-10H-12a6 6 0 0 0 0 12H16H-28a6.5 6.5 0 0 0 0 13H14H-34a6.5 6.5 0 0 0 0 13H14H-26a6.5 6.5 0 0 0 0 13H24L6-39a7 7 0 0 0 7 12l30-13q16-12 29-14';
+  'M72-92q-16 0-30-10H-12a6 6 0 0 0 0 12H16H-28a6.5 6.5 0 0 0 0 13H14H-34a6.5 6.5 0 0 0 0 13H14H-26a6.5 6.5 0 0 0 0 13H24L6-39a7 7 0 0 0 7 12l30-13q16-12 29-14z';
 
 /** How far the hand waits to the right, as a percentage of the stage. */
 const HAND_TRAVEL_PERCENT = 19;
@@ -58,7 +58,7 @@ export function CoverView({ state, progress }: StepViewProps<CoverProgress>) {
         text={t(isCovered ? 'sensors.cover.liftHint' : 'sensors.cover.coverHint')}
         passedText={t('sensors.cover.done')}
       />
-      <WrappingRow>
+      <GaugeRow state={state}>
         {state.activeTestKeys.includes('proximity') && (
           <StatCard
             icon="hand-left-outline"
@@ -77,7 +77,7 @@ export function CoverView({ state, progress }: StepViewProps<CoverProgress>) {
             fraction={light === null ? 0 : light.lux / Math.max(1, light.maxLux)}
           />
         )}
-      </WrappingRow>
+      </GaugeRow>
     </>
   );
 }

@@ -7,9 +7,9 @@ import type { TurnProgress } from '@/diagnostics/sensors/turnStep';
 import { colors, durationsMs } from '@/theme';
 
 import { StatCard } from '../common/StatCard';
-import { WrappingRow } from '../common/WrappingRow';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
+import { GaugeRow } from '../drawing/GaugeRow';
 import { LiveHint } from '../drawing/LiveHint';
 import { PhoneOutline } from '../drawing/PhoneOutline';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -89,7 +89,7 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
         )}
         passedText={t('sensors.turn.done')}
       />
-      <WrappingRow>
+      <GaugeRow state={state}>
         {gauges.map(({ testKey, icon, fraction }) => (
           <StatCard
             key={testKey}
@@ -100,7 +100,7 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
             fraction={fraction}
           />
         ))}
-      </WrappingRow>
+      </GaugeRow>
     </>
   );
 }

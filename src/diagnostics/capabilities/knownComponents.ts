@@ -61,6 +61,7 @@ function listAppleComponents({ modelId, isTablet }: DeviceInfo): KnownComponents
     ...productLineComponents,
     ...COMMON_APPLE_COMPONENTS,
     ...hardware,
+    proximity: !isTablet,
     button_mute: hasRingSwitch || hardware.action_button === true,
   };
 }

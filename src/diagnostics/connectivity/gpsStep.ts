@@ -57,6 +57,23 @@ async function runReceiver(
   }).finally(stopFixes);
 }
 
+function waitForSatelliteFix(
+  services: Services,
+  parentSignal: AbortSignal,
+  onChange: (readings: GpsReadings) => void
+): Promise<unknown> {
+  const changes = createEmitter<GpsReadings>();
+  return runInScope(parentSignal, signal =>
+    Promise.race([
+      observeUntil(changes.subscribe, signal, readings => {
+        onChange(readings);
+        return hasSatelliteFix(readings, services.device.info.platform);
+      }),
+      runReceiver(services, signal, changes.emit),
+    ])
+  );
+}
+
 export const gpsStep: Step<GpsReadings, GpsInput> = {
   id: 'gps',
   testKeys: ['gps'],
@@ -68,19 +85,15 @@ export const gpsStep: Step<GpsReadings, GpsInput> = {
     const blockedVerdict = await checkLocationSettings(services);
     if (blockedVerdict !== null) return { gps: blockedVerdict };
 
-    const { platform } = services.device.info;
-    const changes = createEmitter<GpsReadings>();
     let readings = NO_READINGS;
     reportProgress(readings);
     const outcome = await runInScope(signal, scopeSignal =>
       Promise.race([
         observeUntil(subscribeToInput, scopeSignal, () => true),
-        observeUntil(changes.subscribe, scopeSignal, nextReadings => {
+        waitForSatelliteFix(services, scopeSignal, nextReadings => {
           readings = nextReadings;
           reportProgress(readings);
-          return hasSatelliteFix(readings, platform);
         }),
-        runReceiver(services, scopeSignal, changes.emit),
       ])
     );
 
@@ -89,6 +102,12 @@ export const gpsStep: Step<GpsReadings, GpsInput> = {
     }
     // Location may have been switched off during the countdown.
     const settingsVerdict = signal.aborted ? await checkLocationSettings(services) : null;
-    return { gps: settingsVerdict ?? judgeGps(readings, platform) };
+    if (settingsVerdict !== null) return { gps: settingsVerdict };
+
+    const verdict = judgeGps(readings, services.device.info.platform);
+    // A cold start can take minutes, so the search goes on while the user is asked where they are.
+    const waitForChange = (waitSignal: AbortSignal) =>
+      waitForSatelliteFix(services, waitSignal, reportProgress);
+    return { gps: verdict.status === 'blocked' ? { ...verdict, waitForChange } : verdict };
   },
 };

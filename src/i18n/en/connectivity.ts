@@ -19,20 +19,20 @@ export const connectivity = {
   charging: {
     drawing: 'The device and its charger',
     level: '{{percent}}%',
+    disconnect: 'Disconnect the charger first',
     detect: 'Waiting for power',
     done: 'Power connected',
+    cablePassed: 'The cable works. Now unplug it',
     noCoil: 'This phone doesn’t have one',
     cable: {
       instruction: 'Connect a charging cable that you know works.',
-      disconnect: 'Disconnect the charger first',
       connect: 'Plug in the cable',
       confirm: 'Power is on. Is it from the cable?',
       connected: 'The cable is in',
       noCharger: 'I don’t have a charger',
     },
     wireless: {
-      instruction: 'This tests the charging coil. Take off the case and use a pad.',
-      disconnect: 'Disconnect the charger first',
+      instruction: 'If this phone has a charging coil, take off its case and use a pad.',
       connect: 'Centre the phone on the pad',
       confirm: 'Power is on. Is it from the pad?',
       connected: 'It’s on the pad',

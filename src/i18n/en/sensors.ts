@@ -12,7 +12,7 @@ export const sensors = {
     matched: 'Recognised',
     reminder: {
       title: 'Added your face or finger for this test?',
-      message: 'Remove it now if the device isn’t yours, or you can still unlock it.',
+      message: 'If the device isn’t yours, remove it in Settings now.',
     },
   },
   turn: {

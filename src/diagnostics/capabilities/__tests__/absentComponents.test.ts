@@ -58,3 +58,10 @@ it.each(['gyroscope', 'barometer', 'nfc', 'biometrics'])(
     });
   }
 );
+
+it('fails an iPhone whose proximity sensor has been removed', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.components.delete('proximity');
+
+  expect((await simulateTest(simulator, 'proximity')).reason).toBe('not_detected');
+});

@@ -57,6 +57,18 @@ it('records no failure at the timeout before the user has answered', async () =>
   expect(run.results).toEqual({});
 });
 
+it('passes without a tap when the first fix comes after the countdown', async () => {
+  const simulator = createSimulator('android-tof');
+  simulator.connectivity.location.isIndoors = true;
+  const run = startRun(simulator, ['gps']);
+  await run.advanceTime(120_000);
+
+  simulator.connectivity.location.isIndoors = false;
+  await run.advanceTime(3000);
+
+  expect(run.results.gps.outcome).toBe('pass');
+});
+
 it('skips when the user says during the countdown that they are indoors', async () => {
   const run = startRun(createSimulator('android-tof'), ['gps']);
   await run.advanceTime(5000);

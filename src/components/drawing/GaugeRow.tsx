@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
+
+import { WrappingRow } from '../common/WrappingRow';
+
+interface GaugeRowProps {
+  state: RunnerState;
+  children: ReactNode;
+}
+
+/** The figures below a drawing. They give up their space while the user is asked a question. */
+export function GaugeRow({ state: { phase }, children }: GaugeRowProps) {
+  if (phase.kind === 'prompt' || phase.kind === 'blocked') return null;
+  return <WrappingRow>{children}</WrappingRow>;
+}
