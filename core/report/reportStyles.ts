@@ -5,7 +5,7 @@ export const REPORT_STYLES = `
   --ink: #171a33; --muted: #555b75; --line: #dcdfeb;
   --pass: #0a7350; --skipped: #835c00; --fail: #b3261e;
   max-width: 780px; margin: 0 auto; color: var(--ink); background: #fff;
-  font: 13px/1.4 system-ui, -apple-system, Roboto, sans-serif;
+  font: 13px/1.4 -apple-system, Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 .report h1, .report h2, .report p { margin: 0; }

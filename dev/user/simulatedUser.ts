@@ -62,7 +62,9 @@ async function chooseCommand(
       return isPassed ? 'pass' : 'fail';
     }
     case 'blocked':
-      return phase.verdict.failure === undefined || isWorking(phase.testKey) ? 'skip' : 'fail';
+      return phase.verdict.failure === undefined || context.testKeys.every(isWorking)
+        ? 'skip'
+        : 'fail';
     case 'failed':
       return 'continue';
     default:

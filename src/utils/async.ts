@@ -83,10 +83,9 @@ export function raceWithAbort<Result>(
   signal: AbortSignal,
   graceMs: number
 ): Promise<Result | null> {
-  return Promise.race([
-    promise,
-    waitForAbort(signal).then(() => raceWithTimeout(promise, graceMs)),
-  ]);
+  return runInScope(signal, scopeSignal =>
+    Promise.race([promise, waitForAbort(scopeSignal).then(() => raceWithTimeout(promise, graceMs))])
+  );
 }
 
 export function convertToError(thrown: unknown): Error {

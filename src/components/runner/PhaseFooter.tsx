@@ -39,7 +39,20 @@ export function PhaseFooter({ state, presentation: { Actions, getPrompt } }: Pha
     case 'prompt': {
       if (getPrompt === undefined) throw new Error(`step "${state.step.id}" has no getPrompt`);
       const texts = getPrompt(t, phase.testKey, phase.reason, services.device.info);
-      return <PromptPanel {...texts} onAnswer={sendCommand} />;
+      // A reason means that an automatic attempt came first.
+      const canMeasureAgain = phase.reason !== undefined && texts.replayLabel === undefined;
+      return (
+        <PromptPanel {...texts} onAnswer={sendCommand}>
+          {canMeasureAgain && (
+            <Button
+              variant="link"
+              icon="refresh"
+              label={t('runner.measureAgain')}
+              onPress={() => sendCommand('retry')}
+            />
+          )}
+        </PromptPanel>
+      );
     }
     case 'blocked':
       return <BlockedPanel verdict={phase.verdict} onCommand={sendCommand} />;

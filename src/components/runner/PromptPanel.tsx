@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
 
@@ -5,6 +7,7 @@ import { ActionPanel } from './ActionPanel';
 import type { PromptTexts } from './stepPresentation';
 
 interface PromptPanelProps extends PromptTexts {
+  children?: ReactNode;
   onAnswer: (answer: 'pass' | 'fail' | 'replay') => void;
 }
 
@@ -15,6 +18,7 @@ export function PromptPanel({
   failLabel,
   replayLabel,
   onAnswer,
+  children,
 }: PromptPanelProps) {
   return (
     <ActionPanel icon="help-circle" title={question} message={hint}>
@@ -30,6 +34,7 @@ export function PromptPanel({
           onPress={() => onAnswer('replay')}
         />
       )}
+      {children}
     </ActionPanel>
   );
 }

@@ -1,6 +1,6 @@
 import type { LoopbackRecording, LoopbackRequest } from '@/services/audio/audioServices';
 import type { Services } from '@/services/services';
-import { raceWithAbort, runInScope } from '@/utils/async';
+import { raceWithAbort } from '@/utils/async';
 
 import { detectTone, RECORDING_DURATION_MS, TONE_DELAY_MS } from './detectTone';
 import { runAtVolume } from './runAtVolume';
@@ -32,8 +32,10 @@ export async function recordBuiltInAudio(
   if (signal.aborted) return 'interrupted';
   signal.addEventListener('abort', audioLoopback.cancelRecording);
   try {
-    const recording = await runInScope(signal, scopeSignal =>
-      raceWithAbort(audioLoopback.recordAudio(request), scopeSignal, CANCEL_GRACE_MS)
+    const recording = await raceWithAbort(
+      audioLoopback.recordAudio(request),
+      signal,
+      CANCEL_GRACE_MS
     );
     if (recording === null || !lifecycle.isForeground()) return 'interrupted';
     const devices = recording.routes.flatMap(({ input, output }) => [input, output]);

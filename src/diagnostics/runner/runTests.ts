@@ -13,17 +13,15 @@ import {
 } from './stepRun';
 import { isFinalVerdict, type BlockedVerdict, type Verdict } from './verdict';
 
-async function resolveBlocked(run: StepRun, testKey: TestKey, verdict: BlockedVerdict) {
+async function resolveBlocked(run: StepRun, testKeys: readonly TestKey[], verdict: BlockedVerdict) {
   const { reason, measured, failure, waitForChange } = verdict;
-  showPhase(run, { kind: 'blocked', testKey, verdict }, [testKey]);
+  showPhase(run, { kind: 'blocked', verdict }, testKeys);
   const command = await waitForCommand(run, ['retry', 'skip', 'fail'], waitForChange);
-  if (command === 'skip') {
-    await recordVerdict(run, testKey, { status: 'skipped', reason, measured });
-  } else if (command === 'fail' && failure !== undefined) {
-    await recordVerdict(run, testKey, { measured, ...failure });
-  } else {
-    await runTests(run, [testKey]);
-  }
+  if (command === 'retry' || command === 'changed') return runTests(run, testKeys);
+
+  const isFailure = command === 'fail' && failure !== undefined;
+  const answer = isFailure ? failure : ({ status: 'skipped', reason } as const);
+  for (const testKey of testKeys) await recordVerdict(run, testKey, { measured, ...answer });
 }
 
 async function resolveError(run: StepRun, testKeys: readonly TestKey[], error: unknown) {
@@ -68,9 +66,14 @@ export async function runTests(run: StepRun, testKeys: readonly TestKey[]): Prom
   for (const [testKey, verdict] of verdicts) {
     const handleError = (error: unknown) => resolveError(run, [testKey], error);
     if (verdict.status === 'error') await handleError(verdict.error);
-    if (verdict.status === 'blocked') await resolveBlocked(run, testKey, verdict);
+    if (verdict.status === 'blocked') {
+      // Tests that share one verdict share its screen and its answer.
+      const blockedKeys = testKeys.filter(key => verdicts.get(key) === verdict);
+      if (blockedKeys[0] === testKey) await resolveBlocked(run, blockedKeys, verdict);
+    }
     if (verdict.status === 'inconclusive') {
-      await askManualPrompt(run, testKey, verdict).catch(handleError);
+      const isAnswered = await askManualPrompt(run, testKey, verdict).catch(handleError);
+      if (isAnswered === false) await runTests(run, [testKey]);
     }
   }
   const failedKeys = testKeys.filter(testKey => {

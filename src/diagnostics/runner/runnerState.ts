@@ -10,7 +10,7 @@ export type RunnerPhase =
   | { kind: 'permission'; permission: PermissionKind; isDenied: boolean }
   | { kind: 'measuring' }
   | { kind: 'prompt'; testKey: TestKey; reason: Reason | undefined }
-  | { kind: 'blocked'; testKey: TestKey; verdict: BlockedVerdict }
+  | { kind: 'blocked'; verdict: BlockedVerdict }
   | { kind: 'error' }
   | { kind: 'failed' }
   | { kind: 'passed' };

@@ -41,26 +41,26 @@ export function reportStepError(
 }
 
 /**
- * Resolves to the first of `acceptedCommands` that the user sends, or to `retry` when
+ * Resolves to the first of `acceptedCommands` that the user sends, or to `changed` when
  * `waitForChange` resolves first.
  */
 export function waitForCommand(
   run: StepRun,
   acceptedCommands: readonly RunnerCommand[],
   waitForChange?: (signal: AbortSignal) => Promise<unknown>
-): Promise<RunnerCommand> {
+): Promise<RunnerCommand | 'changed'> {
   return runInScope(run.signal, async signal => {
     const userCommand = observeUntil(run.channel.subscribeToCommands, signal, command =>
       acceptedCommands.includes(command)
     );
-    const automaticRetry = waitForChange?.(signal).then(
-      () => 'retry' as const,
+    const change = waitForChange?.(signal).then(
+      () => 'changed' as const,
       (error: unknown) => {
         reportStepError(run, error);
         return userCommand;
       }
     );
-    const command = await Promise.race([userCommand, automaticRetry ?? userCommand]);
+    const command = await Promise.race([userCommand, change ?? userCommand]);
     if (command === null || run.signal.aborted) throw new RunAbortedError();
     return command;
   });

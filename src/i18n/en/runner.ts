@@ -3,6 +3,7 @@ export const runner = {
   progress: 'Checkup progress',
   skip: 'Skip',
   skipTest: 'Skip this test',
+  measureAgain: 'Measure again',
   exit: 'Leave checkup',
   secondsLeft_one: '1 second left',
   secondsLeft_other: '{{count}} seconds left',

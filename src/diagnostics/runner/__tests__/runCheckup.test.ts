@@ -101,6 +101,18 @@ describe('verdicts', () => {
     expect(run.savedResults).toHaveLength(1);
   });
 
+  it('restarts a demonstration on return from the background', async () => {
+    const runDemonstration = jest.fn(waitForAbort);
+    await startRun(createStep(PROMPTED_KEY, () => ({ status: 'inconclusive', runDemonstration })));
+
+    for (const isForeground of [false, true]) {
+      simulator.phone.setForeground(isForeground);
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+
+    expect(runDemonstration.mock.calls.map(([signal]) => signal.aborted)).toEqual([true, false]);
+  });
+
   it('leaves the test pending when the user exits', async () => {
     const run = await startRun(createStep(AUTOMATIC_KEY, measureUntilAbort));
 
@@ -129,6 +141,16 @@ describe('timeouts', () => {
     expect(run.savedResults).toMatchObject([
       { outcome: 'pass', method: 'manual', measured: { sampleCount: 3 } },
     ]);
+  });
+
+  it('measures again when the user asks for it at the prompt', async () => {
+    const run = await startRun(
+      createStep(PROMPTED_KEY, returnInOrder({ status: 'inconclusive' }, { status: 'pass' }))
+    );
+
+    await run.sendCommand('retry');
+
+    expect(run.savedResults).toMatchObject([{ outcome: 'pass', method: 'auto' }]);
   });
 
   it('stops the clock in the background', async () => {
@@ -171,6 +193,19 @@ describe('blocked tests', () => {
     await run.sendCommand('skip');
 
     expect(run.savedResults).toMatchObject([{ outcome: 'skipped', reason: 'interrupted' }]);
+  });
+
+  it('asks once for all tests that share a verdict', async () => {
+    const runProcedure = async () => ({ [AUTOMATIC_KEY]: BLOCKED, [PROMPTED_KEY]: BLOCKED });
+    const run = await startRun({
+      id: 'pair',
+      testKeys: [AUTOMATIC_KEY, PROMPTED_KEY],
+      runProcedure,
+    });
+
+    await run.sendCommand('skip');
+
+    expect(run.savedResults).toHaveLength(2);
   });
 
   it('neither times out nor retries while nothing changes', async () => {
