@@ -1,11 +1,15 @@
+import { Platform } from 'react-native';
 import { VolumeManager, type VolumeResult } from 'react-native-volume-manager';
 
 import type { VolumeControl, VolumeService } from './audioServices';
 
 export const volumeAdapter: VolumeService = {
   getVolume: async () => (await VolumeManager.getVolume()).volume,
-  setVolume: volume => VolumeManager.setVolume(volume, { showUI: false }),
+  // On iOS, `showUI: false` also hides the system's slider for every later key press.
+  setVolume: volume => VolumeManager.setVolume(volume, { showUI: Platform.OS === 'ios' }),
   subscribeToVolume: listener => {
+    // iOS sends volume events only to an active audio session, and suspension deactivates it.
+    void VolumeManager.setActive(true);
     const subscription = VolumeManager.addVolumeListener(({ volume, type }) => {
       if (type === undefined || type === 'music') listener(volume);
     });

@@ -16,9 +16,16 @@ jest.mock('react-native-sound-player', () => ({
   playSoundFile: jest.fn(),
   stop: jest.fn(),
 }));
-jest.mock('react-native-volume-manager', () => ({ VolumeManager: { getVolume: jest.fn() } }));
+jest.mock('react-native-volume-manager', () => ({
+  VolumeManager: {
+    addVolumeListener: jest.fn(),
+    getVolume: jest.fn(),
+    setActive: jest.fn(),
+    setVolume: jest.fn(),
+  },
+}));
 
-const { audioLoopback, audioPlayer, callVolume } = createAudioServices();
+const { audioLoopback, audioPlayer, callVolume, volume } = createAudioServices();
 const { signal } = new AbortController();
 
 beforeEach(() => jest.clearAllMocks());
@@ -42,6 +49,18 @@ it('reads the call volume, not the media volume', async () => {
   VolumeManager.getVolume.mockResolvedValue({ volume: 0.2, music: 0.2, call: 0.8 });
 
   expect(await callVolume.getVolume()).toBe(0.8);
+});
+
+it('keeps the volume slider of iOS visible', async () => {
+  await volume.setVolume(0.5);
+
+  expect(VolumeManager.setVolume).toHaveBeenCalledWith(0.5, { showUI: true });
+});
+
+it('activates the audio session for volume events', () => {
+  volume.subscribeToVolume(() => {});
+
+  expect(VolumeManager.setActive).toHaveBeenCalledWith(true);
 });
 
 describe('playTone', () => {
