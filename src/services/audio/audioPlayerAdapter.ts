@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import SoundPlayer from 'react-native-sound-player';
 
 import { observeUntil } from '@/utils/async';
@@ -58,13 +59,15 @@ export const audioPlayerAdapter: AudioPlayerService = {
 
   playRecording: async ({ samples, sampleRateHz }, speaker, signal) => {
     const file = new File(Paths.cache, 'microphone-test.wav');
+    // Android plays on the loudspeaker by default, and selecting it leaves the speakerphone on.
+    const needsSelection = Platform.OS === 'ios' || speaker === 'earpiece';
     try {
       file.write(encodeWav(samples, sampleRateHz));
-      await selectSpeaker(speaker);
+      if (needsSelection) await selectSpeaker(speaker);
       await playFile(file.uri, signal);
     } finally {
       if (file.exists) file.delete();
-      await selectSpeaker('loudspeaker');
+      if (needsSelection) await selectSpeaker('loudspeaker');
     }
   },
 };

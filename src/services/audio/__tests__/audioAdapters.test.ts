@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import SoundPlayer from 'react-native-sound-player';
 import { VolumeManager } from 'react-native-volume-manager';
 
@@ -99,17 +100,17 @@ describe('playTone', () => {
 describe('playRecording', () => {
   const file = { exists: true, write: jest.fn(), delete: jest.fn() };
 
-  function playOnEarpiece(status) {
+  function playOnSpeaker(speaker, status) {
     File.mockReturnValue(file);
     const addListener = jest.fn(() => ({ remove: jest.fn() }));
     const play = () => addListener.mock.calls[0][1](status);
     createAudioPlayer.mockReturnValue({ addListener, play, pause() {}, remove() {}, release() {} });
     const audio = { samples: new Int16Array(4), sampleRateHz: 48_000 };
-    return audioPlayer.playRecording(audio, 'earpiece', signal);
+    return audioPlayer.playRecording(audio, speaker, signal);
   }
 
   it('selects the earpiece in silent mode too, and then restores the route', async () => {
-    await playOnEarpiece({ didJustFinish: true, error: null });
+    await playOnSpeaker('earpiece', { didJustFinish: true, error: null });
 
     expect(setAudioModeAsync.mock.calls).toMatchObject([
       [{ playsInSilentMode: true, allowsRecording: true, shouldRouteThroughEarpiece: true }],
@@ -117,8 +118,16 @@ describe('playRecording', () => {
     ]);
   });
 
+  it('leaves the Android speakerphone alone for the loudspeaker', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await playOnSpeaker('loudspeaker', { didJustFinish: true, error: null });
+    platform.restore();
+
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
   it('deletes the recording when playback fails', async () => {
-    await expect(playOnEarpiece({ error: 'decoder' })).rejects.toThrow('decoder');
+    await expect(playOnSpeaker('earpiece', { error: 'decoder' })).rejects.toThrow('decoder');
 
     expect(file.delete).toHaveBeenCalled();
   });
