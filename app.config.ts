@@ -66,6 +66,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // The screen tests must cover the whole display, and Split View interrupts the cameras.
+    requireFullScreen: true,
     infoPlist: {
       NSBluetoothAlwaysUsageDescription: PURPOSES.bluetooth,
       NSNearbyInteractionUsageDescription: PURPOSES.nearbyInteraction,
@@ -110,6 +112,7 @@ const config: ExpoConfig = {
     ['react-native-nfc-manager', { nfcPermission: PURPOSES.nfc, includeNdefEntitlement: false }],
     './plugins/withOptionalHardware',
     './plugins/withLocalStorage',
+    './plugins/withStationUsb',
     './plugins/withTones',
   ],
 };

@@ -20,6 +20,8 @@ const OPTIONAL_FEATURES = [
   'nfc',
   'screen.portrait',
   'telephony',
+  'usb.accessory',
+  'usb.host',
   'uwb',
   'wifi',
 ].map(name => `android.hardware.${name}`);

@@ -116,6 +116,16 @@ describe('Android', () => {
     );
   });
 
+  it('opens for a station in accessory and in host mode', () => {
+    const activity = manifest.application[0].activity[0];
+    const actions = ['usb.action.USB_ACCESSORY_ATTACHED', 'usb.action.USB_DEVICE_ATTACHED'];
+
+    expect(activity['intent-filter'].map(filter => listNames(filter.action))).toContainEqual(
+      actions
+    );
+    expect(listNames(activity['meta-data'])).toEqual(actions);
+  });
+
   it('disables cloud backup', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });

@@ -15,12 +15,14 @@ function readSources(moduleName, extension) {
   return fileNames.map(name => fs.readFileSync(path.join(directory, name), 'utf8')).join('\n');
 }
 
-function readTypeScriptApi(source) {
+function readTypeScriptApi(source, extension = '.swift') {
   const [, typeName] = /requireNativeModule<(\w+)>/.exec(source);
   const [declaration] = new RegExp(`(class|interface) ${typeName}\\b[^]*?\\n}\\n`).exec(source);
+  const members =
+    extension === '.kt' ? declaration.replace(/iOS only\. \*\/\n.*/g, '') : declaration;
   return {
     name: findMatches(source, /requireNativeModule<\w+>\('(\w+)'/g),
-    functions: findMatches(declaration, /^ {2}(?!on[A-Z])(\w+)(?:: )?\(/gm),
+    functions: findMatches(members, /^ {2}(?!on[A-Z])(\w+)(?:: )?\(/gm),
     events: findMatches(source, /^ {2}(on[A-Z]\w+): \(/gm),
   };
 }
@@ -34,9 +36,11 @@ function readNativeApi(source) {
 }
 
 describe.each(fs.readdirSync(MODULES_DIRECTORY))('%s', moduleName => {
-  const expectedApi = readTypeScriptApi(readSources(moduleName, 'index.ts'));
+  const declarations = readSources(moduleName, 'index.ts');
 
   it.each(['.swift', '.kt'])('has the same module, function and event names in %s', extension => {
+    const expectedApi = readTypeScriptApi(declarations, extension);
+
     expect(expectedApi.functions).not.toEqual([]);
     expect(readNativeApi(readSources(moduleName, extension))).toEqual(expectedApi);
   });
@@ -44,7 +48,9 @@ describe.each(fs.readdirSync(MODULES_DIRECTORY))('%s', moduleName => {
   it.each(['.swift', '.kt'])('declares each event in %s', extension => {
     const [eventList = ''] = findMatches(readSources(moduleName, extension), /\bEvents\(([^)]+)/g);
 
-    expect(findMatches(eventList, /(\w+)/g)).toHaveLength(expectedApi.events.length);
+    expect(findMatches(eventList, /(\w+)/g)).toHaveLength(
+      readTypeScriptApi(declarations).events.length
+    );
   });
 
   it('registers classes that exist', () => {

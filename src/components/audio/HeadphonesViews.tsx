@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { HeadphonesInput, HeadphonesProgress } from '@/diagnostics/audio/headphonesStep';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
+import { Stage } from '../common/Stage';
 import { WrappingRow } from '../common/WrappingRow';
-import { ActionPanel } from '../runner/ActionPanel';
 import { Hint } from '../runner/Hint';
-import { Stage } from '../runner/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { HeadphonesDrawing } from './HeadphonesDrawing';

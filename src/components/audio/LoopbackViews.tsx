@@ -9,8 +9,8 @@ import type {
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Stage } from '../common/Stage';
 import { PromptPanel } from '../runner/PromptPanel';
-import { Stage } from '../runner/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 import { TestStatusList } from '../runner/TestStatusList';
 

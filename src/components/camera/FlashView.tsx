@@ -8,7 +8,7 @@ import type { FlashProgress } from '@/diagnostics/camera/flashStep';
 import type { Size } from '@/hooks/useLayoutSize';
 import { colors, durationsMs } from '@/theme';
 
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { StageLabel } from './StageLabel';

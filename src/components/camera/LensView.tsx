@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/RuntimeContext';
 import type { LensProgress } from '@/diagnostics/camera/lensStep';
 
 import { Icon } from '../common/Icon';
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 import { TestStatusList } from '../runner/TestStatusList';
 

@@ -8,7 +8,7 @@ import { colors, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 
 import { DepthLegend, LEGEND_HEIGHT } from './DepthLegend';
 import { DotFieldDrawing } from './DotFieldDrawing';

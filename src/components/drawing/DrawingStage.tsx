@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 
 const MAX_SIDE = 440;
 const MIN_HEIGHT = 140;

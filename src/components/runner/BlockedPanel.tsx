@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { RunnerCommand } from '@/diagnostics/runner/runnerState';
 import type { BlockedVerdict } from '@/diagnostics/runner/verdict';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
 
-import { ActionPanel } from './ActionPanel';
 import { SettingsButton } from './SettingsButton';
 
 interface BlockedPanelProps {

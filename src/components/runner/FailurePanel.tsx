@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { RunnerCommand, RunnerState } from '@/diagnostics/runner/runnerState';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
-
-import { ActionPanel } from './ActionPanel';
 
 interface FailurePanelProps {
   state: RunnerState;

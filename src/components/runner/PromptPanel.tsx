@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
 
-import { ActionPanel } from './ActionPanel';
 import type { PromptTexts } from './stepPresentation';
 
 interface PromptPanelProps extends PromptTexts {

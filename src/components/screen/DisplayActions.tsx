@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { DisplayInput, DisplayPage } from '@/diagnostics/screen/displayStep';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
-import { ActionPanel } from '../runner/ActionPanel';
 import { PromptPanel } from '../runner/PromptPanel';
 import type { StepViewProps } from '../runner/stepPresentation';
 

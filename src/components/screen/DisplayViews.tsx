@@ -17,8 +17,8 @@ import {
 import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Stage } from '../common/Stage';
 import { Hint } from '../runner/Hint';
-import { Stage } from '../runner/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { FullScreenCover } from './FullScreenCover';

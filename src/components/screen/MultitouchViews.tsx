@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MultitouchInput, MultitouchProgress } from '@/diagnostics/screen/multitouchStep';
 
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { FingerRings } from './FingerRings';

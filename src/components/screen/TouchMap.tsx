@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TouchGrid } from '@/diagnostics/screen/touchGridStep';
 import { spacing } from '@/theme';
 
-import { Stage } from '../runner/Stage';
+import { Stage } from '../common/Stage';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { TouchGridDrawing } from './TouchGridDrawing';

@@ -5,13 +5,13 @@ import { useServices } from '@/contexts/RuntimeContext';
 import type { BiometricsInput, BiometricsProgress } from '@/diagnostics/sensors/biometricsStep';
 import { colors } from '@/theme';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { LiveHint } from '../drawing/LiveHint';
 import { PulseRing } from '../drawing/PulseRing';
-import { ActionPanel } from '../runner/ActionPanel';
 import { SettingsButton } from '../runner/SettingsButton';
 import type { StepViewProps } from '../runner/stepPresentation';
 

@@ -8,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSessionTransfers } from '@/store/selectors/transferSelectors';
 import { sendToStation } from '@/store/thunks/stationTransfer';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
-import { ActionPanel } from '../runner/ActionPanel';
 
 import { TransferCard } from './TransferCard';
 

@@ -5,8 +5,8 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { AppTranslator } from '@/i18n';
 import { cancelTransfer, MAX_TRANSFER_ATTEMPTS, retryTransfer } from '@/store/thunks/transferQueue';
 
+import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
-import { ActionPanel } from '../runner/ActionPanel';
 
 const STATUS_ICONS = {
   queued: { icon: 'time', color: 'warning' },

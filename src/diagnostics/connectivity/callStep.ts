@@ -72,10 +72,9 @@ async function conductCall({
       updateProgress({ phoneNumber: nextInput.phoneNumber, error: null });
       return false;
     });
-    if (input === null) return { status: 'inconclusive' };
-    if (input.type === 'answer') {
+    if (input === null || input.type === 'answer') {
       await pendingCall.clearFlag();
-      return VERDICTS_BY_ANSWER[input.answer];
+      return input === null ? { status: 'inconclusive' } : VERDICTS_BY_ANSWER[input.answer];
     }
     await (input.type === 'dial' ? placeCall() : returnToDialStage());
   }

@@ -5,7 +5,7 @@ const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
 const EMERGENCY_NUMBERS = ['112', '911', '000', '110', '118', '119', '999'];
 
 export function normalizePhoneNumber(text: string): string {
-  return text.replace(/[\s().-]/g, '');
+  return text.replace(/[\s()./\p{Pd}\p{Cf}]/gu, '');
 }
 
 export function findPhoneNumberError(text: string): 'invalid' | 'emergency' | null {

@@ -8,13 +8,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { ActionPanel } from '@/components/common/ActionPanel';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
-import { ActionPanel } from '@/components/runner/ActionPanel';
 import { CodeInput } from '@/components/shop/CodeInput';
 import { ConsentSummary } from '@/components/shop/ConsentSummary';
 import { StationBanner } from '@/components/shop/StationBanner';

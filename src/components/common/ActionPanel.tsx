@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, spacing, type ColorName } from '@/theme';
 
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Icon, type IconName } from '../common/Icon';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
 
 interface ActionPanelProps {
   icon: IconName;
