@@ -2,8 +2,10 @@ import {
   authenticateAsync,
   AuthenticationType,
   cancelAuthenticate,
+  getEnrolledLevelAsync,
   hasHardwareAsync,
   isEnrolledAsync,
+  SecurityLevel,
   supportedAuthenticationTypesAsync,
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
@@ -38,7 +40,10 @@ export const biometricsAdapter: BiometricsService = {
   isAvailable: hasHardwareAsync,
   isEnrolled: isEnrolledAsync,
   authenticateUser: async () => {
+    const isStrongEnrolled = (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
     const result = await authenticateAsync({
+      // Android's weak level accepts the selfie camera, which would pass a dead fingerprint sensor.
+      biometricsSecurityLevel: isStrongEnrolled ? 'strong' : 'weak',
       // By default the passcode also succeeds, which would pass a dead sensor.
       disableDeviceFallback: true,
       fallbackLabel: '',

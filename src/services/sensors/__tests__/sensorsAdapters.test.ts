@@ -1,4 +1,9 @@
-import { authenticateAsync, supportedAuthenticationTypesAsync } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  supportedAuthenticationTypesAsync,
+} from 'expo-local-authentication';
 import * as Sensors from 'expo-sensors';
 import { Platform } from 'react-native';
 
@@ -9,6 +14,7 @@ jest.mock('../../../../modules/device-hardware', () => ({ DeviceHardware: {} }))
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
   supportedAuthenticationTypesAsync: jest.fn(),
 }));
 jest.mock('expo-sensors', () => {
@@ -83,6 +89,18 @@ it('disables the passcode fallback of the biometric prompt', async () => {
     fallbackLabel: '',
     cancelLabel: 'Cancel',
   });
+});
+
+it.each([
+  ['BIOMETRIC_STRONG', 'strong'],
+  ['BIOMETRIC_WEAK', 'weak'],
+])('with %s enrolled requires the %s security level', async (enrolledLevel, expectedLevel) => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel[enrolledLevel]);
+  authenticateAsync.mockResolvedValue({ success: true });
+
+  await biometricsAdapter.authenticateUser();
+
+  expect(authenticateAsync.mock.lastCall[0].biometricsSecurityLevel).toBe(expectedLevel);
 });
 
 it.each([
