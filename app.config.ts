@@ -89,6 +89,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    // An app built with the iOS 27 SDK launches only with the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: PURPOSES.microphone, enableBackgroundPlayback: false }],
     [
       'expo-camera',

@@ -177,6 +177,10 @@ describe('iOS', () => {
     });
   });
 
+  it('adopts the scene life cycle', () => {
+    expect(iosConfig.infoPlist.UIApplicationSceneManifest).toBeDefined();
+  });
+
   it('declares no background mode', () => {
     expect(iosConfig.infoPlist.UIBackgroundModes).toBeUndefined();
   });
