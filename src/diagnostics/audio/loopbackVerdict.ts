@@ -23,7 +23,8 @@ function measureParts(parts: readonly AudioPart[], trials: readonly Trial[]): Me
 /** A system replaces a dead part with another, but some also ignore the choice of a working one. */
 export function createUnselectedVerdict(isSpeaker: boolean): BlockedVerdict {
   const reason = isSpeaker ? 'speaker_not_selected' : 'microphone_not_selected';
-  return { status: 'blocked', reason, failure: { status: 'fail', method: 'manual', reason } };
+  const failure = { status: 'fail', method: 'manual', reason } as const;
+  return { status: 'blocked', reason, failure, isPartSpecific: true };
 }
 
 /** The verdict of the test that covers `parts`: the channels of one speaker, or microphones. */

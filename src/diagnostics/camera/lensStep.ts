@@ -23,6 +23,7 @@ const OPEN_FAILURE_VERDICTS = {
     status: 'blocked',
     reason: 'lens_unavailable',
     failure: { status: 'fail', method: 'manual', reason: 'lens_unavailable' },
+    isPartSpecific: true,
   },
 } satisfies Record<string, Verdict>;
 

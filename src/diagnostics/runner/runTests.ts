@@ -13,15 +13,38 @@ import {
 } from './stepRun';
 import { isFinalVerdict, type BlockedVerdict, type Verdict } from './verdict';
 
-async function resolveBlocked(run: StepRun, testKeys: readonly TestKey[], verdict: BlockedVerdict) {
-  const { reason, measured, failure, waitForChange } = verdict;
-  showPhase(run, { kind: 'blocked', verdict }, testKeys);
-  const command = await waitForCommand(run, ['retry', 'skip', 'fail'], waitForChange);
+interface BlockedTest {
+  testKey: TestKey;
+  verdict: BlockedVerdict;
+}
+
+/** The tests of an attempt that are blocked for the same cause as `test`, which is among them. */
+function listBlockedGroup(verdicts: Map<TestKey, Verdict>, test: BlockedTest): BlockedTest[] {
+  if (test.verdict.isPartSpecific === true) return [test];
+  return [...verdicts].flatMap(([testKey, verdict]) =>
+    verdict.status === 'blocked' && verdict.reason === test.verdict.reason
+      ? { testKey, verdict }
+      : []
+  );
+}
+
+/** Asks once about `shownVerdict`. Each of `tests` keeps its own figures and its own failure. */
+async function resolveBlocked(
+  run: StepRun,
+  shownVerdict: BlockedVerdict,
+  tests: readonly BlockedTest[]
+) {
+  const testKeys = tests.map(({ testKey }) => testKey);
+  showPhase(run, { kind: 'blocked', verdict: shownVerdict }, testKeys);
+  const command = await waitForCommand(run, ['retry', 'skip', 'fail'], shownVerdict.waitForChange);
   if (command === 'retry' || command === 'changed') return runTests(run, testKeys);
 
-  const isFailure = command === 'fail' && failure !== undefined;
-  const answer = isFailure ? failure : ({ status: 'skipped', reason } as const);
-  for (const testKey of testKeys) await recordVerdict(run, testKey, { measured, ...answer });
+  for (const { testKey, verdict } of tests) {
+    const { reason, measured, failure } = verdict;
+    const isFailure = command === 'fail' && failure !== undefined;
+    const answer = isFailure ? failure : ({ status: 'skipped', reason } as const);
+    await recordVerdict(run, testKey, { measured, ...answer });
+  }
 }
 
 async function resolveError(run: StepRun, testKeys: readonly TestKey[], error: unknown) {
@@ -67,9 +90,8 @@ export async function runTests(run: StepRun, testKeys: readonly TestKey[]): Prom
     const handleError = (error: unknown) => resolveError(run, [testKey], error);
     if (verdict.status === 'error') await handleError(verdict.error);
     if (verdict.status === 'blocked') {
-      // Tests that share one verdict share its screen and its answer.
-      const blockedKeys = testKeys.filter(key => verdicts.get(key) === verdict);
-      if (blockedKeys[0] === testKey) await resolveBlocked(run, blockedKeys, verdict);
+      const group = listBlockedGroup(verdicts, { testKey, verdict });
+      if (group[0]?.testKey === testKey) await resolveBlocked(run, verdict, group);
     }
     if (verdict.status === 'inconclusive') {
       const isAnswered = await askManualPrompt(run, testKey, verdict).catch(handleError);

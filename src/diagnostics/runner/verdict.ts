@@ -50,6 +50,8 @@ export interface BlockedVerdict extends Evidence {
   waitForChange?: (signal: AbortSignal) => Promise<unknown>;
   /** Recorded if the user says that the part itself is the cause ("It won't work"). */
   failure?: FailVerdict;
+  /** Tests with the same `reason` share one screen and one answer, unless this is true. */
+  isPartSpecific?: boolean;
 }
 
 /** An unexpected exception, which is not a hardware verdict. */

@@ -71,6 +71,17 @@ it('skips a working lens that the vendor keeps from apps', async () => {
   expect(result).toMatchObject({ outcome: 'skipped', reason: 'lens_unavailable' });
 });
 
+it('asks separately about each lens that does not open', async () => {
+  const simulator = createCameraPhone({
+    faults: { camera_ultrawide: 'refused', camera_front: 'refused' },
+  });
+  simulator.phone.brokenComponents.add('camera_front');
+
+  const outcomes = await simulateOutcomes(simulator, ['camera_ultrawide', 'camera_front']);
+
+  expect(outcomes).toEqual({ skipped: ['camera_ultrawide'], fail: ['camera_front'] });
+});
+
 it('fails nothing while another app holds the camera', async () => {
   const outcomes = await simulateOutcomes(createCameraPhone({ isBusy: true }), TEST_KEYS);
 

@@ -195,8 +195,8 @@ describe('blocked tests', () => {
     expect(run.savedResults).toMatchObject([{ outcome: 'skipped', reason: 'interrupted' }]);
   });
 
-  it('asks once for all tests that share a verdict', async () => {
-    const runProcedure = async () => ({ [AUTOMATIC_KEY]: BLOCKED, [PROMPTED_KEY]: BLOCKED });
+  it('asks once for all tests that are blocked for the same reason', async () => {
+    const runProcedure = async () => ({ [AUTOMATIC_KEY]: BLOCKED, [PROMPTED_KEY]: { ...BLOCKED } });
     const run = await startRun({
       id: 'pair',
       testKeys: [AUTOMATIC_KEY, PROMPTED_KEY],

@@ -1,5 +1,5 @@
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest } from '../../../../test/support/simulateTests';
+import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
 
 let simulator;
 beforeEach(() => {
@@ -65,6 +65,15 @@ describe.each([
       outcome: 'fail',
       reason: 'timeout',
     });
+  });
+});
+
+it('gives each sensor its own reason when one answer fails both', async () => {
+  simulator.phone.brokenComponents.add('gyroscope').add('compass');
+
+  expect(await simulateTests(simulator, ['gyroscope', 'compass'])).toMatchObject({
+    gyroscope: { reason: 'gyroscope_unresponsive' },
+    compass: { reason: 'compass_unresponsive' },
   });
 });
 
