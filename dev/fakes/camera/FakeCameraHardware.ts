@@ -153,7 +153,7 @@ export class FakeCameraHardware {
   }
 
   private readFrame(): CameraFrame | null {
-    if (this.capture?.holder !== 'probe') return null;
+    if (this.capture?.holder !== 'probe' || this.isBusy) return null;
     const { lensKey } = this.capture;
     const fault = this.getFault(lensKey);
     if (fault === 'noFrames') return null;

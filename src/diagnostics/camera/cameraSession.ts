@@ -20,11 +20,7 @@ export async function runWithLens<Result>(
   task: () => Promise<Result>
 ): Promise<Result | Exclude<OpenStatus, 'opened'>> {
   const openLens = async () =>
-    signal.aborted
-      ? null
-      : runInScope(signal, scopeSignal =>
-          raceWithAbort(cameraProbe.openLens(lensId), scopeSignal, 0)
-        );
+    signal.aborted ? null : raceWithAbort(cameraProbe.openLens(lensId), signal, 0);
   try {
     let status = await openLens();
     if (status === 'busy')
@@ -55,7 +51,10 @@ export async function runWithPreview(
   }
 }
 
-/** Shows each new frame until `isComplete` accepts one. Resolves to null after `timeoutMs`. */
+/**
+ * Shows each new frame until `isComplete` accepts one. Resolves to null after `timeoutMs`, or when
+ * the system takes the lens away.
+ */
 export async function pollFrames(
   { services, signal, showFrame }: CameraSession,
   timeoutMs: number,
@@ -67,6 +66,8 @@ export async function pollFrames(
     if (frame !== null) {
       showFrame(frame);
       if (isComplete(frame)) return frame;
+    } else if (await services.cameraProbe.wasInterrupted()) {
+      return null;
     }
     await waitForDuration(FRAME_INTERVAL_MS, signal);
   }

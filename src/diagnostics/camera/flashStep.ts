@@ -2,6 +2,7 @@ import type { PreviewTarget } from '@/services/camera/cameraServices';
 import { waitForDuration } from '@/utils/async';
 
 import type { Step, StepContext } from '../runner/step';
+import { DemonstrationBlockedError } from '../runner/verdict';
 
 import { runWithPreview } from './cameraSession';
 import { findMainLens } from './lenses';
@@ -30,7 +31,7 @@ async function blinkTorch(
       await holdTorch(false);
     }
   });
-  if (!hasOpened && !signal.aborted) throw new Error('camera preview did not open for the torch');
+  if (!hasOpened && !signal.aborted) throw new DemonstrationBlockedError('needs_main_camera');
 }
 
 export const flashStep: Step<FlashProgress, never> = {

@@ -2,7 +2,7 @@ import type { CameraFrame } from '@/services/camera/cameraServices';
 import { waitForAbort, waitForDuration } from '@/utils/async';
 
 import type { Step, StepContext } from '../runner/step';
-import type { Verdict, Verdicts } from '../runner/verdict';
+import { DemonstrationBlockedError, type Verdict, type Verdicts } from '../runner/verdict';
 
 import { pollFrames, runWithLens, runWithPreview, type CameraSession } from './cameraSession';
 import { checkAutofocus } from './checkAutofocus';
@@ -70,7 +70,7 @@ async function demonstrateLenses(run: LensRun, lenses: readonly Lens[], signal: 
       pollFrames(session, durationMs, () => false)
     );
     if (typeof status === 'string' && !isAborted()) {
-      throw new Error(`lens "${lens.id}" could not be shown: ${status}`);
+      throw new DemonstrationBlockedError(OPEN_FAILURE_VERDICTS[status].reason);
     }
   }
 }

@@ -11,7 +11,13 @@ import {
   waitForCommand,
   type StepRun,
 } from './stepRun';
-import { isFinalVerdict, type BlockedVerdict, type Verdict } from './verdict';
+import {
+  DemonstrationBlockedError,
+  isFinalVerdict,
+  type BlockedVerdict,
+  type InconclusiveVerdict,
+  type Verdict,
+} from './verdict';
 
 interface BlockedTest {
   testKey: TestKey;
@@ -60,6 +66,18 @@ async function resolveError(run: StepRun, testKeys: readonly TestKey[], error: u
   }
 }
 
+async function resolveInconclusive(run: StepRun, testKey: TestKey, verdict: InconclusiveVerdict) {
+  try {
+    if (await askManualPrompt(run, testKey, verdict)) return;
+  } catch (error) {
+    if (!(error instanceof DemonstrationBlockedError)) return resolveError(run, [testKey], error);
+    const { measured } = verdict;
+    const blockedVerdict = { status: 'blocked', reason: error.reason, measured } as const;
+    return resolveBlocked(run, blockedVerdict, [{ testKey, verdict: blockedVerdict }]);
+  }
+  await runTests(run, [testKey]);
+}
+
 async function resolveFailures(run: StepRun, failedKeys: readonly TestKey[]) {
   showPhase(run, { kind: 'failed' }, failedKeys);
   if ((await waitForCommand(run, ['retry', 'continue'])) === 'continue') return;
@@ -87,16 +105,12 @@ export async function runTests(run: StepRun, testKeys: readonly TestKey[]): Prom
     if (isFinalVerdict(verdict)) await recordVerdict(run, testKey, verdict);
   }
   for (const [testKey, verdict] of verdicts) {
-    const handleError = (error: unknown) => resolveError(run, [testKey], error);
-    if (verdict.status === 'error') await handleError(verdict.error);
+    if (verdict.status === 'error') await resolveError(run, [testKey], verdict.error);
     if (verdict.status === 'blocked') {
       const group = listBlockedGroup(verdicts, { testKey, verdict });
       if (group[0]?.testKey === testKey) await resolveBlocked(run, verdict, group);
     }
-    if (verdict.status === 'inconclusive') {
-      const isAnswered = await askManualPrompt(run, testKey, verdict).catch(handleError);
-      if (isAnswered === false) await runTests(run, [testKey]);
-    }
+    if (verdict.status === 'inconclusive') await resolveInconclusive(run, testKey, verdict);
   }
   const failedKeys = testKeys.filter(testKey => {
     const verdict = verdicts.get(testKey);

@@ -35,7 +35,8 @@ export interface InconclusiveVerdict extends Evidence {
   reason?: Reason;
   /**
    * Drives the hardware while the manual prompt is open: plays a tone, streams a live view. It runs
-   * again for each replay, and must release the hardware and return when `signal` aborts.
+   * again for each replay, and must release the hardware and return when `signal` aborts. It
+   * rejects with `DemonstrationBlockedError` when the user would not be judging the part itself.
    */
   runDemonstration?: (signal: AbortSignal) => Promise<void>;
 }
@@ -52,6 +53,13 @@ export interface BlockedVerdict extends Evidence {
   failure?: FailVerdict;
   /** Tests with the same `reason` share one screen and one answer, unless this is true. */
   isPartSpecific?: boolean;
+}
+
+/** Replaces a manual prompt with the blocked screen for `reason`. */
+export class DemonstrationBlockedError extends Error {
+  constructor(readonly reason: Reason) {
+    super(`demonstration is blocked with reason "${reason}"`);
+  }
 }
 
 /** An unexpected exception, which is not a hardware verdict. */

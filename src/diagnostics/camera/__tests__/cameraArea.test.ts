@@ -1,6 +1,7 @@
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
 import { simulateTest } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
 import { LENS_KEYS } from '../lenses';
 
 const TEST_KEYS = [...LENS_KEYS, 'autofocus', 'flash'];
@@ -95,6 +96,17 @@ it('does not blame a lens whose stream is interrupted', async () => {
   const result = await simulateTest(simulator, 'camera_front');
 
   expect(result).toMatchObject({ outcome: 'skipped', reason: 'interrupted' });
+});
+
+it('withdraws the prompt when another app takes the camera', async () => {
+  const simulator = createCameraPhone({ faults: { camera_telephoto: 'flat' } });
+  const run = startRun(simulator, ['camera_telephoto']);
+  await run.advanceTime(10_000);
+
+  simulator.camera.hardware.isBusy = true;
+  await run.advanceTime(1000);
+
+  expect(run.getPhase()).toMatchObject({ kind: 'blocked', verdict: { reason: 'interrupted' } });
 });
 
 describe('enumeration', () => {
