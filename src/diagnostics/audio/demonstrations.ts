@@ -1,5 +1,8 @@
 import type { Services } from '@/services/services';
 
+import { DemonstrationBlockedError } from '../runner/verdict';
+
+import { hasAccessory } from './accessories';
 import type { UpdateProgress } from './loopbackProgress';
 import type { Microphone } from './microphones';
 import { isRouteVerified, recordBuiltInAudio, runAtTestVolume, runTrial } from './recording';
@@ -17,13 +20,14 @@ export interface DemonstrationContext {
 async function playSource(context: DemonstrationContext, source: ToneSource, signal: AbortSignal) {
   const { services, trials, updateProgress } = context;
   updateProgress({ activity: { kind: 'tone', source } });
-  if (source !== 'earpiece') {
-    await services.audioPlayer.playTone(source, signal);
-    return true;
-  }
+  if (source !== 'earpiece') return services.audioPlayer.playTone(source, signal);
+
   const pair = trials.find(trial => trial.source === source);
-  const trial = pair === undefined ? undefined : await runTrial(services, pair, signal);
-  return typeof trial === 'object' && trial.verifiedParts.includes(source);
+  const trial = pair === undefined ? 'interrupted' : await runTrial(services, pair, signal);
+  if (typeof trial === 'string') throw new DemonstrationBlockedError(trial);
+  if (!trial.verifiedParts.includes(source)) {
+    throw new DemonstrationBlockedError('speaker_not_selected');
+  }
 }
 
 /** Records speech, which survives the noise suppression that can remove a steady tone. */
@@ -44,14 +48,16 @@ async function playBackVoice(
     },
     signal
   );
-  if (typeof recording === 'string' || !isRouteVerified(recording, 'input', id)) return false;
+  if (typeof recording === 'string') throw new DemonstrationBlockedError(recording);
+  if (!isRouteVerified(recording, 'input', id)) {
+    throw new DemonstrationBlockedError('microphone_not_selected');
+  }
 
   const sources: ToneSource[] = ['right', 'left', 'earpiece'];
   const source = sources.find(candidate => isProven(trials, candidate)) ?? 'right';
   updateProgress({ activity: { kind: 'playback', source } });
   const speaker = source === 'earpiece' ? 'earpiece' : 'loudspeaker';
   await services.audioPlayer.playRecording(recording, speaker, signal);
-  return true;
 }
 
 /** Lets the user hear each of `parts` in turn. Rejects when the system used another part. */
@@ -63,11 +69,13 @@ export function demonstrateParts(
   return runAtTestVolume(context.services, async () => {
     for (const part of parts) {
       context.updateProgress({ analysis: findBestAnalysis(context.trials, part) });
-      const isVerified = await (typeof part === 'string'
+      await (typeof part === 'string'
         ? playSource(context, part, signal)
         : playBackVoice(context, part, signal));
       if (signal.aborted) return;
-      if (!isVerified) throw new Error(`audio route did not include ${JSON.stringify(part)}`);
+      if (await hasAccessory(context.services.audioLoopback)) {
+        throw new DemonstrationBlockedError('audio_accessory_connected');
+      }
     }
   }).finally(() => context.updateProgress({ activity: { kind: 'idle' } }));
 }

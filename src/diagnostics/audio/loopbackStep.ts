@@ -6,7 +6,7 @@ import { observeUntil } from '@/utils/async';
 import type { Step, StepContext } from '../runner/step';
 import type { BlockedVerdict, Verdict, Verdicts } from '../runner/verdict';
 
-import { waitForAccessories } from './accessories';
+import { hasAccessory, waitForAccessories } from './accessories';
 import { demonstrateParts } from './demonstrations';
 import type { LoopbackInput, LoopbackProgress, UpdateProgress } from './loopbackProgress';
 import { createUnselectedVerdict, judgeParts } from './loopbackVerdict';
@@ -36,10 +36,6 @@ function listPasses(run: LoopbackRun): Verdicts {
     testKey => [testKey, judgeParts(listParts(run, testKey), run.trials)] as const
   );
   return Object.fromEntries(entries.filter(([, { status }]) => status === 'pass'));
-}
-
-async function hasAccessory({ audioLoopback }: Services): Promise<boolean> {
-  return (await audioLoopback.listAccessories()).length > 0;
 }
 
 /** Appends to `run.trials` until no pair can add evidence. Returns what cut that short, if any. */
@@ -86,7 +82,7 @@ async function createBlockedVerdict(
   reason: RecordingProblem
 ): Promise<BlockedVerdict> {
   // An accessory that took the route without being listed gives no change to wait for.
-  if (!(await hasAccessory(services))) return { status: 'blocked', reason };
+  if (!(await hasAccessory(services.audioLoopback))) return { status: 'blocked', reason };
   return {
     status: 'blocked',
     reason,
@@ -128,7 +124,7 @@ export const loopbackStep: Step<LoopbackProgress, LoopbackInput> = {
     const run: LoopbackRun = { ...context, microphones, trials: [], updateProgress };
 
     try {
-      const problem = (await hasAccessory(services))
+      const problem = (await hasAccessory(services.audioLoopback))
         ? 'audio_accessory_connected'
         : await runAtTestVolume(services, () => runTrials(run));
       if (problem !== null) {

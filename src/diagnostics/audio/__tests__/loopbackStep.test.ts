@@ -1,6 +1,7 @@
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
 import { simulateTest } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
 import { listMicrophones } from '../microphones';
 
 const SPEAKERS = ['loudspeaker', 'earpiece'];
@@ -154,6 +155,18 @@ describe('routes', () => {
     const result = await simulateTest(simulator, 'microphone_back');
 
     expect(result).toMatchObject({ outcome, reason: 'microphone_not_selected' });
+  });
+
+  it('withdraws the loudspeaker prompt when its tone goes to earbuds', async () => {
+    const simulator = createPhone(['loudspeaker']);
+    const run = startRun(simulator, ['loudspeaker']);
+    await run.advanceTime(20_000);
+
+    simulator.audio.hardware.setAccessories(['wireless']);
+    await run.sendCommand('replay');
+    await run.advanceTime(1000);
+
+    expect(run.getPhase()).toMatchObject({ verdict: { reason: 'audio_accessory_connected' } });
   });
 
   it('fails nothing while a call holds the audio hardware', async () => {
