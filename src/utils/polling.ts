@@ -12,7 +12,7 @@ export async function pollUntil(
   } while (!signal.aborted && !(await isReady()));
 }
 
-/** Reads until `isSettled` accepts the value or `maxReadCount` is reached; returns the last value. */
+/** Reads until `isSettled` accepts a value, `maxReadCount` is reached or `signal` aborts. */
 export async function readWithRetries<Value>(
   readValue: () => Promise<Value>,
   isSettled: (value: Value) => boolean,
@@ -22,6 +22,7 @@ export async function readWithRetries<Value>(
   let value = await readValue();
   for (let readCount = 1; readCount < maxReadCount && !isSettled(value); readCount += 1) {
     await waitForDuration(POLL_INTERVAL_MS, signal);
+    if (signal.aborted) break;
     value = await readValue();
   }
   return value;

@@ -1,9 +1,10 @@
 import type { Services } from '@/services/services';
-import { observeUntil, raceWithTimeout } from '@/utils/async';
+import { observeUntil } from '@/utils/async';
+import { readWithRetries } from '@/utils/polling';
 
 import { readKnownComponents } from '../capabilities/knownComponents';
 import type { Step, StepContext } from '../runner/step';
-import type { Verdict } from '../runner/verdict';
+import { DemonstrationBlockedError, type Verdict } from '../runner/verdict';
 
 import { waitForAccessories } from './accessories';
 import { runAtVolume } from './runAtVolume';
@@ -11,8 +12,8 @@ import { runAtVolume } from './runAtVolume';
 /** Clearly audible, and safe in the ear. */
 const HEADPHONE_VOLUME = 0.35;
 
-/** A USB adapter takes a few seconds to enumerate. */
-const ROUTE_CHANGE_TIMEOUT_MS = 5000;
+/** One read a second. A USB adapter takes a few seconds to enumerate. */
+const MAX_ROUTE_READ_COUNT = 6;
 
 export type HeadphonesProgress =
   | { kind: 'unplugged'; isPortUnknown: boolean }
@@ -22,6 +23,10 @@ export type HeadphonesInput = 'pluggedIn' | 'noHeadphones' | 'noPort';
 
 type Context = StepContext<HeadphonesProgress, HeadphonesInput>;
 
+async function hasHeadphones({ audioLoopback }: Services): Promise<boolean> {
+  return (await audioLoopback.listAccessories()).includes('wired');
+}
+
 function waitForHeadphones({ audioLoopback }: Services, signal: AbortSignal): Promise<boolean> {
   return waitForAccessories(audioLoopback, signal, accessories => accessories.includes('wired'));
 }
@@ -30,13 +35,20 @@ function waitForHeadphones({ audioLoopback }: Services, signal: AbortSignal): Pr
 async function playChannels({ services, reportProgress }: Context, signal: AbortSignal) {
   await runAtVolume(services.volume, HEADPHONE_VOLUME, async () => {
     for (const channel of ['left', 'right'] as const) {
-      if (!(await services.audioLoopback.listAccessories()).includes('wired')) {
-        throw new Error(`wired route was lost before the ${channel} channel played`);
+      if (!(await hasHeadphones(services))) {
+        throw new DemonstrationBlockedError('headphones_not_recognized');
       }
       reportProgress({ kind: channel });
       await services.audioPlayer.playTone(channel, signal);
     }
   }).finally(() => reportProgress({ kind: 'played' }));
+}
+
+/** A healthy phone without a port ignores a passive USB adapter, so there the user decides. */
+function judgeUndetectedPlug(isPortUnknown: boolean): Verdict {
+  const reason = 'headphones_not_recognized';
+  if (!isPortUnknown) return { status: 'fail', reason };
+  return { status: 'blocked', reason, failure: { status: 'fail', method: 'manual', reason } };
 }
 
 async function detectHeadphones(context: Context): Promise<Verdict> {
@@ -51,14 +63,16 @@ async function detectHeadphones(context: Context): Promise<Verdict> {
   if (firstEvent === 'noHeadphones') return { status: 'skipped', reason: 'no_headphones' };
 
   reportProgress({ kind: 'detecting' });
-  const isConnected = await raceWithTimeout(connection, ROUTE_CHANGE_TIMEOUT_MS);
-  if (isConnected === null) {
+  const readRoute = () => hasHeadphones(services);
+  const isConnected = await readWithRetries(readRoute, Boolean, signal, MAX_ROUTE_READ_COUNT);
+  if (signal.aborted) return { status: 'inconclusive' };
+  if (!isConnected) {
     reportProgress({ kind: 'unplugged', isPortUnknown });
-    return { status: 'fail', reason: 'headphones_not_recognized' };
+    return judgeUndetectedPlug(isPortUnknown);
   }
   return {
     status: 'inconclusive',
-    measured: { areHeadphonesDetected: isConnected },
+    measured: { areHeadphonesDetected: true },
     runDemonstration: promptSignal => playChannels(context, promptSignal),
   };
 }

@@ -1,5 +1,6 @@
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateTest } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
 
 function testHeadphones(configure = () => {}, deviceId = 'android-budget') {
   const simulator = createSimulator(deviceId);
@@ -27,12 +28,30 @@ it.each(['left', 'right'])('fails a port whose %s channel is dead', async channe
 });
 
 it('fails a port that does not sense the plug, also with Bluetooth earbuds connected', async () => {
-  const result = await testHeadphones(({ audio }) => {
+  const result = await testHeadphones(({ audio, phone }) => {
+    phone.brokenComponents.add('headphones');
     audio.state.isPlugSensed = false;
     audio.hardware.setAccessories(['wireless']);
   });
 
   expect(result).toMatchObject({ outcome: 'fail', reason: 'headphones_not_recognized' });
+});
+
+it('does not fail a phone that ignores a passive USB adapter', async () => {
+  const result = await testHeadphones(({ audio }) => (audio.state.isPlugSensed = false));
+
+  expect(result).toMatchObject({ outcome: 'skipped', reason: 'headphones_not_recognized' });
+});
+
+it('detects headphones whose route event never arrives', async () => {
+  const simulator = createSimulator('android-budget');
+  simulator.services.audioLoopback.subscribeToAccessories = () => () => {};
+  const run = startRun(simulator, ['headphones']);
+  await run.advanceTime(10_000);
+
+  await run.sendInput('pluggedIn');
+
+  expect(run.getPhase().kind).toBe('prompt');
 });
 
 it('is skipped when the user has no headphones', async () => {
