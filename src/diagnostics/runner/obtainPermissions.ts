@@ -26,13 +26,15 @@ async function obtainPermission(
     if ((await raceWithAbort(requestAccess(), run.signal, 0)) === true) return true;
   }
 
+  const refusedStatus = await getStatus();
   const waitForForeground = (signal: AbortSignal) =>
     observeUntil(run.services.lifecycle.subscribeToForeground, signal, isActive => isActive);
   showPhase(run, { kind: 'permission', permission, isDenied: true }, testKeys);
+  // Settings can grant the permission, or reset it with "Ask every time", which needs a new request.
   do {
     if ((await waitForCommand(run, ['skip'], waitForForeground)) === 'skip') return false;
-  } while ((await getStatus()) !== 'granted');
-  return true;
+  } while ((await getStatus()) === refusedStatus);
+  return obtainPermission(run, permission, testKeys);
 }
 
 /** Returns the tests that may run. The others are recorded as skipped. */

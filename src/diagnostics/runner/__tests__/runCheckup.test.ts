@@ -281,6 +281,17 @@ describe('permissions', () => {
     expect(run.savedResults).toMatchObject([{ outcome: 'pass' }]);
   });
 
+  it('asks again when the user chose "Ask every time" in Settings', async () => {
+    simulator.phone.permissions.camera = 'denied';
+    const run = await startRun(createCameraStep());
+
+    simulator.phone.permissions.camera = 'undetermined';
+    simulator.phone.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(run.getPhase()).toMatchObject({ kind: 'permission', isDenied: false });
+  });
+
   it('does not warm hardware up without its permission', async () => {
     simulator.phone.permissions.camera = 'undetermined';
     const startWarmUp = jest.fn();
