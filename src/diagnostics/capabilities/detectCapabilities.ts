@@ -11,7 +11,7 @@ import { readKnownComponents } from './knownComponents';
 
 const PROBE_TIMEOUT_MS = 3000;
 
-/** Intact phones sometimes list no cameras for a moment, so an expected part is probed twice. */
+/** Intact phones sometimes list no cameras for a moment, so a missing part is probed twice. */
 const PROBE_RETRY_DELAY_MS = 1000;
 
 /** Null when there is no probe, or when it throws or hangs: neither is evidence of absence. */
@@ -50,14 +50,13 @@ export async function detectDeviceProfile(services: Services): Promise<DevicePro
   };
 }
 
-/** Whether the model is known to have `component` and the system still does not list it. */
+/** Whether the system does not list `component`, even after a retry. */
 export async function isComponentMissing(
   services: Services,
   component: ComponentKey,
   signal: AbortSignal
 ): Promise<boolean> {
   if ((await probeComponent(services, component)) !== false) return false;
-  if ((await readKnownComponents(services.device))[component] !== true) return false;
   await waitForDuration(PROBE_RETRY_DELAY_MS, signal);
   return !signal.aborted && (await probeComponent(services, component)) === false;
 }

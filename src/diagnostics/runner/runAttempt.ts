@@ -3,6 +3,7 @@ import { getTestDefinition, type TestKey } from '@probewise/core';
 import { raceWithAbort } from '@/utils/async';
 
 import { isComponentMissing } from '../capabilities/detectCapabilities';
+import { readKnownComponents } from '../capabilities/knownComponents';
 
 import { getTimeoutSec, startCountdown } from './countdown';
 import type { StepContext } from './step';
@@ -11,20 +12,31 @@ import type { Verdict, Verdicts } from './verdict';
 
 const TIMEOUT_VERDICT: Verdict = { status: 'inconclusive', reason: 'timeout' };
 
-/** Fails the tests whose component is missing, and runs the procedure for the others. */
+/** Null when the test can run. */
+async function judgeMissingComponent(
+  { services, signal }: StepContext<unknown, unknown>,
+  testKey: TestKey
+): Promise<Verdict | null> {
+  const { component, mode } = getTestDefinition(testKey);
+  if (!(await isComponentMissing(services, component, signal))) return null;
+  const isExpected = (await readKnownComponents(services.device))[component] === true;
+  if (isExpected) return { status: 'fail', reason: 'not_detected' };
+  // Its probe gave no answer when the session began. Without a prompt, the timeout would fail it.
+  return mode === 'auto' ? { status: 'unsupported' } : null;
+}
+
+/** Settles the tests whose component is missing, and runs the procedure for the others. */
 async function measureTests(run: StepRun, context: StepContext<unknown, unknown>) {
-  const { services, signal } = context;
   const verdicts: Verdicts = {};
   await Promise.all(
     context.testKeys.map(async testKey => {
-      if (await isComponentMissing(services, getTestDefinition(testKey).component, signal)) {
-        verdicts[testKey] = { status: 'fail', reason: 'not_detected' };
-      }
+      const verdict = await judgeMissingComponent(context, testKey);
+      if (verdict !== null) verdicts[testKey] = verdict;
     })
   );
 
   const testKeys = context.testKeys.filter(testKey => !(testKey in verdicts));
-  if (testKeys.length === 0 || signal.aborted) return verdicts;
+  if (testKeys.length === 0 || context.signal.aborted) return verdicts;
   showPhase(run, { kind: 'measuring' }, testKeys);
   return { ...(await run.step.runProcedure({ ...context, testKeys })), ...verdicts };
 }

@@ -24,6 +24,18 @@ it('uses runtime detection alone on an unknown model', async () => {
   expect((await simulateTest(simulator, 'barometer')).outcome).toBe('unsupported');
 });
 
+it('does not fail an absent part whose first probe hangs', async () => {
+  const simulator = createSimulator('android-budget');
+  const hangProbe = () => new Promise(() => {});
+  // Detection runs at launch and again when the session starts.
+  jest
+    .spyOn(simulator.services.barometer, 'isAvailable')
+    .mockImplementationOnce(hangProbe)
+    .mockImplementationOnce(hangProbe);
+
+  expect((await simulateTest(simulator, 'barometer')).outcome).toBe('unsupported');
+});
+
 it('accepts a part that the system lists at the second attempt', async () => {
   jest.useFakeTimers();
   const { phone, services } = createSimulator('android-tof');
