@@ -27,7 +27,6 @@ function judgeSamples(samples: readonly MotionSample[]): Verdict {
   ).length;
   const measured = { gravityG: Number(gravityG.toFixed(2)), changingAxisCount };
 
-  if (changingAxisCount === 0) return { status: 'fail', reason: 'accelerometer_stuck', measured };
   if (!isAtRest) {
     const failure = { status: 'fail', reason: 'accelerometer_erratic', method: 'manual' } as const;
     return { status: 'blocked', reason: 'device_moving', measured, failure };
@@ -35,7 +34,7 @@ function judgeSamples(samples: readonly MotionSample[]): Verdict {
   if (gravityG < MIN_GRAVITY_G || gravityG > MAX_GRAVITY_G) {
     return { status: 'fail', reason: 'gravity_out_of_range', measured };
   }
-  // A coarse sensor on a table can repeat a value on one axis.
+  // A coarse sensor on a table can repeat its value on any axis.
   if (changingAxisCount < AXES.length) {
     const failure = { status: 'fail', reason: 'accelerometer_stuck', method: 'manual' } as const;
     return { status: 'blocked', reason: 'tilt_needed', measured, failure };

@@ -34,6 +34,12 @@ it('does not pass an accelerometer with one stuck axis', async () => {
   expect((await simulateTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
 });
 
+it('asks for a tilt before failing a coarse accelerometer that lies on a table', async () => {
+  simulator.sensors.motion.accelerationNoiseG = 0;
+
+  expect((await simulateTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
+});
+
 it.each(['accelerometer', 'barometer'])('times out a silent %s', async testKey => {
   simulator.services[testKey].subscribeToReadings = () => () => {};
 
