@@ -67,17 +67,17 @@ export const coverStep: Step<CoverProgress, never> = {
       };
     };
 
-    const subscriptions: Unsubscribe[] = [];
+    const subscribers: (() => Unsubscribe)[] = [];
     if (readableKeys.includes('proximity')) {
-      subscriptions.push(proximitySensor.subscribeToReadings(handleProximity));
+      subscribers.push(() => proximitySensor.subscribeToReadings(handleProximity));
     }
     if (readableKeys.includes('ambient_light')) {
-      subscriptions.push(lightSensor.subscribeToReadings(handleLight));
+      subscribers.push(() => lightSensor.subscribeToReadings(handleLight));
     }
     return judgeUntilSettled({
       testKeys: readableKeys,
       signal,
-      subscriptions,
+      subscribers,
       judgeReadings: () => {
         reportProgress({ ...readings });
         return {

@@ -10,8 +10,8 @@ const UPDATE_INTERVAL_MS = 100;
 interface JudgeOptions {
   testKeys: readonly TestKey[];
   signal: AbortSignal;
-  /** The sensor subscriptions that feed `judgeReadings`. They end when the promise settles. */
-  subscriptions: readonly Unsubscribe[];
+  /** Each starts a sensor that feeds `judgeReadings`. All have stopped when the promise settles. */
+  subscribers: readonly (() => Unsubscribe)[];
   /** The verdicts that hold if no further reading arrives. */
   judgeReadings: () => Verdicts;
 }
@@ -20,12 +20,14 @@ interface JudgeOptions {
 export async function judgeUntilSettled({
   testKeys,
   signal,
-  subscriptions,
+  subscribers,
   judgeReadings,
 }: JudgeOptions): Promise<Verdicts> {
   const isSettled = (verdicts: Verdicts) =>
     testKeys.flatMap(testKey => verdicts[testKey] ?? []).every(isFinalVerdict);
+  const subscriptions: Unsubscribe[] = [];
   try {
+    for (const subscribe of subscribers) subscriptions.push(subscribe());
     let verdicts = judgeReadings();
     while (!isSettled(verdicts) && !signal.aborted) {
       await waitForDuration(UPDATE_INTERVAL_MS, signal);

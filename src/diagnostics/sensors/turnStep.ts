@@ -22,9 +22,9 @@ export const turnStep: Step<TurnProgress, never> = {
       testKeys,
       signal,
       // Both run even for a single test: each is the evidence that the other was turned.
-      subscriptions: [
-        services.gyroscope.subscribeToReadings(sample => gyroscope.addSample(sample)),
-        services.magnetometer.subscribeToReadings(sample => compass.addSample(sample)),
+      subscribers: [
+        () => services.gyroscope.subscribeToReadings(sample => gyroscope.addSample(sample)),
+        () => services.magnetometer.subscribeToReadings(sample => compass.addSample(sample)),
       ],
       judgeReadings: () => {
         reportProgress({

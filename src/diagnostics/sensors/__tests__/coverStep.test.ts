@@ -1,5 +1,5 @@
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest } from '../../../../test/support/simulateTests';
+import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
 
 let simulator;
 beforeEach(() => {
@@ -59,4 +59,14 @@ it('does not fail the light sensor in a dark room', async () => {
     outcome: 'skipped',
     reason: 'room_too_dark',
   });
+});
+
+it('releases the proximity sensor when the light sensor throws', async () => {
+  simulator.services.lightSensor.subscribeToReadings = () => {
+    throw new Error('registerListener failed');
+  };
+
+  await simulateTests(simulator, ['proximity', 'ambient_light']);
+
+  expect(simulator.phone.listActivities()).toEqual([]);
 });
