@@ -9,6 +9,9 @@ const MIDDLE_VOLUME = 0.5;
 /** Below the finest volume step in use, 1/150. */
 const MIN_VOLUME_CHANGE = 0.005;
 
+/** Above the coarsest step, 1/7. A larger jump is another route's level, as after an unplugging. */
+const MAX_VOLUME_CHANGE = 0.15;
+
 const CHANGE_EVENT_TIMEOUT_MS = 500;
 
 /** Sets the volume and consumes the resulting event, so that it is not taken for a key press. */
@@ -31,7 +34,7 @@ async function observeKey(volume: VolumeService, key: VolumeKey, signal: AbortSi
     const isProgrammatic = isFirstEvent && approach >= MIN_VOLUME_CHANGE;
     previousLevel = level;
     isFirstEvent = false;
-    return change >= MIN_VOLUME_CHANGE && !isProgrammatic;
+    return change >= MIN_VOLUME_CHANGE && change <= MAX_VOLUME_CHANGE && !isProgrammatic;
   });
 }
 

@@ -38,6 +38,16 @@ describe('volume buttons', () => {
     }
   );
 
+  it('does not take the level of another audio route for a press', async () => {
+    const run = startRun(simulator, ['button_volume_up']);
+    await run.advanceTime(1000);
+
+    await simulator.services.volume.setVolume(0.9);
+    await run.advanceTime(1000);
+
+    expect(run.results).toEqual({});
+  });
+
   it('does not accept the other key', async () => {
     const run = startRun(simulator, ['button_volume_up']);
     await run.advanceTime(1000);
