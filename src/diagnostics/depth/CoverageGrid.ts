@@ -58,10 +58,12 @@ export class CoverageGrid {
     visitCell(startIndex);
     for (const cellIndex of area) {
       const column = cellIndex % gridSize;
-      if (column > 0) visitCell(cellIndex - 1);
-      if (column < gridSize - 1) visitCell(cellIndex + 1);
-      visitCell(cellIndex - gridSize);
-      visitCell(cellIndex + gridSize);
+      // Corners connect too: the cells of a narrow slanted band touch nowhere else.
+      for (const middleIndex of [cellIndex - gridSize, cellIndex, cellIndex + gridSize]) {
+        if (column > 0) visitCell(middleIndex - 1);
+        visitCell(middleIndex);
+        if (column < gridSize - 1) visitCell(middleIndex + 1);
+      }
     }
     return area.length;
   }

@@ -5,7 +5,7 @@ export type FrameLayout = Pick<DepthFrame, 'width' | 'height' | 'rotationDegrees
 /** The upright oval on the screen, as shares of the frame's short side. */
 export const FACE_GUIDE = { width: 0.66, height: 0.86 } as const;
 
-export function isSideways({ rotationDegrees }: FrameLayout): boolean {
+function isSideways({ rotationDegrees }: FrameLayout): boolean {
   return rotationDegrees % 180 !== 0;
 }
 

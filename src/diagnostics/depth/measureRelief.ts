@@ -15,10 +15,7 @@ const OUTLIER_SHARE = 0.03;
 /** The span of a standard normal distribution without `OUTLIER_SHARE` at each end. */
 const UNIT_NOISE_SPAN = 3.76;
 
-/**
- * The middle of the face. `z` is inverse depth, scaled to millimetres at `distanceMm`, because
- * that is what a plane keeps linear under perspective.
- */
+/** The middle of the face. `z` is the depth in millimetres. */
 function listCorePoints(samples: RegionSamples, bounds: Bounds, distanceMm: number): Point[] {
   const { cellIndexes, depthsMm } = samples;
   const { gridSize, coreRadiusShare, maxSurfaceOffsetShare } = FACE_LIMITS;
@@ -38,7 +35,7 @@ function listCorePoints(samples: RegionSamples, bounds: Bounds, distanceMm: numb
     const column = cellIndex % gridSize;
     const x = (column - centerColumn) / radiusX;
     const y = ((cellIndex - column) / gridSize - centerRow) / radiusY;
-    if (x * x + y * y <= 1) points.push({ x, y, z: (distanceMm * distanceMm) / depthMm });
+    if (x * x + y * y <= 1) points.push({ x, y, z: depthMm });
   }
   return points;
 }
@@ -70,6 +67,16 @@ function fitPlane(points: Point[]) {
   };
 }
 
+function measureResidualSpanMm(points: Point[]): number {
+  const plane = fitPlane(points);
+  if (plane === null) return 0;
+
+  const { slopeX, slopeY } = plane;
+  const offsetsMm = new Float32Array(points.map(({ x, y, z }) => z - slopeX * x - slopeY * y));
+  offsetsMm.sort();
+  return getQuantile(offsetsMm, 1 - OUTLIER_SHARE) - getQuantile(offsetsMm, OUTLIER_SHARE);
+}
+
 /** How far the face departs from its best-fitting plane, beyond what noise accounts for. */
 export function measureReliefMm(
   samples: RegionSamples,
@@ -77,13 +84,9 @@ export function measureReliefMm(
   distanceMm: number
 ): number {
   const points = listCorePoints(samples, bounds, distanceMm);
-  const plane = fitPlane(points);
-  if (plane === null) return 0;
-
-  const { slopeX, slopeY } = plane;
-  const offsetsMm = new Float32Array(points.map(({ x, y, z }) => z - slopeX * x - slopeY * y));
-  offsetsMm.sort();
-  const spanMm = getQuantile(offsetsMm, 1 - OUTLIER_SHARE) - getQuantile(offsetsMm, OUTLIER_SHARE);
+  // Under perspective a real plane is linear in inverse depth. A ramp in depth is no face either.
+  const inversePoints = points.map(({ x, y, z }) => ({ x, y, z: (distanceMm * distanceMm) / z }));
+  const spanMm = Math.min(measureResidualSpanMm(inversePoints), measureResidualSpanMm(points));
   const noiseSpanMm = UNIT_NOISE_SPAN * samples.noiseShare * distanceMm;
   return Math.sqrt(Math.max(0, spanMm ** 2 - noiseSpanMm ** 2));
 }

@@ -169,6 +169,19 @@ describe('face analyzer', () => {
     expect(analyzeDepthFrames('front', wideAngleFrames).verdict).toBe('pass');
   });
 
+  test('finds flat_face in a steep ramp of depth', () => {
+    const frames = faceFrames.map((frame, frameIndex) =>
+      mapDepth(frame, (_depthMm, index) => 290 + frameIndex + 4 * ((index % 160) - 80))
+    );
+    expect(analyzeDepthFrames('front', frames).reason).toBe('flat_face');
+  });
+
+  test('finds a narrow diagonal dead band on a distant face', () => {
+    const isInBand = index => Math.abs((index % 160) / 160 - Math.floor(index / 160) / 120) < 0.012;
+    const frames = renderFaceAt('truedepth', 550).map(frame => removeSignal(frame, isInBand));
+    expect(analyzeDepthFrames('front', frames).reason).toBe('dead_zone');
+  });
+
   test('finds wrong_scale without a focal length', () => {
     const frames = addFault(faceFrames, 'wrong_scale').map(frame => ({
       ...frame,
