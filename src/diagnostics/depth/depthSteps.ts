@@ -30,7 +30,7 @@ const REOPEN_DELAY_MS = 1000;
 /** Streams into `analyzer` until it has seen enough for a pass, or a failure has lasted. */
 function analyzeStream(context: DepthContext, side: DepthCameraSide, analyzer: DepthAnalyzer) {
   let hasStreamStarted = false;
-  let failureStartTimeMs = Date.now();
+  let failureStartTimeMs: number | null = null;
   return streamFrames(context.services, side, context.signal, frame => {
     if (frame !== null) analyzer.addFrame(frame);
     else if (hasStreamStarted) analyzer.addMissingFrame();
@@ -41,9 +41,10 @@ function analyzeStream(context: DepthContext, side: DepthCameraSide, analyzer: D
 
     const { verdict, frameProblem, figures } = assessment;
     if (verdict === 'fail') {
+      failureStartTimeMs ??= Date.now();
       return Date.now() - failureStartTimeMs >= LIVE_LIMITS.failureConfirmationMs;
     }
-    failureStartTimeMs = Date.now();
+    failureStartTimeMs = null;
     const isObserved = frameProblem === null && computeObservedShare(figures) >= 1;
     return verdict === 'pass' && isObserved;
   });

@@ -40,6 +40,15 @@ describe.each(Object.values(TEST_KEYS))('%s', testKey => {
   });
 });
 
+test('does not count the time that the camera takes to open towards no_frames', async () => {
+  const simulator = createScriptedSimulator(timeSec => ({ isStalled: timeSec < 3 }));
+  const { depthCamera } = simulator.services;
+  const { startCapture } = depthCamera;
+  depthCamera.startCapture = side =>
+    startCapture(side).then(() => new Promise(resolve => setTimeout(resolve, 6000)));
+  expect(await simulateTest(simulator, 'face_mapping')).toMatchObject(AUTOMATIC_PASS);
+});
+
 test('marks both tests unsupported on a phone without the sensors', async () => {
   const results = await simulateTests(createSimulator('android-budget'), Object.values(TEST_KEYS));
   expect(Object.values(results).map(({ outcome }) => outcome)).toEqual([
