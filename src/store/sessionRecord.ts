@@ -49,9 +49,12 @@ export function createSessionRecord(
   return replaceResults({ session, results, cosmeticNotes: [], deviceProfile }, results);
 }
 
+function isAnswered({ outcome }: ResultUpdate): boolean {
+  return outcome === 'pass' || outcome === 'fail';
+}
+
 function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
-  const isAnswered = result.outcome === 'pass' || result.outcome === 'fail';
-  if (isAnswered && update.outcome === 'skipped') return result;
+  if (isAnswered(result) && !isAnswered(update)) return result;
 
   const { id, sessionId } = result;
   const merged = { id, sessionId, ...update, updatedAt: new Date().toISOString() };
@@ -59,7 +62,7 @@ function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
   return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
 }
 
-/** A skip never replaces a pass or a failure. */
+/** Only a pass or a failure replaces a pass or a failure. */
 export function applyResultUpdate(record: SessionRecord, update: ResultUpdate): SessionRecord {
   const results = record.results.map(result =>
     result.testKey === update.testKey ? mergeResult(result, update) : result

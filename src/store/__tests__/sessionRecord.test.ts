@@ -11,6 +11,13 @@ it.each(['pass', 'fail'])('keeps a %s when a later attempt is skipped', outcome 
   expect(applyOutcome(record, 'skipped')).toEqual(record);
 });
 
+it('keeps a failure when the user later says that the part is not fitted', () => {
+  const record = createTestRecord({ outcomes: { charging_wireless: 'fail' } });
+  const update = { testKey: 'charging_wireless', outcome: 'unsupported', method: 'manual' };
+
+  expect(applyResultUpdate(record, update)).toEqual(record);
+});
+
 it('changes only the retested result', () => {
   const record = createTestRecord();
 
