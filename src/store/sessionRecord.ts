@@ -3,6 +3,7 @@ import {
   computeGrade,
   getTestDefinition,
   type DeviceProfile,
+  type Measured,
   type SessionRecord,
   type TestKey,
   type TestResult,
@@ -53,11 +54,21 @@ function isAnswered({ outcome }: ResultUpdate): boolean {
   return outcome === 'pass' || outcome === 'fail';
 }
 
+/** JSON stores NaN and Infinity as null, which would make the whole session invalid to read. */
+function removeNonFiniteFigures(measured: Measured): Measured {
+  return Object.fromEntries(
+    Object.entries(measured).filter(
+      ([, value]) => typeof value !== 'number' || Number.isFinite(value)
+    )
+  );
+}
+
 function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
   if (isAnswered(result) && !isAnswered(update)) return result;
 
   const { id, sessionId } = result;
-  const merged = { id, sessionId, ...update, updatedAt: new Date().toISOString() };
+  const measured = update.measured && removeNonFiniteFigures(update.measured);
+  const merged = { id, sessionId, ...update, measured, updatedAt: new Date().toISOString() };
   const hasFailedBefore = result.outcome === 'fail' || result.hasFailedBefore === true;
   return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
 }

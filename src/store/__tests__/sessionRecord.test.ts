@@ -29,3 +29,14 @@ it('remembers a failure through any number of later passes', () => {
 
   expect(applyOutcome(applyOutcome(record, 'pass'), 'pass').results[0].hasFailedBefore).toBe(true);
 });
+
+it('drops a figure that JSON cannot store', () => {
+  const measured = { batteryPercent: 78, batteryCycleCount: NaN };
+  const update = { testKey: 'battery_level', outcome: 'pass', method: 'auto', measured };
+
+  const { results } = applyResultUpdate(createTestRecord(), update);
+
+  expect(results.find(({ testKey }) => testKey === 'battery_level').measured).toEqual({
+    batteryPercent: 78,
+  });
+});
