@@ -41,7 +41,7 @@ export class WriteQueue implements KeyValueStorage {
       await this.storage.multiRemove(keys);
       for (const key of keys) this.pendingValues.delete(key);
     });
-    await this.writePendingValues();
+    void this.writePendingValues();
   }
 
   writePendingValues(): Promise<void> {

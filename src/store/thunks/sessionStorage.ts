@@ -37,7 +37,12 @@ export function openSession(sessionId: string): AppThunk<Promise<ReadResult<Sess
     const openRecord = selectRecord(getState(), sessionId);
     if (openRecord !== undefined) return { status: 'ok', data: openRecord };
 
+    const isListed = () => getState().history.summaries.some(({ id }) => id === sessionId);
+    const wasListed = isListed();
     const result = await readRecord(storage, sessionId);
+    const wasDeletedDuringRead = wasListed && !isListed();
+    if (wasDeletedDuringRead) return { status: 'missing' };
+
     // A concurrent call may have opened the session, which may have changed since.
     if (result.status === 'ok' && selectRecord(getState(), sessionId) === undefined) {
       dispatch(recordStored(result.data));
