@@ -96,6 +96,17 @@ it('waits as long as the server asks', async () => {
   expect(simulator.shop.state.requests).toHaveLength(1);
 });
 
+it('uses no attempt on a network event that is not a reconnection', async () => {
+  await reconnectNetwork();
+  simulator.shop.state.forcedReply = { status: 'retryable', retryAfterSec: 120 };
+  await sendAndWait(1000);
+
+  simulator.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listTransfers()).toMatchObject([{ attempts: 1 }]);
+});
+
 it('retries on return to the foreground', async () => {
   simulator.shop.state.forcedReply = { status: 'retryable' };
   await sendAndWait(1000);

@@ -140,7 +140,12 @@ export function startTransferQueue(): AppThunk<void> {
         if (status === 'queued') void dispatch(attemptTransfer(id));
       }
     };
-    services.network.subscribeToOnline(attemptQueuedTransfers);
+    // The system also reports a change of signal strength, which must not use up an attempt.
+    let wasOnline = false;
+    services.network.subscribeToOnline(isOnline => {
+      attemptQueuedTransfers(isOnline && !wasOnline);
+      wasOnline = isOnline;
+    });
     services.lifecycle.subscribeToForeground(attemptQueuedTransfers);
     attemptQueuedTransfers(true);
   };
