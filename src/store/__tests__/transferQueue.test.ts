@@ -67,6 +67,19 @@ it('does not validate the code again after a restart in the middle of sending', 
   expect(simulator.shop.state.requests).toEqual(['sendSession']);
 });
 
+it('stores the validation of the code before the session leaves', async () => {
+  const { keyValueStorage, shopGateway } = simulator.services;
+  let storedTransfers;
+  shopGateway.sendSession = async () => {
+    storedTransfers = await keyValueStorage.getItem('persist:transfers');
+    return { status: 'rejected' };
+  };
+
+  await sendAndWait(1000);
+
+  expect(storedTransfers).toContain('Stand-in Repairs');
+});
+
 it('sends what the user agreed to, not later edits', async () => {
   await queueOffline();
   await store.dispatch(

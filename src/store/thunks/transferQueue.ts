@@ -32,7 +32,7 @@ function removePayload({ storage, services }: ThunkDependencies, transfer: ShopT
 
 /** Makes the requests of one attempt, and resolves to the last reply. */
 function requestDelivery(transfer: ShopTransfer, code: string) {
-  return (async (dispatch, getState, { services: { shopGateway }, storage }) => {
+  return (async (dispatch, getState, { services: { shopGateway }, storage, flushSlices }) => {
     if (shopGateway === null) return { status: 'rejected' } as const;
     const payload = await storage.readEntry(getPayloadKey(transfer), payloadSchema);
     if (payload.status !== 'ok') return { status: 'unreadable' } as const;
@@ -42,6 +42,7 @@ function requestDelivery(transfer: ShopTransfer, code: string) {
       const validation = await shopGateway.validateCode(code);
       if (validation.status !== 'valid') return validation;
       dispatch(transferUpdated({ id: transfer.id, shopName: validation.shopName }));
+      await flushSlices();
     }
     const isDeleted = selectTransfer(getState(), transfer.id) === undefined;
     return isDeleted
