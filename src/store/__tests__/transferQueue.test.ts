@@ -160,6 +160,15 @@ it('replaces a queued transfer with a newer one for the same session and code', 
   expect(simulator.shop.state.receivedPayloads).toEqual([createPayload(record)]);
 });
 
+it('keeps the record of a sent transfer when a newer one is cancelled', async () => {
+  await sendAndWait(1000);
+  await queueOffline();
+
+  await store.dispatch(cancelTransfer(listTransfers()[0]));
+
+  expect(listTransfers()).toMatchObject([{ status: 'sent' }]);
+});
+
 it('sends nothing once cancelled', async () => {
   await queueOffline();
   await store.dispatch(cancelTransfer(listTransfers()[0]));

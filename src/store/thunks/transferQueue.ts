@@ -100,10 +100,11 @@ export function queueTransfer(record: SessionRecord, code: string): AppThunk {
     const transfer = { id: services.createUuid(), sessionId };
     await storage.writeEntry(getPayloadKey(transfer), createPayload(record));
 
-    const replacedTransfers = selectSessionTransfers(getState(), sessionId).filter(
+    const relatedTransfers = selectSessionTransfers(getState(), sessionId).filter(
       earlier => earlier.code === code || earlier.lastError === 'invalid_code'
     );
-    const shopName = replacedTransfers.find(
+    const replacedTransfers = relatedTransfers.filter(({ status }) => status !== 'sent');
+    const shopName = relatedTransfers.find(
       earlier => earlier.lastError !== 'invalid_code'
     )?.shopName;
     dispatch(
