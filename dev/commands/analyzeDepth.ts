@@ -1,14 +1,14 @@
 import { analyzeDepthFrames } from '../recordings/analyzeDepthFrames';
 import { readDepthRecording } from '../recordings/readDepthRecording';
 
-import { printJsonLine, runCommand } from './runCommand';
+import { printAnalyses, runCommand } from './runCommand';
 
 runCommand(recordingPaths => {
   if (recordingPaths.length === 0) {
     throw new Error('Usage: npm run analyze:depth -- <recording directory>...');
   }
-  for (const recordingPath of recordingPaths) {
+  printAnalyses(recordingPaths, recordingPath => {
     const { side, frames } = readDepthRecording(recordingPath);
-    printJsonLine({ recordingPath, ...analyzeDepthFrames(side, frames) });
-  }
+    return { recordingPath, ...analyzeDepthFrames(side, frames) };
+  });
 });

@@ -38,7 +38,7 @@ function decodeFile<Content>(
   try {
     return decode(readFileSync(path.join(directory, fileName)));
   } catch (error) {
-    throw new Error(`${path.join(directory, fileName)}: ${convertToError(error).message}`);
+    throw new Error(`${fileName}: ${convertToError(error).message}`);
   }
 }
 
