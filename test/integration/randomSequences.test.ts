@@ -7,7 +7,7 @@ import { DEVICE_IDS } from '../../dev/devices';
 import { runOnVirtualClock } from '../../dev/virtualClock';
 import { SessionDriver } from '../support/SessionDriver';
 
-const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 100);
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 1000);
 
 const ACTIONS = {
   skip: driver => driver.sendCommands('skip'),
@@ -64,5 +64,5 @@ it(
     });
     await fc.assert(property, { seed: 1, numRuns: SEQUENCE_COUNT });
   },
-  SEQUENCE_COUNT * 3000
+  SEQUENCE_COUNT * 600
 );

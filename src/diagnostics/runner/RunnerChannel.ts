@@ -3,7 +3,7 @@ import { createEmitter } from '@/utils/emitter';
 import type { RunnerCommand, RunnerState } from './runnerState';
 
 /** The second tap of a double tap must not answer the next test. */
-export const TAP_DEBOUNCE_MS = 350;
+const TAP_DEBOUNCE_MS = 350;
 
 /** The link between a run and its screen: state and progress go out, commands and input come in. */
 export class RunnerChannel {
