@@ -24,6 +24,12 @@ const ACTIONS = {
     driver.simulator.phone.permissions[PERMISSION_KINDS[index % PERMISSION_KINDS.length]] =
       'denied';
   },
+  toggleEarbuds: ({ simulator }, index) =>
+    simulator.audio.hardware.setAccessories(index % 2 === 0 ? ['wireless'] : []),
+  toggleVideoCall: ({ simulator }, index) => {
+    simulator.audio.hardware.isBusy = index % 2 === 0;
+    simulator.camera.hardware.isBusy = index % 2 === 0;
+  },
   restart: driver => driver.launchApp(),
 };
 

@@ -28,11 +28,11 @@ export class SessionDriver {
     for (const component of this.brokenComponents)
       this.simulator.phone.brokenComponents.add(component);
     const { store, runnerChannel } = await launchRuntime(this.simulator.services);
-    Object.assign(this, { store, runnerChannel });
+    Object.assign(this, { store, runnerChannel, initialVolumes: this.readVolumes() });
     attachSimulatedUser(this.simulator, runnerChannel, 'everything');
     this.unsubscribe = runnerChannel.subscribeToChanges(() => {
       for (const { testKey, outcome } of Object.values(runnerChannel.getState()?.results ?? {})) {
-        if (outcome !== 'skipped') this.shownOutcomes[testKey] = outcome;
+        if (outcome === 'pass' || outcome === 'fail') this.shownOutcomes[testKey] = outcome;
       }
     });
   }
@@ -70,6 +70,12 @@ export class SessionDriver {
     await new Promise(resolve => setTimeout(resolve, 1000));
     this.openHardware.push(...this.simulator.phone.listActivities());
     if (this.simulator.system.state.isKeptAwake) this.openHardware.push('Screen kept awake');
+    if (this.readVolumes() !== this.initialVolumes) this.openHardware.push('Volume changed');
+  }
+
+  readVolumes() {
+    const { volume, hardware } = this.simulator.audio;
+    return [volume.state.volume, hardware.callVolume].join();
   }
 
   getRecord() {
