@@ -3,6 +3,7 @@ import { observeUntil } from '@/utils/async';
 import { readWithRetries } from '@/utils/polling';
 
 import { readKnownComponents } from '../capabilities/knownComponents';
+import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
 import { DemonstrationBlockedError, type Verdict } from '../runner/verdict';
 
@@ -47,8 +48,7 @@ async function playChannels({ services, reportProgress }: Context, signal: Abort
 /** A healthy phone without a port ignores a passive USB adapter, so there the user decides. */
 function judgeUndetectedPlug(isPortUnknown: boolean): Verdict {
   const reason = 'headphones_not_recognized';
-  if (!isPortUnknown) return { status: 'fail', reason };
-  return { status: 'blocked', reason, failure: { status: 'fail', method: 'manual', reason } };
+  return isPortUnknown ? askAboutFault(reason) : { status: 'fail', reason };
 }
 
 async function detectHeadphones(context: Context): Promise<Verdict> {

@@ -1,5 +1,6 @@
 import type { Measured } from '@probewise/core';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { BlockedVerdict, Verdict } from '../runner/verdict';
 
 import { findBestAnalysis, isProven, listAttempts, type AudioPart, type Trial } from './trials';
@@ -23,8 +24,7 @@ function measureParts(parts: readonly AudioPart[], trials: readonly Trial[]): Me
 /** A system replaces a dead part with another, but some also ignore the choice of a working one. */
 export function createUnselectedVerdict(isSpeaker: boolean): BlockedVerdict {
   const reason = isSpeaker ? 'speaker_not_selected' : 'microphone_not_selected';
-  const failure = { status: 'fail', method: 'manual', reason } as const;
-  return { status: 'blocked', reason, failure, isPartSpecific: true };
+  return { ...askAboutFault(reason), isPartSpecific: true };
 }
 
 /** The verdict of the test that covers `parts`: the channels of one speaker, or microphones. */

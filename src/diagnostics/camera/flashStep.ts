@@ -1,6 +1,7 @@
 import type { PreviewTarget } from '@/services/camera/cameraServices';
 import { waitForDuration } from '@/utils/async';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
 import { DemonstrationBlockedError } from '../runner/verdict';
 
@@ -43,11 +44,7 @@ export const flashStep: Step<FlashProgress, never> = {
     if (lens?.previewTarget == null) {
       return { flash: { status: 'blocked', reason: 'needs_main_camera' } };
     }
-    if (!lens.isTorchAvailable) {
-      const reason = 'torch_unavailable';
-      const failure = { status: 'fail', method: 'manual', reason } as const;
-      return { flash: { status: 'blocked', reason, failure } };
-    }
+    if (!lens.isTorchAvailable) return { flash: askAboutFault('torch_unavailable') };
     const { previewTarget } = lens;
     const runDemonstration = (signal: AbortSignal) => blinkTorch(context, previewTarget, signal);
     return { flash: { status: 'inconclusive', runDemonstration } };

@@ -1,6 +1,7 @@
 import type { CameraFrame } from '@/services/camera/cameraServices';
 import { waitForAbort, waitForDuration } from '@/utils/async';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
 import { DemonstrationBlockedError, type Verdict, type Verdicts } from '../runner/verdict';
 
@@ -19,12 +20,7 @@ const LENS_ROTATION_MS = 4000;
 const OPEN_FAILURE_VERDICTS = {
   busy: { status: 'blocked', reason: 'interrupted' },
   // Vendors keep some working lenses from apps, so a refusal alone is no evidence of a fault.
-  refused: {
-    status: 'blocked',
-    reason: 'lens_unavailable',
-    failure: { status: 'fail', method: 'manual', reason: 'lens_unavailable' },
-    isPartSpecific: true,
-  },
+  refused: { ...askAboutFault('lens_unavailable'), isPartSpecific: true },
 } satisfies Record<string, Verdict>;
 
 export interface LensProgress {

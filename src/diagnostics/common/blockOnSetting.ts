@@ -6,6 +6,8 @@ import { pollUntil } from '@/utils/polling';
 
 import type { BlockedVerdict } from '../runner/verdict';
 
+import { askAboutFault } from './askAboutFault';
+
 interface SettingOptions {
   reason: Reason;
   page: SettingsPage;
@@ -29,6 +31,6 @@ export function blockOnSetting(
 export function blockOnSettingOrFault(services: Services, options: SettingOptions): BlockedVerdict {
   return {
     ...blockOnSetting(services, options),
-    failure: { status: 'fail', reason: 'cannot_enable', method: 'manual' },
+    ...askAboutFault(options.reason, 'cannot_enable'),
   };
 }

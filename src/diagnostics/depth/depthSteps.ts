@@ -3,6 +3,7 @@ import type { TestKey } from '@probewise/core';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 import { observeUntil, waitForDuration } from '@/utils/async';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
@@ -92,12 +93,7 @@ async function testSensor(context: DepthContext, side: DepthCameraSide): Promise
           observeUntil(lifecycle.subscribeToForeground, signal, isForeground => isForeground),
       };
     case 'failed':
-      return {
-        status: 'blocked',
-        reason: 'depth_camera_error',
-        measured,
-        failure: { status: 'fail', method: 'manual', reason: 'depth_camera_error' },
-      };
+      return { ...askAboutFault('depth_camera_error'), measured };
   }
 }
 

@@ -2,6 +2,7 @@ import type { MotionSample } from '@/services/sensors/sensorsServices';
 import type { Services } from '@/services/services';
 import { observeUntil } from '@/utils/async';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { Verdict } from '../runner/verdict';
 
 import { computeMagnitude } from './vector';
@@ -28,16 +29,14 @@ function judgeSamples(samples: readonly MotionSample[]): Verdict {
   const measured = { gravityG: Number(gravityG.toFixed(2)), changingAxisCount };
 
   if (!isAtRest) {
-    const failure = { status: 'fail', reason: 'accelerometer_erratic', method: 'manual' } as const;
-    return { status: 'blocked', reason: 'device_moving', measured, failure };
+    return askAboutFault('device_moving', 'accelerometer_erratic', measured);
   }
   if (gravityG < MIN_GRAVITY_G || gravityG > MAX_GRAVITY_G) {
     return { status: 'fail', reason: 'gravity_out_of_range', measured };
   }
   // A coarse sensor on a table can repeat its value on any axis.
   if (changingAxisCount < AXES.length) {
-    const failure = { status: 'fail', reason: 'accelerometer_stuck', method: 'manual' } as const;
-    return { status: 'blocked', reason: 'tilt_needed', measured, failure };
+    return askAboutFault('tilt_needed', 'accelerometer_stuck', measured);
   }
   return { status: 'pass', measured };
 }

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/utils/emitter';
 
+import { askAboutFault } from '../common/askAboutFault';
 import type { Step } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
@@ -28,8 +29,7 @@ function judgeLight(light: CoverProgress['light']): Verdict {
   if (isLightCovered(light.minLux, light.maxLux)) return { status: 'pass', measured };
   if (light.maxLux >= MIN_ROOM_LUX) return { status: 'inconclusive', measured };
 
-  const failure = { status: 'fail', reason: 'light_sensor_dark', method: 'manual' } as const;
-  return { status: 'blocked', reason: 'room_too_dark', measured, failure };
+  return askAboutFault('room_too_dark', 'light_sensor_dark', measured);
 }
 
 function judgeProximity(proximity: CoverProgress['proximity'], name: string | null): Verdict {

@@ -1,5 +1,4 @@
-import type { Measured, Reason } from '@probewise/core';
-
+import { askAboutFault } from '../common/askAboutFault';
 import type { Verdict } from '../runner/verdict';
 
 import type { HeadingTracker } from './HeadingTracker';
@@ -9,12 +8,6 @@ export const REQUIRED_TURN_DEG = 90;
 
 /** A sensor is at fault only once the other has measured twice the turn that it needs. */
 const CONCLUSIVE_TURN_DEG = 2 * REQUIRED_TURN_DEG;
-
-/** Blocked for `reason`, unless the user rules that reason out and so confirms `fault`. */
-function askAboutFault(reason: Reason, fault: Reason, measured: Measured): Verdict {
-  const failure = { status: 'fail', reason: fault, method: 'manual' } as const;
-  return { status: 'blocked', reason, measured, failure };
-}
 
 export function judgeGyroscope(gyroscope: RotationTracker, compassTurnDeg: number): Verdict {
   if (gyroscope.sampleCount === 0) return { status: 'inconclusive' };
