@@ -1,3 +1,4 @@
+import { DEVICE_SPECS } from '../../../../dev/devices';
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateTest } from '../../../../test/support/simulateTests';
 import { startRun } from '../../../../test/support/startRun';
@@ -35,6 +36,18 @@ it('fails a port that does not sense the plug, also with Bluetooth earbuds conne
   });
 
   expect(result).toMatchObject({ outcome: 'fail', reason: 'headphones_not_recognized' });
+});
+
+it('fails automatically when a model that has a port does not sense the plug', async () => {
+  const spec = DEVICE_SPECS['tablet-wifi'];
+  const info = { ...spec.info, modelId: 'iPad12,1' };
+  const simulator = createSimulator({ ...spec, info, absentComponents: [] });
+  simulator.audio.state.isPlugSensed = false;
+
+  expect(await simulateTest(simulator, 'headphones')).toMatchObject({
+    outcome: 'fail',
+    method: 'auto',
+  });
 });
 
 it('does not fail a phone that ignores a passive USB adapter', async () => {

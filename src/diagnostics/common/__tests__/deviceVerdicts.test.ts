@@ -82,15 +82,27 @@ describe.each(PLATFORMS)('$platform', ({ spec, testKeys, manualKeys }) => {
       }
     });
 
-    it.each(['skip', 'exit'])('releases the hardware on %s', async action => {
-      const simulator = createSimulator(spec);
-      const run = startRun(simulator, [testKey]);
-      await run.advanceTime(280);
+    describe.each(['skip', 'exit'])('on %s', action => {
+      async function interruptRun(simulator) {
+        const run = startRun(simulator, [testKey]);
+        await run.advanceTime(280);
+        await (action === 'skip' ? run.sendCommand('skip') : run.exitRun());
+        return run;
+      }
 
-      await (action === 'skip' ? run.sendCommand('skip') : run.exitRun());
+      it('releases the hardware', async () => {
+        const simulator = createSimulator(spec);
 
-      expect(simulator.phone.listActivities()).toEqual([]);
-      expect(run.results[testKey]?.outcome).not.toBe('fail');
+        await interruptRun(simulator);
+
+        expect(simulator.phone.listActivities()).toEqual([]);
+      });
+
+      it('records no failure', async () => {
+        const { results } = await interruptRun(createSimulator(spec));
+
+        expect(results[testKey]?.outcome).not.toBe('fail');
+      });
     });
   });
 });

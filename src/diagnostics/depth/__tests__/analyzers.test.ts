@@ -43,8 +43,11 @@ function renderFaceAt(kind, distanceMm) {
 }
 
 describe.each(SENSORS)('%s', (_name, side, frames) => {
-  test('passes from the tenth frame', () => {
+  test('reports too_few_frames for nine frames', () => {
     expect(analyzeDepthFrames(side, frames.slice(0, 9)).reason).toBe('too_few_frames');
+  });
+
+  test('passes from the tenth frame', () => {
     expect(analyzeDepthFrames(side, frames.slice(0, 10)).verdict).toBe('pass');
   });
 
