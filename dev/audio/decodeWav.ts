@@ -52,6 +52,8 @@ export function decodeWav(file: Buffer): PcmAudio {
     for (let channel = 0; channel < channelCount; channel += 1) {
       sum += readSample((frameIndex * channelCount + channel) * sampleByteCount);
     }
+    if (!Number.isFinite(sum))
+      throw new Error(`sample ${frameIndex} is ${sum}, expected a finite number`);
     return sum / channelCount;
   });
   return convertToPcm(waveform, sampleRateHz);

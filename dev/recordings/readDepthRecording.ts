@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
@@ -11,12 +11,21 @@ import {
 import { convertToError } from '@/utils/async';
 import { z } from 'zod';
 
+const CONFIDENCE_FILE_NAME = 'confidence.u8.gz';
 const MAX_CONFIDENCE = 2;
 
 const metaSchema = frameSchema.pick({ kind: true, width: true, height: true }).extend({
   frameCount: z.int().nonnegative(),
   frameIntervalMs: z.number().positive().default(100),
-  intrinsics: z.object({ fx: z.number().positive() }).nullish(),
+  intrinsics: z
+    .object({
+      fx: z.number().positive(),
+      fy: z.number().positive(),
+      cx: z.number(),
+      cy: z.number(),
+    })
+    .partial({ fy: true, cx: true, cy: true })
+    .nullish(),
   faceBounds: frameSchema.shape.faceBounds.default(null),
   expected: z.string().optional(),
 });
@@ -98,8 +107,8 @@ export function readDepthRecording(directory: string): DepthRecording {
     decompressPixels(bytes, meta, 2)
   );
   const levels =
-    meta.kind === 'lidar'
-      ? decodeFile(directory, 'confidence.u8.gz', bytes => decodeConfidence(bytes, meta))
+    meta.kind === 'lidar' || existsSync(path.join(directory, CONFIDENCE_FILE_NAME))
+      ? decodeFile(directory, CONFIDENCE_FILE_NAME, bytes => decodeConfidence(bytes, meta))
       : null;
   return {
     side: meta.kind === 'truedepth' ? 'front' : 'rear',

@@ -43,3 +43,13 @@ it.each([
 ])('rejects %s with "%s"', (_, expectedMessage, content) => {
   expect(() => analyzeContent(content)).toThrow(expectedMessage);
 });
+
+it('rejects a float sample that is not a number', () => {
+  const offsets = { formatTag: 20, bitDepth: 34, firstSample: 44 };
+  const file = Buffer.from(encodeWav(new Int16Array(2), 16_000));
+  file.writeUInt16LE(3, offsets.formatTag);
+  file.writeUInt16LE(32, offsets.bitDepth);
+  file.writeFloatLE(NaN, offsets.firstSample);
+
+  expect(() => decodeWav(file)).toThrow('sample 0 is NaN');
+});

@@ -35,8 +35,14 @@ test.each([
   ['meta.width is -1', { width: -1 }],
   ['meta.height is undefined', { height: undefined }],
   ['meta.intrinsics.fx is 0', { intrinsics: { fx: 0 } }],
+  ['meta.intrinsics.fy is -3', { intrinsics: { fx: 300, fy: -3 } }],
   ['depth.u16.gz: length 10240 does not match frameCount 3', { frameCount: 3 }],
   ['confidence.u8.gz', { kind: 'lidar' }],
 ])('rejects a malformed recording: %s', (expectedMessage, fields) => {
   expect(() => readDepthRecording(writeRecording(fields))).toThrow(expectedMessage);
+});
+
+test('rejects a malformed confidence file of a time-of-flight sensor', () => {
+  writeFileSync(path.join(directory, 'confidence.u8.gz'), gzipSync(new Uint8Array(3)));
+  expect(() => readDepthRecording(writeRecording({}))).toThrow('confidence.u8.gz: length 3');
 });
