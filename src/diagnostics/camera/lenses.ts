@@ -49,10 +49,14 @@ function classifyLens({ facing, optics }: LensDescriptor, defaultLens: LensDescr
   return zoom > MIN_TELEPHOTO_ZOOM ? 'camera_telephoto' : 'camera_main';
 }
 
+/** An iPad with Center Stage lists its one front lens as both wide and ultra-wide. */
+function getIdentity({ id, facing, optics }: LensDescriptor): string | number {
+  if (!('type' in optics)) return optics.focalLengthMm;
+  return facing === 'front' ? facing : id;
+}
+
 /** Android vendors list one lens under several ids, and add logical cameras that combine lenses. */
 function removeAliases(descriptors: readonly LensDescriptor[]): LensDescriptor[] {
-  const getIdentity = ({ id, optics }: LensDescriptor) =>
-    'type' in optics ? id : optics.focalLengthMm;
   const candidates = descriptors.filter(
     ({ optics }, index) => index === 0 || 'type' in optics || !optics.isLogical
   );

@@ -41,3 +41,13 @@ it('offers the live preview only for the default camera on Android', () => {
 
   expect(lenses.map(({ previewTarget }) => previewTarget)).toEqual([{ facing: 'back' }, null]);
 });
+
+it('tests the front lens of an iPad with Center Stage once', () => {
+  const lenses = ['wide', 'ultrawide'].map(type => ({
+    id: type,
+    facing: 'front',
+    optics: { type, name: type },
+  }));
+
+  expect(getKeysById(lenses)).toEqual({ wide: 'camera_front' });
+});
