@@ -72,9 +72,11 @@ async function conductCall({
       updateProgress({ phoneNumber: nextInput.phoneNumber, error: null });
       return false;
     });
-    if (input === null || input.type === 'answer') {
+    // An abort keeps the flag: Android unmounts the runner when it destroys the activity.
+    if (input === null) return { status: 'inconclusive' };
+    if (input.type === 'answer') {
       await pendingCall.clearFlag();
-      return input === null ? { status: 'inconclusive' } : VERDICTS_BY_ANSWER[input.answer];
+      return VERDICTS_BY_ANSWER[input.answer];
     }
     await (input.type === 'dial' ? placeCall() : returnToDialStage());
   }
