@@ -24,7 +24,7 @@ export function ActionPanel({
   message,
   children,
 }: ActionPanelProps) {
-  useAnnouncement(`${title} ${message ?? ''}`);
+  useAnnouncement(message == null ? title : `${title}\n${message}`);
   return (
     <Card style={styles.panel}>
       <View style={styles.heading}>

@@ -19,6 +19,8 @@ interface ScreenProps {
   contentKey?: string;
   /** Keeps the end of the content in view when the keyboard makes the screen shorter. */
   isEndPinned?: boolean;
+  /** Hides the screen from screen readers. TalkBack ignores `aria-modal` on a view that covers it. */
+  isCovered?: boolean;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Screen({
   isScrollable = true,
   contentKey,
   isEndPinned = false,
+  isCovered = false,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -44,7 +47,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View style={styles.fill}>
+    <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
       <GradientBackground />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, safeAreaPadding]}>

@@ -12,13 +12,14 @@ import { Icon } from './Icon';
 interface ToastCardProps {
   message: string | undefined;
   isError: boolean;
+  isVisible: boolean;
 }
 
-function ToastCard({ message = '', isError }: ToastCardProps) {
-  useAnnouncement(message);
+function ToastCard({ message = '', isError, isVisible }: ToastCardProps) {
+  useAnnouncement(isVisible ? message : null);
   if (message === '') return null;
   return (
-    <Card style={styles.toast}>
+    <Card aria-hidden={!isVisible} style={styles.toast}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         color={isError ? 'danger' : 'accent'}
@@ -29,8 +30,10 @@ function ToastCard({ message = '', isError }: ToastCardProps) {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCard message={text1} isError={false} />,
-  error: ({ text1 }) => <ToastCard message={text1} isError />,
+  success: ({ text1, isVisible }) => (
+    <ToastCard message={text1} isVisible={isVisible} isError={false} />
+  ),
+  error: ({ text1, isVisible }) => <ToastCard message={text1} isVisible={isVisible} isError />,
 };
 
 export function ToastHost() {

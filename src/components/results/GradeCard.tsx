@@ -1,7 +1,15 @@
-import { describeCoverage, describeScope, formatScore, type SessionSummary } from '@probewise/core';
+import {
+  describeCoverage,
+  describeProblemCount,
+  describeScope,
+  formatScore,
+  type SessionSummary,
+} from '@probewise/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
@@ -19,6 +27,10 @@ interface GradeCardProps {
 export function GradeCard({ summary }: GradeCardProps) {
   const { t } = useTranslation('result');
   const isLargeText = useIsLargeText();
+  const isFocused = useIsFocused();
+  const { grade, score } = summary;
+  const gradeText = grade == null ? t('grade.missing') : t('grade.letter', { grade });
+  useAnnouncement(isFocused ? `${gradeText}. ${describeProblemCount(t, summary)}` : null);
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
       <GradeRing summary={summary} size={116} />
@@ -26,10 +38,10 @@ export function GradeCard({ summary }: GradeCardProps) {
         <AppText variant="overline" color="textSecondary">
           {describeScope(t, summary)}
         </AppText>
-        {summary.grade == null || summary.score == null ? (
+        {grade == null || score == null ? (
           <AppText variant="callout">{t('grade.missing')}</AppText>
         ) : (
-          <Figure value={formatScore(summary.score)} unit={t('grade.outOf')} />
+          <Figure value={formatScore(score)} unit={t('grade.outOf')} />
         )}
         <AppText variant="caption" color="textSecondary">
           {describeCoverage(t, summary)}

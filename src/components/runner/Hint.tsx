@@ -6,15 +6,18 @@ import { spacing, type ColorName } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
+/** A hint that is replaced sooner is not spoken, so that queued speech does not fall behind. */
+const ANNOUNCEMENT_DELAY_MS = 1000;
+
 interface HintProps {
   icon: IconName;
   color?: ColorName;
   text: string;
 }
 
-/** What to do right now, below a live view. A screen reader speaks each change. */
+/** What to do right now, below a live view. */
 export function Hint({ icon, color = 'warning', text }: HintProps) {
-  useAnnouncement(text);
+  useAnnouncement(text, ANNOUNCEMENT_DELAY_MS);
   return (
     <View style={styles.hint}>
       <Icon name={icon} color={color} />

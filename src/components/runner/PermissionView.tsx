@@ -26,13 +26,14 @@ export function PermissionView({ permission, isDenied }: PermissionViewProps) {
   const title = isDenied
     ? t('runner.permission.needed')
     : t(`runner.permission.${permission}.title`);
-  useAnnouncement(title);
+  const message = t(`runner.permission.${permission}.reason`);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <MessageView
       icon={PERMISSION_ICONS[permission]}
       color={isDenied ? 'warning' : 'accent'}
       title={title}
-      message={t(`runner.permission.${permission}.reason`)}
+      message={message}
     >
       {isDenied && (
         <AppText color="textSecondary" isCentered>

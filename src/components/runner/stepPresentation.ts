@@ -32,6 +32,8 @@ export interface StepPresentation<Progress = unknown, Input = unknown> {
   Actions?: ComponentType<StepViewProps<Progress, Input>>;
   /** Drawn over the whole screen while the step measures. */
   Overlay?: ComponentType<StepViewProps<Progress, Input>>;
+  /** Limits `Overlay` to a part of the measurement. */
+  isOverlayOpen?: (progress: Progress | null) => boolean;
   /** The title while several tests are active. A single test is titled with its name. */
   getTitle?: (t: AppTranslator) => string;
   getInstruction: (t: AppTranslator, testKeys: readonly TestKey[], device: DeviceInfo) => string;

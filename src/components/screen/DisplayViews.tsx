@@ -14,6 +14,7 @@ import {
   type DisplayInput,
   type DisplayPage,
 } from '@/diagnostics/screen/displayStep';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -35,6 +36,10 @@ const FILL_COLORS: Record<DisplayColor, string> = {
 
 /** The caption fades after this long, so that it hides no pixel. */
 const CAPTION_DURATION_MS = 700;
+
+export function isColorPage(page: DisplayPage | null): page is DisplayColor {
+  return DISPLAY_COLORS.some(color => color === page);
+}
 
 export function DisplayView({ progress: page }: StepViewProps<DisplayPage>) {
   const { t } = useTranslation();
@@ -62,6 +67,7 @@ export function DisplayView({ progress: page }: StepViewProps<DisplayPage>) {
 }
 
 function FadingCaption({ text }: { text: string }) {
+  useAnnouncement(text);
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withDelay(CAPTION_DURATION_MS, withTiming(0), ReduceMotion.Never));
@@ -78,18 +84,17 @@ export function DisplayOverlay({
   sendTap,
 }: StepViewProps<DisplayPage, DisplayInput>) {
   const { t } = useTranslation();
-  const color = DISPLAY_COLORS.find(name => name === page);
-  if (color === undefined) return null;
-  const caption = t('screen.display.next', { color: t(`screen.display.colors.${color}`) });
+  if (!isColorPage(page)) return null;
+  const caption = t('screen.display.next', { color: t(`screen.display.colors.${page}`) });
   return (
-    <FullScreenCover style={{ backgroundColor: FILL_COLORS[color] }}>
+    <FullScreenCover style={{ backgroundColor: FILL_COLORS[page] }}>
       <Pressable
         role="button"
         aria-label={caption}
         style={styles.fill}
         onPress={() => sendTap({ type: 'advance' })}
       >
-        <FadingCaption key={color} text={caption} />
+        <FadingCaption key={page} text={caption} />
       </Pressable>
     </FullScreenCover>
   );

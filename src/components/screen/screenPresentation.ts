@@ -5,7 +5,7 @@ import { touchGridStep } from '@/diagnostics/screen/touchGridStep';
 import { presentStep, type AreaPresentation } from '../runner/stepPresentation';
 
 import { DisplayActions } from './DisplayActions';
-import { DisplayOverlay, DisplayView } from './DisplayViews';
+import { DisplayOverlay, DisplayView, isColorPage } from './DisplayViews';
 import { MultitouchOverlay, MultitouchView } from './MultitouchViews';
 import { TouchGridOverlay } from './TouchGridOverlay';
 import { TouchGridView, TouchResultDrawing } from './TouchMap';
@@ -25,6 +25,7 @@ export const screenPresentation: AreaPresentation = {
     presentStep(displayStep, {
       View: DisplayView,
       Overlay: DisplayOverlay,
+      isOverlayOpen: isColorPage,
       Actions: DisplayActions,
       getTitle: t => t('screen.display.title'),
       getInstruction: t => t('screen.display.instruction'),

@@ -1,13 +1,13 @@
 export const screen = {
   touchGrid: {
     instruction: 'Drag a finger over every square.',
-    surface: 'Touch grid',
+    surface: 'Touch grid. Double-tap and hold, then drag',
     deadArea: 'This area doesn’t respond',
     map: 'Map of the screen. {{missed}} of {{total}} areas did not respond.',
   },
   multitouch: {
     instruction: 'Rest all five fingers on the screen.',
-    surface: 'Multitouch area',
+    surface: 'Multitouch area. Turn off the screen reader for this test, or skip it',
     count: 'of {{required}} fingers',
   },
   display: {

@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import { Screen } from '@/components/common/Screen';
 import { getStepPresentation } from '@/components/presentations';
 import { PassBadge } from '@/components/runner/PassBadge';
@@ -6,6 +8,7 @@ import { PhaseFooter } from '@/components/runner/PhaseFooter';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { StepHeading } from '@/components/runner/StepHeading';
 import { StepSlot } from '@/components/runner/StepSlot';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import type { RunnerState } from '@/diagnostics/runner/runnerState';
 
 interface StepScreenProps {
@@ -15,12 +18,20 @@ interface StepScreenProps {
 export function StepScreen({ state }: StepScreenProps) {
   const { phase, step } = state;
   const presentation = getStepPresentation(step);
+  const { Overlay, isOverlayOpen } = presentation;
+  const { subscribeToChanges, getProgress } = useRuntime().runnerChannel;
+  const needsOverlay = useSyncExternalStore(
+    subscribeToChanges,
+    () => isOverlayOpen?.(getProgress()) ?? true
+  );
+  const isCovered = Overlay !== undefined && phase.kind === 'measuring' && needsOverlay;
   return (
     <>
       <Screen
         header={<RunnerHeader state={state} />}
         footer={<PhaseFooter state={state} presentation={presentation} />}
         contentKey={step.id}
+        isCovered={isCovered}
       >
         <StepHeading state={state} presentation={presentation} />
         {phase.kind === 'permission' ? (
@@ -29,9 +40,7 @@ export function StepScreen({ state }: StepScreenProps) {
           <StepSlot Component={presentation.View} state={state} />
         )}
       </Screen>
-      {phase.kind === 'measuring' && presentation.Overlay !== undefined && (
-        <StepSlot Component={presentation.Overlay} state={state} />
-      )}
+      {isCovered && <StepSlot Component={Overlay} state={state} />}
       {phase.kind === 'passed' && <PassBadge />}
     </>
   );

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createSimulator } from '../../dev/simulator';
+import {
+  pressButton,
+  renderApp,
+  startSingleTest,
+  waitForText,
+  advanceTime,
+} from '../support/renderApp';
+
+const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+
+beforeEach(() => announceMock.mockClear());
+
+it('queues the instruction, the verdict and the grade in order', async () => {
+  await renderApp(createSimulator('iphone-pro'));
+
+  await startSingleTest('Screen', 'Multitouch');
+  await waitForText('Results');
+  await advanceTime(1000);
+
+  expect(announceMock.mock.calls).toEqual([
+    ['Multitouch. Rest all five fingers on the screen.', { queue: true }],
+    ['Passed', { queue: true }],
+    ['Grade A. No problems found', { queue: true }],
+  ]);
+});
+
+it('speaks a hint that stays on screen', async () => {
+  await renderApp(createSimulator('iphone-pro'));
+
+  await startSingleTest('Sensors', 'Gyroscope');
+  await advanceTime(1000);
+
+  expect(announceMock).toHaveBeenLastCalledWith('Start turning, either way', { queue: true });
+});
+
+it('hides the runner from TalkBack under a full-screen colour', async () => {
+  await renderApp(createSimulator('android-budget'));
+  await startSingleTest('Screen', 'Dead pixels');
+
+  await pressButton('Show the colours');
+
+  let ancestor = screen.getByText('Skip', { includeHiddenElements: true });
+  while (ancestor !== null && ancestor.props['aria-hidden'] !== true) ancestor = ancestor.parent;
+  expect(ancestor).not.toBeNull();
+});
