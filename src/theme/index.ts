@@ -37,6 +37,9 @@ export const durationsMs = { fast: 150, normal: 300, slow: 500 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
+/** How far text follows the system's text size. */
+export const maxFontScales = { body: 2, title: 1.4, confined: 1.2 } as const;
+
 export const fonts = {
   heading: 'Raleway_700Bold',
   body: 'DMSans_400Regular',

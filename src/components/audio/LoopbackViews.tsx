@@ -6,7 +6,7 @@ import type {
   LoopbackInput,
   LoopbackProgress,
 } from '@/diagnostics/audio/loopbackProgress';
-import { spacing } from '@/theme';
+import { maxFontScales, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Stage } from '../common/Stage';
@@ -56,7 +56,7 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
             <AppText
               variant="bodyStrong"
               color={activity.kind === 'voice' ? 'warning' : 'text'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScales.confined}
             >
               {caption}
             </AppText>

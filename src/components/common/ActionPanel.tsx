@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, spacing, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+
+const ICON_SIZE = 23;
 
 interface ActionPanelProps {
   icon: IconName;
@@ -24,21 +27,22 @@ export function ActionPanel({
   message,
   children,
 }: ActionPanelProps) {
+  const isLargeText = useIsLargeText();
   useAnnouncement(message == null ? title : `${title}\n${message}`);
   return (
     <Card style={styles.panel}>
-      <View style={styles.heading}>
-        <Icon name={icon} size={23} color={color} />
-        <View style={styles.texts}>
+      <View style={styles.texts}>
+        <View style={styles.heading}>
+          <Icon name={icon} size={ICON_SIZE} color={color} />
           <AppText variant="callout" role="heading">
             {title}
           </AppText>
-          {message != null && (
-            <AppText variant="caption" color="textSecondary">
-              {message}
-            </AppText>
-          )}
         </View>
+        {message != null && (
+          <AppText variant="caption" color="textSecondary" style={!isLargeText && styles.indented}>
+            {message}
+          </AppText>
+        )}
       </View>
       {children}
     </Card>
@@ -48,5 +52,6 @@ export function ActionPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.ms, padding: spacing.ms, backgroundColor: colors.stage },
   heading: { flexDirection: 'row', gap: spacing.sm },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
+  indented: { marginLeft: ICON_SIZE + spacing.sm },
 });

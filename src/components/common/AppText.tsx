@@ -1,6 +1,7 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
+import { colors, maxFontScales, textStyles, type ColorName, type TextVariant } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,6 +12,9 @@ interface AppTextProps extends TextProps {
 /** Text that is already large grows less with the system's text size, as it does on both platforms. */
 const LARGE_VARIANTS: TextVariant[] = ['title', 'figureLarge'];
 
+/** Lowers the largest font scale inside a container that cannot grow or scroll. */
+export const MaxFontScaleContext = createContext<number>(maxFontScales.body);
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -18,11 +22,13 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
+  const containerScale = use(MaxFontScaleContext);
+  const variantScale = LARGE_VARIANTS.includes(variant) ? maxFontScales.title : maxFontScales.body;
   const isHeading = variant === 'title' || variant === 'heading';
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={Math.min(containerScale, variantScale)}
       style={[
         styles.text,
         textStyles[variant],

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -15,6 +16,12 @@ interface DialogProps {
 
 /** Open for as long as it is mounted. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: insets.bottom + spacing.md,
+  };
+
   return (
     <Modal
       transparent
@@ -26,7 +33,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
       <ScrollView
         style={styles.scrim}
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, safeAreaPadding]}
       >
         <Card aria-modal style={styles.dialog}>
           <AppText variant="heading">{title}</AppText>
@@ -47,7 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xxl,
   },
   dialog: {
     width: '100%',

@@ -36,6 +36,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const contentRef = useRef<ScrollView>(null);
+  const footerRef = useRef<ScrollView>(null);
   useEffect(() => contentRef.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
   const handleResize = () => {
     if (isEndPinned) contentRef.current?.scrollToEnd();
@@ -71,6 +72,9 @@ export function Screen({
           )}
           {footer != null && (
             <ScrollView
+              ref={footerRef}
+              onContentSizeChange={() => footerRef.current?.flashScrollIndicators()}
+              persistentScrollbar
               style={styles.footer}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { maxFontScales, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -23,7 +23,12 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText variant="heading" isCentered style={styles.title}>
+      <AppText
+        variant="heading"
+        isCentered
+        maxFontSizeMultiplier={maxFontScales.title}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/RuntimeContext';
 import type { RunnerState } from '@/diagnostics/runner/runnerState';
-import { colors, spacing } from '@/theme';
+import { colors, maxFontScales, spacing } from '@/theme';
 
-import { AppText } from '../common/AppText';
+import { AppText, MaxFontScaleContext } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CountdownRing } from '../runner/CountdownRing';
 import { RunnerHeader } from '../runner/RunnerHeader';
@@ -57,19 +57,21 @@ export function TouchTestFrame({
           { justifyContent: controlsPosition },
         ]}
       >
-        <Card style={styles.card}>
-          <RunnerHeader state={state} />
-          <View style={styles.summary}>
-            <View style={styles.texts}>
-              <AppText variant="heading">{listTestNames(t, state.activeTestKeys)}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {instruction}
-              </AppText>
+        <MaxFontScaleContext value={maxFontScales.confined}>
+          <Card style={styles.card}>
+            <RunnerHeader state={state} />
+            <View style={styles.summary}>
+              <View style={styles.texts}>
+                <AppText variant="heading">{listTestNames(t, state.activeTestKeys)}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {instruction}
+                </AppText>
+              </View>
+              <CountdownRing state={state} />
             </View>
-            <CountdownRing state={state} />
-          </View>
-          {action}
-        </Card>
+            {action}
+          </Card>
+        </MaxFontScaleContext>
       </View>
     </FullScreenCover>
   );

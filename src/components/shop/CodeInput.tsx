@@ -2,7 +2,7 @@ import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@probewise/core';
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, maxFontScales, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 
@@ -32,7 +32,11 @@ export function CodeInput({ label, code, onChangeText }: CodeInputProps) {
                 !PAIRING_CODE_ALPHABET.includes(character) && styles.invalidBox,
               ]}
             >
-              <AppText variant="figure" maxFontSizeMultiplier={1.3} style={styles.character}>
+              <AppText
+                variant="figure"
+                maxFontSizeMultiplier={maxFontScales.confined}
+                style={styles.character}
+              >
                 {character}
               </AppText>
             </View>
