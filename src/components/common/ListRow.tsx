@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, spacing } from '@/theme';
@@ -16,6 +16,8 @@ interface ListRowProps {
   trailingIcon?: IconName;
   accessibilityLabel?: string;
   isExpanded?: boolean;
+  /** Makes the whole row a switch, which `onPress` toggles. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
@@ -27,6 +29,7 @@ export function ListRow({
   trailingIcon = 'chevron-forward',
   accessibilityLabel,
   isExpanded,
+  isChecked,
   onPress,
 }: ListRowProps) {
   const content = (
@@ -42,6 +45,18 @@ export function ListRow({
       </View>
     </>
   );
+  const indicator =
+    isChecked === undefined ? (
+      <Icon name={trailingIcon} size={18} color="textSecondary" />
+    ) : (
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={isChecked}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          thumbColor={colors.text}
+        />
+      </View>
+    );
   const hasAccessory = accessory !== undefined;
   const isStacked = useIsLargeText();
   const mainStyle = [styles.main, hasAccessory && !isStacked && styles.mainBesideAccessory];
@@ -53,14 +68,15 @@ export function ListRow({
         </View>
       ) : (
         <Pressable
-          role="button"
+          role={isChecked === undefined ? 'button' : 'switch'}
+          aria-checked={isChecked}
           aria-label={accessibilityLabel}
           aria-expanded={isExpanded}
           onPress={() => onPress()}
           style={({ pressed }) => [mainStyle, pressed && styles.pressed]}
         >
           {content}
-          {!hasAccessory && <Icon name={trailingIcon} size={18} color="textSecondary" />}
+          {!hasAccessory && indicator}
         </Pressable>
       )}
       {hasAccessory && (
@@ -82,7 +98,8 @@ const styles = StyleSheet.create({
   },
   mainBesideAccessory: { flex: 1, paddingRight: spacing.sm },
   pressed: { backgroundColor: colors.cardPressed },
+  switch: { pointerEvents: 'none' },
   texts: { flex: 1 },
   stackedAccessory: { alignItems: 'flex-end', padding: spacing.md, paddingTop: 0 },
-  accessory: { maxWidth: '50%', paddingRight: spacing.md, paddingVertical: spacing.xs },
+  accessory: { maxWidth: '50%', paddingRight: spacing.md, paddingVertical: spacing.sm },
 });

@@ -17,9 +17,7 @@ export function TabHeading({ title, subtitle, count = 0 }: TabHeadingProps) {
         <AppText variant="title">{title}</AppText>
         {count > 0 && (
           <View style={styles.badge}>
-            <AppText variant="figure" color="accent">
-              {count}
-            </AppText>
+            <AppText variant="figure">{count}</AppText>
           </View>
         )}
       </View>

@@ -1,7 +1,6 @@
 import { describeGradeRules } from '@probewise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { AppText } from '@/components/common/AppText';
@@ -18,7 +17,6 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { crashReportingChanged } from '@/store/slices/settingsSlice';
 import { deleteAllData } from '@/store/thunks/deletion';
-import { colors, spacing } from '@/theme';
 
 import { useRootNavigation } from '../routes';
 
@@ -46,16 +44,8 @@ export function SettingsScreen() {
             title={t('settings.crashReporting')}
             subtitle={t('settings.crashReportingHint')}
             leading={<IconTile name="bug-outline" />}
-            accessory={
-              <Switch
-                aria-label={t('settings.crashReporting')}
-                value={isCrashReporting}
-                hitSlop={spacing.ms}
-                trackColor={{ false: colors.borderStrong, true: colors.accent }}
-                thumbColor={colors.text}
-                onValueChange={isEnabled => void dispatch(crashReportingChanged(isEnabled))}
-              />
-            }
+            isChecked={isCrashReporting}
+            onPress={() => dispatch(crashReportingChanged(!isCrashReporting))}
           />
           <ListRow
             title={t('settings.deleteAll')}
