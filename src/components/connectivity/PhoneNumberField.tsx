@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CallProgress } from '@/diagnostics/connectivity/callStep';
-import { colors, fonts, radii, spacing } from '@/theme';
+import { fonts, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { FieldError } from '../common/FieldError';
+import { TextField } from '../common/TextField';
 
 const MAX_LENGTH = 24;
 
@@ -17,26 +19,23 @@ export function PhoneNumberField({ phoneNumber, error, onChange }: PhoneNumberFi
   return (
     <View style={styles.field}>
       <AppText variant="bodyStrong">{t('connectivity.call.numberLabel')}</AppText>
-      <TextInput
+      <TextField
         aria-label={t('connectivity.call.numberLabel')}
         value={phoneNumber}
         onChangeText={onChange}
         inputMode="tel"
         enterKeyHint="done"
         autoComplete="off"
-        keyboardAppearance="dark"
         maxLength={MAX_LENGTH}
-        selectionColor={colors.accent}
-        style={[styles.input, error !== null && styles.invalid]}
+        isInvalid={error !== null}
+        style={styles.input}
       />
       {error === null ? (
         <AppText variant="caption" color="textSecondary">
           {t('connectivity.call.privacy')}
         </AppText>
       ) : (
-        <AppText variant="caption" color="danger" role="alert">
-          {t(`connectivity.call.errors.${error}`)}
-        </AppText>
+        <FieldError message={t(`connectivity.call.errors.${error}`)} />
       )}
     </View>
   );
@@ -44,16 +43,5 @@ export function PhoneNumberField({ phoneNumber, error, onChange }: PhoneNumberFi
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  input: {
-    minHeight: 52,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.inset,
-    color: colors.text,
-    fontFamily: fonts.figure,
-    fontSize: 20,
-  },
-  invalid: { borderColor: colors.danger },
+  input: { fontFamily: fonts.figure, fontSize: 20 },
 });

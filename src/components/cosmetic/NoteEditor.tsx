@@ -5,14 +5,15 @@ import {
   type CosmeticArea,
 } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, textStyles } from '@/theme';
+import { spacing, textStyles } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { FieldError } from '../common/FieldError';
 import { Section } from '../common/Section';
 import { SegmentedPills } from '../common/SegmentedPills';
+import { TextField } from '../common/TextField';
 
 import { isConditionMissing, type NoteDraft } from './noteDrafts';
 
@@ -46,18 +47,15 @@ export function NoteEditor({ area, draft, onChange, onFocusChange }: NoteEditorP
       </Section>
       <Section title={textLabel}>
         {/* `maxLength` would cut pasted text silently, and counts an emoji twice. */}
-        <TextInput
+        <TextField
           multiline
           aria-label={textLabel}
           value={draft.text}
           placeholder={t('cosmetic.placeholder')}
-          placeholderTextColor={colors.placeholder}
-          selectionColor={colors.accent}
-          maxFontSizeMultiplier={2}
-          style={[styles.input, excessCount > 0 && styles.invalidInput]}
+          isInvalid={excessCount > 0}
+          style={styles.input}
           onChangeText={text => onChange({ ...draft, text })}
-          onFocus={() => onFocusChange(true)}
-          onBlur={() => onFocusChange(false)}
+          onFocusChange={onFocusChange}
         />
         <View style={styles.status}>
           <AppText variant="caption" color="textSecondary">
@@ -77,16 +75,10 @@ const styles = StyleSheet.create({
     ...textStyles.body,
     minHeight: 88,
     maxHeight: 150,
-    padding: spacing.ms,
     paddingTop: spacing.ms,
+    paddingBottom: spacing.ms,
     textAlignVertical: 'top',
-    color: colors.text,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.stage,
   },
-  invalidInput: { borderColor: colors.danger },
   status: {
     flexDirection: 'row-reverse',
     flexWrap: 'wrap',
