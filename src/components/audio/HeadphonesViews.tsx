@@ -4,7 +4,6 @@ import type { HeadphonesInput, HeadphonesProgress } from '@/diagnostics/audio/he
 
 import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
-import { Stage } from '../common/Stage';
 import { WrappingRow } from '../common/WrappingRow';
 import { Hint } from '../runner/Hint';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -18,9 +17,7 @@ export function HeadphonesView({ progress }: HeadphonesProps) {
   const kind = progress?.kind ?? 'unplugged';
   return (
     <>
-      <Stage label={t('audio.headphones.drawing')} minHeight={150}>
-        {size => <HeadphonesDrawing kind={kind} {...size} />}
-      </Stage>
+      <HeadphonesDrawing kind={kind} />
       {kind !== 'unplugged' && (
         <Hint icon="headset-outline" color="accent" text={t(`audio.headphones.hints.${kind}`)} />
       )}

@@ -63,7 +63,7 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
             <View style={styles.drawings}>
               <SoundPathDrawing
                 activity={activity}
-                width={Math.min(size.width / 5, size.height / 3)}
+                height={Math.min(0.55 * size.width, 0.66 * size.height)}
               />
               <SpectrumChart analysis={analysis} />
             </View>

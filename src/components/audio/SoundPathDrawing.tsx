@@ -1,68 +1,58 @@
 import { View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
+import { useServices } from '@/contexts/RuntimeContext';
 import type { LoopbackActivity } from '@/diagnostics/audio/loopbackProgress';
 import { colors } from '@/theme';
 
-import { SoundRipple } from './SoundRipple';
-
-const WIDTH = 52;
-const HEIGHT = 96;
+import { DeviceOutline, getDeviceShape } from '../drawing/DeviceOutline';
+import { DrawingLayer, LAYER_SIZE } from '../drawing/DrawingLayer';
+import { PulseRing } from '../drawing/PulseRing';
 
 const SOURCE_POSITIONS = {
-  left: { x: 14, y: 86 },
-  right: { x: 38, y: 86 },
-  earpiece: { x: 26, y: 10 },
+  left: { x: -23, y: 74 },
+  right: { x: 23, y: 74 },
+  earpiece: { x: 0, y: -83 },
 };
-
 const MICROPHONE_POSITIONS = {
-  microphone_bottom: { x: 26, y: 86 },
-  microphone_front: { x: 39, y: 10 },
-  microphone_back: { x: 39, y: 24 },
-  microphone_extra: { x: 13, y: 48 },
+  microphone_bottom: { x: 0, y: 74 },
+  microphone_front: { x: 26, y: -79 },
+  microphone_back: { x: 26, y: -52 },
+  microphone_extra: { x: -26, y: 0 },
 };
 
 interface SoundPathDrawingProps {
   activity: LoopbackActivity;
-  width: number;
+  height: number;
 }
 
-/** A phone outline that marks the speaker and the microphone in use. */
-export function SoundPathDrawing({ activity, width }: SoundPathDrawingProps) {
+/** The device, with the speaker and the microphone in use marked. */
+export function SoundPathDrawing({ activity, height }: SoundPathDrawingProps) {
+  const { halfWidth } = getDeviceShape(useServices().device.info);
   const source = 'source' in activity ? SOURCE_POSITIONS[activity.source] : null;
   const microphone =
     'microphoneKey' in activity ? MICROPHONE_POSITIONS[activity.microphoneKey] : null;
-  const scale = width / WIDTH;
+  // A layer is square. The negative margin gives back the space on both sides of the device.
+  const marginHorizontal = height * (halfWidth / LAYER_SIZE - 0.5);
+
   return (
-    <View>
-      <Svg width={width} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect
-          transform="translate(1 1)"
-          width={WIDTH - 2}
-          height={HEIGHT - 2}
-          rx={11}
-          fill={colors.card}
-          stroke={colors.borderStrong}
-          strokeWidth={2}
-        />
+    <View style={{ width: height, height, marginHorizontal }}>
+      <DrawingLayer>
+        <DeviceOutline />
         {Object.entries(SOURCE_POSITIONS).map(([name, position]) => (
-          <Rect
+          <Path
             key={name}
-            transform={`translate(${position.x - 6} ${position.y - 2})`}
-            width={12}
-            height={4}
-            rx={2}
-            fill={position === source ? colors.accent : colors.borderStrong}
+            d={`M${position.x - 7} ${position.y}h14`}
+            stroke={position === source ? colors.accent : colors.borderStrong}
+            strokeWidth={8}
           />
         ))}
         {microphone !== null && (
-          <Circle cx={microphone.x} cy={microphone.y} r={3} fill={colors.warning} />
+          <Circle cx={microphone.x} cy={microphone.y} r={6} fill={colors.warning} />
         )}
-      </Svg>
-      {source !== null && <SoundRipple {...source} radius={24} scale={scale} color="accent" />}
-      {microphone !== null && (
-        <SoundRipple {...microphone} radius={14} scale={scale} color="warning" isInward />
-      )}
+      </DrawingLayer>
+      {source !== null && <PulseRing {...source} radius={44} color="accent" />}
+      {microphone !== null && <PulseRing {...microphone} radius={28} />}
     </View>
   );
 }

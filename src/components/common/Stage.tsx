@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize, type Size } from '@/hooks/useLayoutSize';
-import { colors, radii } from '@/theme';
+import { colors, MAX_CONTENT_WIDTH, radii } from '@/theme';
 
 interface StageProps {
   /** Describes the picture to a screen reader. */
@@ -26,7 +26,7 @@ export function Stage({ label, minHeight = 180, children }: StageProps) {
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    maxHeight: 520,
+    maxHeight: MAX_CONTENT_WIDTH,
     overflow: 'hidden',
     borderRadius: radii.lg,
     borderWidth: 1,

@@ -6,9 +6,9 @@ import { colors } from '@/theme';
 
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
+import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
-import { PhoneOutline } from '../drawing/PhoneOutline';
 import { PulseRing } from '../drawing/PulseRing';
 import { PromptPanel } from '../runner/PromptPanel';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -39,7 +39,7 @@ export function CallView({ state, progress, sendInput }: CallProps) {
       <DrawingStage label={t('connectivity.call.drawing')}>
         <DrawingLayer>
           <G transform="translate(-64 0) scale(0.76)">
-            <PhoneOutline />
+            <DeviceOutline />
             <Circle r={26} fill={colors.accent} />
             <Path d={HANDSET_PATH} fill={colors.onAccent} />
           </G>

@@ -14,10 +14,10 @@ import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors, fonts } from '@/theme';
 
 import { Button } from '../common/Button';
+import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { LiveHint } from '../drawing/LiveHint';
-import { PhoneOutline } from '../drawing/PhoneOutline';
 import { CountdownRing } from '../runner/CountdownRing';
 import type { StepViewProps } from '../runner/stepPresentation';
 
@@ -128,7 +128,7 @@ export function ChargingView({ state, progress }: ChargingProps) {
         )}
         <DrawingLayer>
           <G transform={`translate(0 ${charger === 'cable' ? -20 : 0}) scale(0.85)`}>
-            <PhoneOutline />
+            <DeviceOutline />
             <BatteryGauge level={progress?.batteryLevel ?? null} isPowered={isPowered} />
           </G>
         </DrawingLayer>

@@ -15,9 +15,9 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { WrappingRow } from '../common/WrappingRow';
+import { DEVICE_HALF_HEIGHT, DeviceOutline, getDeviceShape } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
-import { PHONE_HALF_HEIGHT, PHONE_HALF_WIDTH, PhoneOutline } from '../drawing/PhoneOutline';
 import { PulseRing } from '../drawing/PulseRing';
 import { OUTCOME_ICONS } from '../results/icons';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -33,27 +33,29 @@ const BUTTON_SYMBOLS: Record<ButtonTestKey, string> = {
 const ACTIVE_ICON = { name: 'radio-button-on', color: 'warning' } as const;
 
 /** `rotation` turns a button on the right edge to face outwards from its own edge. */
-const LEFT_EDGE = { x: -PHONE_HALF_WIDTH - 3, rotation: 180 };
-const RIGHT_EDGE = { x: PHONE_HALF_WIDTH + 3, rotation: 0 };
-const TOP_EDGE = { y: -PHONE_HALF_HEIGHT - 3, rotation: -90 };
+function getButtonLayout(device: DeviceInfo) {
+  const { platform, isTablet } = device;
+  const { halfWidth } = getDeviceShape(device);
+  const leftEdge = { x: -halfWidth - 3, rotation: 180 };
+  const rightEdge = { x: halfWidth + 3, rotation: 0 };
+  const topEdge = { y: -DEVICE_HALF_HEIGHT - 3, rotation: -90 };
 
-function getButtonLayout({ platform, isTablet }: DeviceInfo) {
   const iphoneLayout = {
-    button_mute: { ...LEFT_EDGE, y: -62, length: 7 },
-    button_volume_up: { ...LEFT_EDGE, y: -40, length: 15 },
-    button_volume_down: { ...LEFT_EDGE, y: -17, length: 15 },
-    button_power: { ...RIGHT_EDGE, y: -30, length: 26 },
-    button_camera: { ...RIGHT_EDGE, y: 40, length: 18 },
+    button_mute: { ...leftEdge, y: -62, length: 7 },
+    button_volume_up: { ...leftEdge, y: -40, length: 15 },
+    button_volume_down: { ...leftEdge, y: -17, length: 15 },
+    button_power: { ...rightEdge, y: -30, length: 26 },
+    button_camera: { ...rightEdge, y: 40, length: 18 },
   };
   if (platform === 'ios' && !isTablet) return iphoneLayout;
   return {
     ...iphoneLayout,
-    button_volume_up: { ...RIGHT_EDGE, y: -58, length: 15 },
-    button_volume_down: { ...RIGHT_EDGE, y: -36, length: 15 },
+    button_volume_up: { ...rightEdge, y: -58, length: 15 },
+    button_volume_down: { ...rightEdge, y: -36, length: 15 },
     button_power:
       platform === 'ios'
-        ? { ...TOP_EDGE, x: 20, length: 15 }
-        : { ...RIGHT_EDGE, y: -2, length: 15 },
+        ? { ...topEdge, x: halfWidth - 22, length: 15 }
+        : { ...rightEdge, y: -2, length: 15 },
   };
 }
 
@@ -85,7 +87,7 @@ export function ButtonsView({ state }: StepViewProps<never>) {
         })}
       >
         <DrawingLayer>
-          <PhoneOutline />
+          <DeviceOutline />
           <Path d={BUTTON_SYMBOLS[activeButton]} stroke={colors.text} strokeWidth={2.5} />
           {buttons.map(({ key, x, y, rotation, length, icon, isAwaited }) => (
             <G

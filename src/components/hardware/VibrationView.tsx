@@ -9,23 +9,25 @@ import {
 } from 'react-native-reanimated';
 import { Line, Path } from 'react-native-svg';
 
+import { useServices } from '@/contexts/RuntimeContext';
 import { VIBRATION_PATTERN, type VibrationProgress } from '@/diagnostics/hardware/vibrationStep';
 import { colors } from '@/theme';
 
+import { DeviceOutline, getDeviceShape } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
-import { PhoneOutline } from '../drawing/PhoneOutline';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const SHAKE_DEG = 2;
 const SHAKE_TIMING = { duration: 40 };
 const BAR_SPACING = 14;
 const BAR_HALF_HEIGHTS = { buzz: 24, tap: 8 };
-const WAVES_PATH =
-  'M62-24q9 24 0 48M76-36q13 36 0 72M90-48q17 48 0 96M-62-24q-9 24 0 48M-76-36q-13 36 0 72M-90-48q-17 48 0 96';
+/** The waves on one side, from the edge of the device. */
+const WAVES_PATH = 'M14-24q9 24 0 48M28-36q13 36 0 72M42-48q17 48 0 96';
 
 export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
   const { t } = useTranslation();
+  const { halfWidth } = getDeviceShape(useServices().device.info);
   const { isVibrating = false, startedPulseCount = 0 } = progress ?? {};
   const angleDeg = useSharedValue(0);
   useEffect(() => {
@@ -41,10 +43,18 @@ export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
   return (
     <DrawingStage label={t('hardware.vibration.drawing')}>
       <DrawingLayer>
-        <Path d={WAVES_PATH} stroke={isVibrating ? colors.accent : colors.track} strokeWidth={3} />
+        {[0, 180].map(sideDeg => (
+          <Path
+            key={sideDeg}
+            d={WAVES_PATH}
+            transform={`rotate(${sideDeg}) translate(${halfWidth} 0)`}
+            stroke={isVibrating ? colors.accent : colors.track}
+            strokeWidth={3}
+          />
+        ))}
       </DrawingLayer>
       <DrawingLayer style={shakeStyle}>
-        <PhoneOutline />
+        <DeviceOutline />
         {VIBRATION_PATTERN.map((pulse, index) => {
           const x = BAR_SPACING * (index - (VIBRATION_PATTERN.length - 1) / 2);
           return (

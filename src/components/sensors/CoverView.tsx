@@ -8,11 +8,11 @@ import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors } from '@/theme';
 
 import { StatCard } from '../common/StatCard';
+import { FRONT_SENSOR_Y, DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { GaugeRow } from '../drawing/GaugeRow';
 import { LiveHint } from '../drawing/LiveHint';
-import { FRONT_SENSOR_Y, PhoneOutline } from '../drawing/PhoneOutline';
 import { PulseRing } from '../drawing/PulseRing';
 import type { StepViewProps } from '../runner/stepPresentation';
 
@@ -38,7 +38,7 @@ export function CoverView({ state, progress }: StepViewProps<CoverProgress>) {
     <>
       <DrawingStage label={t('sensors.cover.drawing')}>
         <DrawingLayer>
-          <PhoneOutline />
+          <DeviceOutline />
           <Circle cy={FRONT_SENSOR_Y} r={3} fill={colors.warning} />
         </DrawingLayer>
         {state.phase.kind === 'measuring' && !isCovered && (

@@ -7,11 +7,11 @@ import type { TurnProgress } from '@/diagnostics/sensors/turnStep';
 import { colors, durationsMs } from '@/theme';
 
 import { StatCard } from '../common/StatCard';
+import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { GaugeRow } from '../drawing/GaugeRow';
 import { LiveHint } from '../drawing/LiveHint';
-import { PhoneOutline } from '../drawing/PhoneOutline';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const RING_RADIUS = 108;
@@ -72,7 +72,7 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
             transform="rotate(-90)"
           />
           <G transform="scale(0.52)">
-            <PhoneOutline />
+            <DeviceOutline />
           </G>
         </DrawingLayer>
         <DrawingLayer style={dialStyle}>
