@@ -12,10 +12,11 @@ import { SettingsButton } from './SettingsButton';
 
 interface BlockedPanelProps {
   verdict: BlockedVerdict;
+  testCount: number;
   onCommand: (command: RunnerCommand) => void;
 }
 
-export function BlockedPanel({ verdict, onCommand }: BlockedPanelProps) {
+export function BlockedPanel({ verdict, testCount, onCommand }: BlockedPanelProps) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
   const texts = describeReason(tResult, verdict.reason, verdict.measured);
@@ -24,13 +25,13 @@ export function BlockedPanel({ verdict, onCommand }: BlockedPanelProps) {
       <WrappingRow>
         <Button
           variant="secondary"
-          label={texts.skipLabel ?? t('runner.skipTest')}
+          label={texts.skipLabel ?? t('runner.skipTest', { count: testCount })}
           onPress={() => onCommand('skip')}
         />
         {verdict.failure !== undefined && (
           <Button
             variant="secondary"
-            label={texts.failLabel ?? t('runner.wontWork')}
+            label={texts.failLabel ?? t('runner.markFaulty')}
             onPress={() => onCommand('fail')}
           />
         )}

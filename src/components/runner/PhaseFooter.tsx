@@ -23,6 +23,7 @@ export function PhaseFooter({ state, presentation: { Actions, getPrompt } }: Pha
   const { services, runnerChannel } = useRuntime();
   const { sendCommand } = runnerChannel;
   const { phase } = state;
+  const testCount = state.activeTestKeys.length;
 
   switch (phase.kind) {
     case 'starting':
@@ -32,7 +33,14 @@ export function PhaseFooter({ state, presentation: { Actions, getPrompt } }: Pha
       return Actions === undefined ? null : <StepSlot Component={Actions} state={state} />;
     case 'permission':
       return phase.isDenied ? (
-        <SettingsButton variant="primary" openSettings={services.openSettings} />
+        <>
+          <SettingsButton variant="primary" openSettings={services.openSettings} />
+          <Button
+            variant="link"
+            label={t('runner.skipTest', { count: testCount })}
+            onPress={() => sendCommand('skip')}
+          />
+        </>
       ) : (
         <Button label={t('common.continue')} onPress={() => sendCommand('continue')} />
       );
@@ -55,11 +63,12 @@ export function PhaseFooter({ state, presentation: { Actions, getPrompt } }: Pha
       );
     }
     case 'blocked':
-      return <BlockedPanel verdict={phase.verdict} onCommand={sendCommand} />;
+      return <BlockedPanel verdict={phase.verdict} testCount={testCount} onCommand={sendCommand} />;
     case 'error':
       return (
         <BlockedPanel
           verdict={{ status: 'blocked', reason: 'internal_error' }}
+          testCount={testCount}
           onCommand={sendCommand}
         />
       );

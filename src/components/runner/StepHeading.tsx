@@ -3,12 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/contexts/RuntimeContext';
-import type { RunnerState } from '@/diagnostics/runner/runnerState';
+import type { RunnerPhase, RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from '../common/AppText';
 
 import type { StepPresentation } from './stepPresentation';
+
+/** In these phases a panel says what to do, and the step's instruction would contradict it. */
+const PHASES_WITHOUT_INSTRUCTION: RunnerPhase['kind'][] = [
+  'permission',
+  'blocked',
+  'error',
+  'failed',
+];
 
 interface StepHeadingProps {
   state: RunnerState;
@@ -30,7 +38,8 @@ export function StepHeading({ state: { activeTestKeys, phase }, presentation }: 
   const groupTitle = activeTestKeys.length > 1 ? presentation.getTitle?.(t) : undefined;
   const title = groupTitle ?? listTestNames(tResult, activeTestKeys);
   const instruction = presentation.getInstruction(t, activeTestKeys, device.info);
-  useAnnouncement(`${title}. ${instruction}`);
+  const hasInstruction = !PHASES_WITHOUT_INSTRUCTION.includes(phase.kind);
+  useAnnouncement(hasInstruction ? `${title}. ${instruction}` : title);
 
   return (
     <View style={styles.heading}>
@@ -38,7 +47,7 @@ export function StepHeading({ state: { activeTestKeys, phase }, presentation }: 
         {overline}
       </AppText>
       <AppText variant="title">{title}</AppText>
-      {phase.kind !== 'permission' && <AppText color="textSecondary">{instruction}</AppText>}
+      {hasInstruction && <AppText color="textSecondary">{instruction}</AppText>}
     </View>
   );
 }

@@ -73,6 +73,12 @@ function TestStatusRow(props: TestStatusRowProps) {
   );
 }
 
+/** The tests that a panel concerns come first, because the panel hides the end of a long list. */
+function orderTestKeys({ phase, stepTestKeys, activeTestKeys }: RunnerState): readonly TestKey[] {
+  const hasPanel = phase.kind === 'blocked' || phase.kind === 'error' || phase.kind === 'failed';
+  return hasPanel ? [...new Set([...activeTestKeys, ...stepTestKeys])] : stepTestKeys;
+}
+
 interface TestStatusListProps {
   state: RunnerState;
   /** Verdicts that the procedure has reached but not yet returned. */
@@ -83,7 +89,7 @@ interface TestStatusListProps {
 export function TestStatusList({ state, verdicts }: TestStatusListProps) {
   return (
     <ListCard>
-      {state.stepTestKeys.map(testKey => (
+      {orderTestKeys(state).map(testKey => (
         <TestStatusRow
           key={testKey}
           testKey={testKey}
