@@ -24,7 +24,7 @@ it('does not show the welcome again once it is dismissed', async () => {
   await pressButton('Dismiss');
   await restartApp(simulator);
 
-  expect(screen.queryByText(/^Know what works/)).toBeNull();
+  expect(screen.queryByText(/^Know before you buy/)).toBeNull();
 });
 
 it('asks for no permission and opens no hardware at launch', async () => {

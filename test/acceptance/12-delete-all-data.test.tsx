@@ -18,7 +18,7 @@ it('empties History and returns to first run', async () => {
   await pressButton(/^Delete all data/);
   await pressButton('Delete all');
 
-  expect(screen.getByText(/^Know what works/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Know before you buy/)).toBeOnTheScreen();
   expect(screen.getByText('No checkups yet')).toBeOnTheScreen();
   await pressButton('History');
   expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();

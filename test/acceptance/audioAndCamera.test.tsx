@@ -51,11 +51,11 @@ it('continues by itself once the earbuds are disconnected', async () => {
   expect(getSavedResult(runtime, 'earpiece').outcome).toBe('pass');
 });
 
-it('records "This phone doesn’t have one" as unsupported', async () => {
+it('records "It has no headphone port" as unsupported', async () => {
   const runtime = await renderApp(createSimulator('android-budget'));
   await startSingleTest('Audio', 'Headphones');
 
-  await pressButton('This phone doesn’t have one');
+  await pressButton('It has no headphone port');
 
   expect(getSavedResult(runtime, 'headphones').outcome).toBe('unsupported');
 });

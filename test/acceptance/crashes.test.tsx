@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function crashTouchTest() {
   await pressButton('Start full checkup');
-  await waitForText('This area doesn’t respond');
+  await waitForText('Some squares won’t fill');
   act(() => runtime.runnerChannel.setProgress('malformed'));
   await pressButton('Back to Home');
 }

@@ -81,7 +81,7 @@ export const commonTexts = {
     },
     not_detected: {
       summary: 'Expected on this model, but not found',
-      advice: 'This model has the part, but the device can’t find it. It may be broken or removed.',
+      advice: 'The part may be broken, disconnected or removed.',
     },
     permission_denied: {
       summary: 'Permission needed',

@@ -60,7 +60,7 @@ export const connectivityTexts = {
       failedManually: 'No power arrived from the pad',
       timedOut: 'No power arrived from the pad',
       limitation: 'Charging speed was not tested.',
-      affects: 'Charging on a pad. A thick case or a phone placed off centre looks the same.',
+      affects: 'Charging on a pad. A thick case or a device placed off centre looks the same.',
     },
   },
   reasons: {
@@ -82,7 +82,8 @@ export const connectivityTexts = {
     },
     sim_or_service_missing: {
       summary: 'No SIM or no service',
-      advice: 'Is an active SIM in? If so, turn off airplane mode and move to a place with signal.',
+      advice:
+        'Without a SIM, skip this test. With one, turn off airplane mode and move to a place with signal.',
     },
     call_unavailable: {
       summary: 'No SIM or credit for a call',
@@ -117,8 +118,8 @@ export const connectivityTexts = {
     charging_coil_unknown: {
       summary: 'No power from the pad',
       advice:
-        'Many phones have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
-      failLabel: 'Its coil is faulty',
+        'Many devices have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
+      failLabel: 'Mark as faulty',
     },
   },
   measurements: {

@@ -28,10 +28,10 @@ export const hardwareTexts = {
     },
     button_mute: {
       name: 'Ring switch or Action button',
-      description: 'You check that the phone reacts to it',
-      passedManually: 'The phone reacted to it',
-      failedManually: 'The phone did not react to it',
-      affects: 'Silencing the phone without unlocking it.',
+      description: 'You check that the device reacts to it',
+      passedManually: 'The device reacted to it',
+      failedManually: 'The device did not react to it',
+      affects: 'Silencing the device without unlocking it.',
     },
     button_camera: {
       name: 'Camera Control',

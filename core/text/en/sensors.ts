@@ -59,7 +59,7 @@ export const sensorsTexts = {
     ultra_wideband: {
       name: 'Ultra-wideband',
       description: 'Checks that the chip for precise finding answers',
-      passed: 'Chip answers; ranging not tested',
+      passed: 'Chip answers; distance not tested',
       limitation: 'Measuring a distance needs a second device, and was not tested.',
       affects: 'Precise finding of tags, and digital car keys.',
     },
@@ -155,7 +155,7 @@ export const sensorsTexts = {
     gravityG: { label: 'Gravity at rest', value: '{{value}} g', limit: '0.8 to 1.2 g' },
     changingAxisCount: { label: 'Directions with changing readings', limit: 'All 3' },
     pressureHpa: { label: 'Air pressure', value: '{{value}} hPa', limit: '300 to 1100 hPa' },
-    isUwbSessionOpened: { label: 'Chip opened a session' },
+    isUwbSessionOpened: { label: 'Chip answered' },
     gyroscopeTurnDeg: { label: 'Turn measured', value: '{{value}}°', limit: 'At least 90°' },
     peakTurnRateDps: { label: 'Fastest turning', value: '{{value}}° a second' },
     compassTurnDeg: { label: 'Change of heading', value: '{{value}}°', limit: 'At least 90°' },

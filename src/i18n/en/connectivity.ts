@@ -1,7 +1,7 @@
 export const connectivity = {
   call: {
     instruction: 'Call any number, hang up once it connects, and come back.',
-    drawing: 'A call from this phone to a mobile mast',
+    drawing: 'A call from this device to a mobile mast',
     numberLabel: 'Number to call',
     privacy: 'The number is not saved. Normal call charges apply.',
     errors: {
@@ -23,7 +23,7 @@ export const connectivity = {
     detect: 'Waiting for power',
     done: 'Power connected',
     cablePassed: 'The cable works. Now unplug it',
-    noCoil: 'This phone doesn’t have one',
+    noCoil: 'It has no wireless charging',
     cable: {
       instruction: 'Connect a charging cable that you know works.',
       connect: 'Plug in the cable',
@@ -32,8 +32,8 @@ export const connectivity = {
       noCharger: 'I don’t have a charger',
     },
     wireless: {
-      instruction: 'If this phone has a charging coil, take off its case and use a pad.',
-      connect: 'Centre the phone on the pad',
+      instruction: 'Take off the case and use a charging pad.',
+      connect: 'Centre the device on the pad',
       confirm: 'Power is on. Is it from the pad?',
       connected: 'It’s on the pad',
       noCharger: 'I don’t have a pad',

@@ -24,7 +24,7 @@ export const hardware = {
     button_mute: {
       label: 'Ring or Action',
       instruction: 'Flip the switch and back, or hold the Action button.',
-      question: 'Did the phone react?',
+      question: 'Did the device react?',
       hint: 'A notice such as “Silent Mode” appears, or the chosen action runs.',
     },
     button_camera: {
@@ -35,8 +35,8 @@ export const hardware = {
     },
   },
   vibration: {
-    instruction: 'Hold the phone and feel for four pulses.',
-    drawing: 'The phone shakes with each pulse',
+    instruction: 'Hold the device and feel for four pulses.',
+    drawing: 'The device shakes with each pulse',
     question: 'Did you feel it vibrate?',
     hints: {
       ios: 'Before you answer no, check that Low Power Mode is off and that Vibration is on in Settings, under Accessibility and Touch.',

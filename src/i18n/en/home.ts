@@ -1,6 +1,6 @@
 export const home = {
   tab: 'Home',
-  welcomeTitle: 'Know what works before you buy or sell',
+  welcomeTitle: 'Know before you buy or sell',
   welcomeBody:
     'Probewise tests the hardware and grades it A to F. No account, and results stay on this device.',
   storageFree: 'Storage free',
@@ -10,8 +10,8 @@ export const home = {
   noCheckupsHint: 'Your grade will appear here.',
   lastCheckup: 'Last checkup',
   start: 'Start full checkup',
-  preparation: 'About 2 minutes. Have a charger and a SIM, case off.',
-  preparationWithoutSim: 'About 2 minutes. Have a charger at hand, case off.',
+  preparation: 'About 2 minutes, with the case off.\nNo charger or SIM? You can skip those tests.',
+  preparationWithoutSim: 'About 2 minutes, with the case off.\nNo charger? You can skip that test.',
   categories: 'Or check one area',
   testCount_one: '1 test',
   testCount_other: '{{count}} tests',

@@ -2,7 +2,7 @@ export const screen = {
   touchGrid: {
     instruction: 'Drag a finger over every square.',
     surface: 'Touch grid. Double-tap and hold, then drag',
-    deadArea: 'This area doesn’t respond',
+    deadArea: 'Some squares won’t fill',
     map: 'Map of the screen. {{missed}} of {{total}} areas did not respond.',
   },
   multitouch: {
@@ -26,7 +26,7 @@ export const screen = {
     wipe: 'Wipe off any dust first',
     question: 'Any spots or uneven areas?',
     pass: 'No, all clear',
-    fail: 'Yes, I saw some',
+    fail: 'Yes, some',
     repeat: 'Show the colours again',
     defectQuestion: 'What did you see?',
     defects: { spots: 'Spots or lines', uneven: 'Uneven areas', both: 'Both' },

@@ -34,7 +34,7 @@ export const sensors = {
     done: 'Your hand was noticed',
     proximity: 'Proximity',
     near: 'Near',
-    far: 'Clear',
+    far: 'Far',
     light: 'Light',
     lux: 'lux',
     pass: 'Yes, it does',
