@@ -1,6 +1,8 @@
 export const results = {
   title: 'Results',
   allTests: 'All tests',
+  singleTest: 'Result',
+  criticalSkips: 'Essential, but skipped',
   retest: 'Retest',
   runTest: 'Test',
   retestLabel: 'Retest {{test}}',

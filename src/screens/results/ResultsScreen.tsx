@@ -1,25 +1,18 @@
-import {
-  describeGradeNotice,
-  formatSessionId,
-  getTestDefinition,
-  summarizeSession,
-} from '@probewise/core';
+import { describeGradeNotice, formatSessionId, summarizeSession } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { ListCard } from '@/components/common/ListCard';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { Section } from '@/components/common/Section';
 import { WrappingRow } from '@/components/common/WrappingRow';
 import { CosmeticNoteList } from '@/components/cosmetic/CosmeticNoteList';
-import { CategoryResults } from '@/components/results/CategoryResults';
 import { ExportButton } from '@/components/results/ExportButton';
 import { formatSessionDate } from '@/components/results/formatSessionDate';
 import { GradeCard } from '@/components/results/GradeCard';
-import { ResultRow, type ResultActions } from '@/components/results/ResultRow';
+import type { ResultActions } from '@/components/results/ResultRow';
+import { SessionResults } from '@/components/results/SessionResults';
 import { UncheckedSection } from '@/components/results/UncheckedSection';
 import { StationBanner } from '@/components/shop/StationBanner';
 import { useStation } from '@/hooks/useStation';
@@ -36,9 +29,8 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const hasStation = useStation() !== null;
   if (record === undefined) return null;
 
-  const { session, results, deviceProfile } = record;
+  const { session, deviceProfile } = record;
   const summary = summarizeSession(record);
-  const failures = results.filter(({ outcome }) => outcome === 'fail');
   const gradeNotice = describeGradeNotice(tResult, record);
   const actions: ResultActions = {
     onOpen: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
@@ -80,30 +72,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
           onPress={() => navigation.navigate('Runner', { sessionId })}
         />
       )}
-      {failures.length > 0 && (
-        <Section title={tResult('problems')}>
-          <ListCard>
-            {failures.map(result => (
-              <ResultRow key={result.id} result={result} {...actions} />
-            ))}
-          </ListCard>
-        </Section>
-      )}
-      <Section title={t('results.allTests')}>
-        <ListCard>
-          {session.categories.map(category => (
-            <CategoryResults
-              key={category}
-              category={category}
-              results={results.filter(
-                ({ testKey }) => getTestDefinition(testKey).category === category
-              )}
-              isInitiallyExpanded={session.categories.length === 1}
-              {...actions}
-            />
-          ))}
-        </ListCard>
-      </Section>
+      <SessionResults record={record} {...actions} />
       <CosmeticNoteList notes={record.cosmeticNotes} />
       <UncheckedSection record={record} />
     </Screen>
