@@ -3,12 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { createSimulator } from '../../dev/simulator';
 import { getSavedResult, pressButton, renderApp, waitForText } from '../support/renderApp';
 
-it('lists a checkup that was left as incomplete, and resumes at its next pending test', async () => {
-  const runtime = await renderApp(createSimulator('iphone-pro'));
+async function leaveAtDisplayTest() {
   await pressButton('Start full checkup');
   await waitForText('Show the colours');
   await pressButton('Leave checkup');
   await pressButton('Leave');
+}
+
+it('lists a checkup that was left as incomplete, and resumes at its next pending test', async () => {
+  const runtime = await renderApp(createSimulator('iphone-pro'));
+  await leaveAtDisplayTest();
 
   await pressButton('History');
   expect(screen.getByText('Incomplete')).toBeOnTheScreen();
@@ -16,4 +20,13 @@ it('lists a checkup that was left as incomplete, and resumes at its next pending
 
   expect(screen.getByText('Show the colours')).toBeOnTheScreen();
   expect(getSavedResult(runtime, 'touch_grid').outcome).toBe('pass');
+});
+
+it('resumes the last checkup from Home', async () => {
+  await renderApp(createSimulator('iphone-pro'));
+  await leaveAtDisplayTest();
+
+  await pressButton('Resume checkup');
+
+  expect(screen.getByText('Show the colours')).toBeOnTheScreen();
 });

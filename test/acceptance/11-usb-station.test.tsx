@@ -58,3 +58,21 @@ it('fails when the cable is pulled, and lets the user send again', async () => {
 
   expect(station.state.receivedPayloads).toHaveLength(1);
 });
+
+it('leads from Home to the banner of the last checkup', async () => {
+  await attachStation();
+  await pressButton('Back');
+
+  await pressButton('Open the last checkup');
+
+  expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+});
+
+it('still shows a finished transfer on the next screen', async () => {
+  await attachStation();
+  await pressButton('Send by cable');
+
+  await pressButton('Send to shop');
+
+  expect(screen.getByText('Sent to Stand-in Repairs')).toBeOnTheScreen();
+});

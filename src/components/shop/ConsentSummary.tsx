@@ -9,16 +9,18 @@ import { Section } from '../common/Section';
 
 interface ConsentSummaryProps {
   record: SessionRecord;
+  isSent: boolean;
 }
 
 export function ConsentSummary({
   record: { results, cosmeticNotes, deviceProfile },
+  isSent,
 }: ConsentSummaryProps) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
   const { model, osVersion } = deviceProfile;
   return (
-    <Section title={t('shop.consent.title')}>
+    <Section title={t(isSent ? 'shop.consent.sentTitle' : 'shop.consent.title')}>
       <ListCard>
         <ListRow
           title={t('shop.consent.results')}

@@ -32,11 +32,12 @@ export function StationBanner({ record }: StationBannerProps) {
   });
 
   // A retest or a new note changes the record, which can then be sent again.
-  const transfer =
-    agreedRecord === record || lastTransfer?.status !== 'sent' ? lastTransfer : undefined;
-  const hasFailed = transfer?.status === 'failed';
-  const canSend =
-    station?.isCompatible === true && (hasFailed || transfer?.shopName !== station.shopName);
+  const isEarlierSuccess = lastTransfer?.status === 'sent' && agreedRecord !== record;
+  const isSameShop = station?.isCompatible === true && lastTransfer?.shopName === station.shopName;
+  const transfer = isEarlierSuccess && !isSameShop ? undefined : lastTransfer;
+  const isRepeat = lastTransfer?.status === 'failed' || (isEarlierSuccess && isSameShop);
+  const canSend = station?.isCompatible === true && (isRepeat || !isSameShop);
+
   return (
     <>
       {transfer !== undefined && <TransferCard transfer={transfer} />}
@@ -55,7 +56,7 @@ export function StationBanner({ record }: StationBannerProps) {
           message={t('shop.station.consent', { shopName: station.shopName })}
         >
           <Button
-            label={t(hasFailed ? 'shop.station.retry' : 'shop.station.send')}
+            label={t(isRepeat ? 'shop.station.retry' : 'shop.station.send')}
             onPress={() => sending.start(station.shopName)}
           />
         </ActionPanel>

@@ -15,6 +15,7 @@ export const shop = {
   done: 'Done',
   consent: {
     title: 'What will be sent',
+    sentTitle: 'What was sent',
     results: 'This checkup',
     resultsDetail_one: 'Its date, grade and 1 result with its measurements',
     resultsDetail_other: 'Its date, grade and {{count}} results with their measurements',
@@ -27,6 +28,10 @@ export const shop = {
       'Nothing leaves this device until you agree. Pictures, sound, face data and your location are never sent.',
   },
   station: {
+    connected: 'Connected to {{shopName}}',
+    runFirst: 'Run a checkup, then send it from its results.',
+    openFirst: 'Open a checkup to send it. Nothing is sent until you agree.',
+    openLast: 'Open the last checkup',
     question: 'Shop station connected. Send this session?',
     consent:
       '{{shopName}} will get this checkup’s results, its cosmetic notes and the device’s details.',

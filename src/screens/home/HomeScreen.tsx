@@ -1,6 +1,7 @@
 import { CATEGORIES, TEST_KEYS } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
+import { ActionPanel } from '@/components/common/ActionPanel';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
@@ -16,6 +17,7 @@ import { CATEGORY_ICONS } from '@/components/results/icons';
 import { SessionOverview } from '@/components/results/SessionOverview';
 import { useServices } from '@/contexts/RuntimeContext';
 import { getModelName } from '@/diagnostics/capabilities/detectCapabilities';
+import { useStation } from '@/hooks/useStation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectApplicableTests } from '@/store/selectors/deviceSelectors';
 import { selectSummaries } from '@/store/selectors/sessionSelectors';
@@ -33,6 +35,7 @@ export function HomeScreen() {
   const isFirstRun = useAppSelector(state => !state.settings.firstRunDone);
   const lastSummary = useAppSelector(state => selectSummaries(state)[0]);
   const applicableTests = useAppSelector(selectApplicableTests);
+  const station = useStation();
   const checkupStart = useCheckupStart();
   const sessionOpening = useSessionOpening();
   const needsSim = applicableTests.some(({ key }) => key === 'cellular_network');
@@ -44,6 +47,23 @@ export function HomeScreen() {
         subtitle={`${getModelName(info)} · ${info.osVersion}`}
       />
       <ReadProblemBanner />
+      {station?.isCompatible === true && (
+        <ActionPanel
+          icon="storefront"
+          color="accent"
+          title={t('shop.station.connected', { shopName: station.shopName })}
+          message={t(
+            lastSummary === undefined ? 'shop.station.runFirst' : 'shop.station.openFirst'
+          )}
+        >
+          {lastSummary !== undefined && (
+            <Button
+              label={t('shop.station.openLast')}
+              onPress={() => sessionOpening.start('Results', lastSummary.id)}
+            />
+          )}
+        </ActionPanel>
+      )}
       {isFirstRun && <WelcomeCard onDismiss={() => dispatch(firstRunFinished())} />}
       <DeviceStats />
       <ListCard>
@@ -58,6 +78,14 @@ export function HomeScreen() {
             summary={lastSummary}
             accessibilityHint={t('home.lastCheckup')}
             onPress={() => sessionOpening.start('Results', lastSummary.id)}
+          />
+        )}
+        {lastSummary !== undefined && lastSummary.status !== 'complete' && (
+          <Button
+            variant="link"
+            icon="play"
+            label={t('results.resume')}
+            onPress={() => sessionOpening.start('Runner', lastSummary.id)}
           />
         )}
       </ListCard>

@@ -58,9 +58,9 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   if (record === undefined) return null;
 
   const isSending = sending.isRunning || transfers.some(({ status }) => status === 'sending');
-  const isHandedOver =
-    code === submittedCode &&
-    transfers.some(transfer => transfer.code === code && transfer.status !== 'failed');
+  const submittedTransfer =
+    code === submittedCode ? transfers.find(transfer => transfer.code === code) : undefined;
+  const isHandedOver = submittedTransfer !== undefined && submittedTransfer.status !== 'failed';
   const mainButton =
     isHandedOver && !isSending ? (
       <Button label={t('shop.done')} onPress={() => navigation.goBack()} />
@@ -77,7 +77,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
       {transfers.map(transfer => (
         <TransferCard key={transfer.id} transfer={transfer} />
       ))}
-      {hasServer ? (
+      {hasServer && !isHandedOver && (
         <Section title={t('shop.codeLabel')}>
           <CodeInput label={t('shop.codeLabel')} code={code} onChangeText={handleCodeChange} />
           {problem === null ? (
@@ -88,14 +88,15 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
             <FieldError message={t(`shop.codeProblems.${problem}`)} />
           )}
         </Section>
-      ) : (
+      )}
+      {!hasServer && (
         <ActionPanel
           icon="information-circle"
           title={t('shop.notSetUpTitle')}
           message={t('shop.notSetUpMessage')}
         />
       )}
-      <ConsentSummary record={record} />
+      <ConsentSummary record={record} isSent={submittedTransfer?.status === 'sent'} />
     </Screen>
   );
 }
