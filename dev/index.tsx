@@ -9,6 +9,7 @@ import { App } from '../App';
 
 import { findDeviceId } from './devices';
 import { openDocument } from './preview/openDocument';
+import { prefillPhoneNumber } from './preview/prefillPhoneNumber';
 import { PreviewPanel } from './preview/PreviewPanel';
 import { createSimulator } from './simulator';
 import { attachSimulatedUser } from './user/simulatedUser';
@@ -30,6 +31,7 @@ if (shopUrl !== '') simulator.services.shopGateway = createShopGateway(shopUrl);
 
 const runtime = createAppRuntime(simulator.services);
 attachSimulatedUser(simulator, runtime.runnerChannel, 'gestures');
+prefillPhoneNumber(runtime.runnerChannel);
 if (isBrowser) simulator.documents.subscribeToShares(openDocument);
 
 // For the browser's console, to break a part or change a condition by hand.

@@ -4,7 +4,33 @@ import { createPortal } from 'react-dom';
 import { DEVICE_IDS, DEVICE_SPECS, type DeviceId } from '../devices';
 import type { Simulator } from '../simulator';
 
+import { listFaults, listSurroundings, type Condition } from './conditions';
 import './preview.css';
+
+interface ConditionGroupProps {
+  title: string;
+  conditions: Condition[];
+}
+
+function ConditionGroup({ title, conditions }: ConditionGroupProps) {
+  return (
+    <>
+      <h3>{title}</h3>
+      <div role="group" aria-label={title}>
+        {conditions.map(({ label, isInitiallyEnabled, setEnabled }) => (
+          <label key={label}>
+            <input
+              type="checkbox"
+              defaultChecked={isInitiallyEnabled}
+              onChange={event => setEnabled(event.target.checked)}
+            />
+            {label}
+          </label>
+        ))}
+      </div>
+    </>
+  );
+}
 
 interface PreviewPanelProps {
   deviceId: DeviceId;
@@ -21,7 +47,7 @@ export function PreviewPanel({ deviceId, simulator }: PreviewPanelProps) {
     <aside id="simulator" data-tablet={phone.spec.info.isTablet}>
       <h2>Simulated hardware</h2>
       <p>
-        The app is real; the sensor readings are simulated. The simulated phone makes the physical
+        The app is real; the sensor readings are simulated. The simulated device makes the physical
         gestures itself, so a mouse is all you need.
       </p>
       <label>
@@ -37,23 +63,10 @@ export function PreviewPanel({ deviceId, simulator }: PreviewPanelProps) {
           ))}
         </select>
       </label>
-      <h3>Surroundings</h3>
-      <label>
-        <input
-          type="checkbox"
-          defaultChecked
-          onChange={event => simulator.connectivity.setOnline(event.target.checked)}
-        />
-        Online
-      </label>
-      <label>
-        <input
-          type="checkbox"
-          onChange={event => simulator.station.setAttached(event.target.checked)}
-        />
-        Plugged into a shop’s station
-      </label>
-      <h3>What the phone is doing</h3>
+      <ConditionGroup title="Surroundings" conditions={listSurroundings(simulator)} />
+      <ConditionGroup title="Broken parts" conditions={listFaults(simulator)} />
+
+      <h3>What the device is doing</h3>
       <output>{activities === '' ? 'Idle' : activities}</output>
     </aside>,
     document.body

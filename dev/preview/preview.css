@@ -2,6 +2,11 @@ body {
   background: #0b0d1a;
 }
 
+/* The app's fields draw their own focus state, as they do on a phone. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
 #simulator {
   display: none;
 }
@@ -41,6 +46,8 @@ body {
     left: calc(var(--device-left) + var(--device-width) + var(--gap));
     box-sizing: border-box;
     width: var(--panel-width);
+    max-height: calc(100vh - 32px);
+    overflow-y: auto;
     padding: 20px;
     border: 1px solid #272b45;
     border-radius: 16px;
@@ -72,6 +79,11 @@ body {
 
 #simulator label {
   display: block;
+}
+
+#simulator [role='group'] label {
+  display: inline-block;
+  min-width: 50%;
 }
 
 #simulator select {

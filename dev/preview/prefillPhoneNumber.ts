@@ -1,0 +1,18 @@
+import { callStep, type CallInput } from '@/diagnostics/connectivity/callStep';
+import type { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
+
+/** The number is from the range that is reserved for fiction. */
+const PHONE_NUMBER_INPUT: CallInput = { type: 'edit', phoneNumber: '202 555 0100' };
+
+/** Fills the call step's field as it appears, so that a mouse alone can go on without waiting. */
+export function prefillPhoneNumber(channel: RunnerChannel): void {
+  let wasFieldShown = false;
+
+  channel.subscribeToChanges(() => {
+    const isFieldShown =
+      channel.getState()?.step.id === callStep.id && channel.getProgress() !== null;
+    // The step subscribes to input only after its first progress report.
+    if (isFieldShown && !wasFieldShown) queueMicrotask(() => channel.sendInput(PHONE_NUMBER_INPUT));
+    wasFieldShown = isFieldShown;
+  });
+}
