@@ -40,7 +40,7 @@ it('records the error on the device', async () => {
 
 it('records nothing when crash reporting is off', async () => {
   await pressButton('Settings');
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent.press(screen.getByRole('switch', { name: /^Crash reporting/ }));
   await pressButton('Home');
 
   await crashTouchTest();
