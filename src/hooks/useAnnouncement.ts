@@ -2,8 +2,19 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** VoiceOver interrupts its current speech without the `queue` option, which only iOS has. */
-function queueAnnouncement(text: string): void {
+/** An estimate at the default speech rate. Android does not report when speech ends. */
+const SPEECH_MS_PER_CHARACTER = 60;
+const HINT_POLL_INTERVAL_MS = 1000;
+
+const pendingTexts: string[] = [];
+let speechEndTimeMs = 0;
+
+/** Joins the texts of one render, because TalkBack lets a new announcement interrupt a long one. */
+function speakPendingTexts(): void {
+  const text = pendingTexts.splice(0).join('\n');
+  if (text === '') return;
+
+  speechEndTimeMs = Date.now() + text.length * SPEECH_MS_PER_CHARACTER;
   if (Platform.OS === 'ios') {
     AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   } else {
@@ -11,18 +22,28 @@ function queueAnnouncement(text: string): void {
   }
 }
 
-/**
- * Has a screen reader speak `text` once it has been unchanged for `delayMs`. Nothing is spoken for
- * null, or from a screen without focus.
- */
-export function useAnnouncement(text: string | null, delayMs = 0): void {
+function queueAnnouncement(text: string): void {
+  pendingTexts.push(text);
+  queueMicrotask(speakPendingTexts);
+}
+
+/** Has a screen reader speak `text` when it changes, unless it is null or its screen lacks focus. */
+export function useAnnouncement(text: string | null): void {
   const navigation = use(NavigationContext);
 
   useEffect(() => {
-    if (text === null) return;
-    const timer = setTimeout(() => {
-      if (navigation?.isFocused() !== false) queueAnnouncement(text);
-    }, delayMs);
-    return () => clearTimeout(timer);
-  }, [text, delayMs, navigation]);
+    if (text !== null && navigation?.isFocused() !== false) queueAnnouncement(text);
+  }, [text, navigation]);
+}
+
+/** Speaks `text` after earlier speech has ended. A hint that is replaced before then is dropped. */
+export function useHintAnnouncement(text: string): void {
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (Date.now() < speechEndTimeMs) return;
+      clearInterval(timer);
+      queueAnnouncement(text);
+    }, HINT_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [text]);
 }

@@ -28,13 +28,28 @@ it('queues the instruction, the verdict and the grade in order', async () => {
   ]);
 });
 
-it('speaks a hint that stays on screen', async () => {
+it('speaks a hint after the instruction', async () => {
   await renderApp(createSimulator('iphone-pro'));
 
-  await startSingleTest('Sensors', 'Gyroscope');
+  await startSingleTest('Screen', 'Dead pixels');
+  await advanceTime(10_000);
+
+  expect(announceMock.mock.calls.map(([text]) => text)).toEqual([
+    expect.stringMatching(/^Dead pixels. Six colours/),
+    'Wipe off any dust first',
+  ]);
+});
+
+it('speaks a title and its panel as one announcement', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.brokenComponents.add('touchscreen');
+  await renderApp(simulator);
+
+  await startSingleTest('Screen', 'Multitouch');
+  await waitForText('Multitouch failed');
   await advanceTime(1000);
 
-  expect(announceMock).toHaveBeenLastCalledWith('Start turning, either way', { queue: true });
+  expect(announceMock.mock.lastCall[0]).toMatch(/^Multitouch\nMultitouch failed\nTracked/);
 });
 
 it('hides the runner from TalkBack under a full-screen colour', async () => {

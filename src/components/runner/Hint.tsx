@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHintAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
-
-/** A hint that is replaced sooner is not spoken, so that queued speech does not fall behind. */
-const ANNOUNCEMENT_DELAY_MS = 1000;
 
 interface HintProps {
   icon: IconName;
@@ -17,7 +14,7 @@ interface HintProps {
 
 /** What to do right now, below a live view. */
 export function Hint({ icon, color = 'warning', text }: HintProps) {
-  useAnnouncement(text, ANNOUNCEMENT_DELAY_MS);
+  useHintAnnouncement(text);
   return (
     <View style={styles.hint}>
       <Icon name={icon} color={color} />
