@@ -12,10 +12,13 @@ import { SampledFrames } from './SampledFrames';
 import { StageLabel } from './StageLabel';
 import { ViewfinderMarks } from './ViewfinderMarks';
 
-export function LensView({ state, progress }: StepViewProps<LensProgress>) {
+export function LensView({ state, progress: lastProgress }: StepViewProps<LensProgress>) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
   const { cameraPreview } = useServices();
+  // The last picture can be from another lens than the one that failed or is blocked.
+  const isStopped = state.phase.kind === 'failed' || state.phase.kind === 'blocked';
+  const progress = isStopped ? null : lastProgress;
   const isFocusing = progress?.isFocusing === true;
   return (
     <>
@@ -45,7 +48,7 @@ export function LensView({ state, progress }: StepViewProps<LensProgress>) {
         )}
       </Stage>
       {state.phase.kind !== 'prompt' && (
-        <TestStatusList state={state} verdicts={progress?.verdicts} />
+        <TestStatusList state={state} verdicts={lastProgress?.verdicts} />
       )}
     </>
   );

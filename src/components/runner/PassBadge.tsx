@@ -4,7 +4,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, durationsMs, radii, spacing } from '@/theme';
+import { colors, durationsMs, maxFontScales, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -20,7 +20,7 @@ export function PassBadge() {
       style={[styles.badge, { top: insets.top + spacing.sm }]}
     >
       <Icon name="checkmark-circle" size={22} color="onAccent" />
-      <AppText variant="callout" color="onAccent">
+      <AppText variant="callout" color="onAccent" maxFontSizeMultiplier={maxFontScales.title}>
         {t('runner.passed')}
       </AppText>
     </Animated.View>

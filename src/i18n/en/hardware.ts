@@ -39,9 +39,8 @@ export const hardware = {
     drawing: 'The device shakes with each pulse',
     question: 'Did you feel it vibrate?',
     hints: {
-      ios: 'Before you answer no, check that Low Power Mode is off and that Vibration is on in Settings, under Accessibility and Touch.',
-      android:
-        'Before you answer no, check that Battery Saver and Do Not Disturb are off and that vibration is on in Settings.',
+      ios: 'Vibration must be on in Settings, under Accessibility and Touch.',
+      android: 'Vibration must be on, and Battery Saver and Do Not Disturb off.',
     },
     pass: 'Yes, I felt it',
     fail: 'No, nothing',

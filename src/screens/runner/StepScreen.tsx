@@ -10,6 +10,7 @@ import { StepHeading } from '@/components/runner/StepHeading';
 import { StepSlot } from '@/components/runner/StepSlot';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { RunnerState } from '@/diagnostics/runner/runnerState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface StepScreenProps {
   state: RunnerState;
@@ -25,6 +26,8 @@ export function StepScreen({ state }: StepScreenProps) {
     () => isOverlayOpen?.(getProgress()) ?? true
   );
   const isCovered = Overlay !== undefined && phase.kind === 'measuring' && needsOverlay;
+  // A prompt with a reason asks about the live view, which large text pushes below the heading.
+  const isViewPinned = useIsLargeText() && phase.kind === 'prompt' && phase.reason !== undefined;
   return (
     <>
       <Screen
@@ -32,6 +35,7 @@ export function StepScreen({ state }: StepScreenProps) {
         footer={<PhaseFooter state={state} presentation={presentation} />}
         contentKey={step.id}
         isCovered={isCovered}
+        isEndPinned={isViewPinned}
       >
         <StepHeading state={state} presentation={presentation} />
         {phase.kind === 'permission' ? (
