@@ -9,6 +9,7 @@ import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrations';
 import { createFailureLimiter } from './failureLimiter';
 import { createErrorHandler } from './httpErrors';
+import { RequestLogController } from './RequestLogController';
 
 /** Customers on a shop's Wi-Fi share one address, so codes get more attempts than passwords. */
 const MAX_WRONG_CODES = 20;
@@ -16,7 +17,8 @@ const MAX_WRONG_PASSWORDS = 10;
 
 /** Migrates the database and builds the server, without listening. */
 export async function createServer(config: ServerConfig) {
-  const { pool, database } = connectDatabase(config.DATABASE_URL);
+  const connection = connectDatabase(config.DATABASE_URL);
+  const { pool, database } = connection;
   await migrateDatabase(database);
 
   const server = fastify({
@@ -29,13 +31,14 @@ export async function createServer(config: ServerConfig) {
         req: ({ method, routeOptions, ip }) => ({ method, route: routeOptions.url, ip }),
       },
     },
+    logController: new RequestLogController(),
   });
   server.addHook('onClose', () => database.destroy());
   server.setErrorHandler(
     createErrorHandler(database, (reply, { message }) => reply.send({ message }))
   );
 
-  addApiRoutes(server, database, createFailureLimiter(pool, 'code', MAX_WRONG_CODES));
+  addApiRoutes(server, connection, createFailureLimiter(pool, 'code', MAX_WRONG_CODES));
   const passwordLimiter = createFailureLimiter(pool, 'password', MAX_WRONG_PASSWORDS);
   await server.register(scope => addConsole(scope, database, passwordLimiter));
   return { server, database };

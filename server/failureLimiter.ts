@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
+import { sql, type Expression } from 'kysely';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, type RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -34,6 +35,14 @@ export function createFailureLimiter(pool: Pool, name: string, maxFailureCount: 
     async assertBelowLimit(request: FastifyRequest): Promise<void> {
       const usage = await limiter.get(getClientKey(request));
       if (usage?.remainingPoints === 0) throw createLimitError(usage);
+    },
+    /** The check of `assertBelowLimit` as part of another statement, which saves a round trip. */
+    buildBelowLimitCondition(request: FastifyRequest): Expression<boolean> {
+      const key = limiter.getKey(getClientKey(request));
+      return sql`not exists (
+        select from rate_limits
+        where key = ${key} and points >= ${maxFailureCount} and expire > ${Date.now()}
+      )`;
     },
     /** Throws when this failure is over the limit. */
     async addFailure(request: FastifyRequest): Promise<void> {

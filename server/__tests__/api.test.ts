@@ -148,6 +148,24 @@ describe('rate limit', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
+  it('leaves a code unused when its client is over the limit', async () => {
+    await guessCodes();
+
+    await sendPayload(createTestPayload());
+
+    expect((await validateCode(pairingCode.code, forwardFrom('127.0.1.2'))).json().status).toBe(
+      'valid'
+    );
+  });
+
+  it('accepts a session once the window has ended', async () => {
+    await guessCodes();
+
+    await context.database.updateTable('rate_limits').set({ expire: Date.now() }).execute();
+
+    expect((await sendPayload(createTestPayload())).json().status).toBe('sent');
+  });
+
   it('counts each client behind the trusted proxy separately', async () => {
     await guessCodes(() => forwardFrom('127.0.1.1'));
 

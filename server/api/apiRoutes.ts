@@ -5,17 +5,22 @@ import {
   type ValidateCodeReply,
 } from '@probewise/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { z } from 'zod';
 
-import { isDatabaseReachable, type Database } from '../database/connection';
+import { isDatabaseReachable, type DatabaseConnection } from '../database/connection';
 import { findCode, getCodeState, type PairingCode } from '../database/pairingCodes';
-import { storeSubmission } from '../database/submissions';
+import { findReceipt, storeSubmission } from '../database/submissions';
 import type { FailureLimiter } from '../failureLimiter';
+
+const compiledSendSessionSchema = z.compile(sendSessionRequestSchema, { strict: true });
 
 export function addApiRoutes(
   server: FastifyInstance,
-  database: Database,
+  connection: DatabaseConnection,
   codeLimiter: FailureLimiter
 ): void {
+  const { database } = connection;
+
   async function refuseCode(reply: FastifyReply, pairingCode: PairingCode | undefined) {
     await codeLimiter.addFailure(reply.request);
     const cause = pairingCode === undefined ? 'unknown' : getCodeState(pairingCode);
@@ -34,11 +39,15 @@ export function addApiRoutes(
   });
 
   server.post('/sessions', async (request, reply): Promise<SendSessionReply> => {
-    const { code, payload } = sendSessionRequestSchema.parse(request.body);
+    const { code, payload } = compiledSendSessionSchema.parse(request.body);
+    const isBelowLimit = codeLimiter.buildBelowLimitCondition(request);
+    const receipt = await storeSubmission(connection, code, payload, isBelowLimit);
+    if (receipt !== undefined) return { status: 'sent', ...receipt };
+
     await codeLimiter.assertBelowLimit(request);
-    const receipt = await storeSubmission(database, code, payload);
-    if (receipt === undefined) return refuseCode(reply, await findCode(database, code));
-    return { status: 'sent', ...receipt };
+    const earlierReceipt = await findReceipt(database, code, payload);
+    if (earlierReceipt !== undefined) return { status: 'sent', ...earlierReceipt };
+    return refuseCode(reply, await findCode(database, code));
   });
 
   server.get('/health', async (_request, reply) => {

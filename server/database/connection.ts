@@ -5,10 +5,16 @@ import type { DatabaseSchema } from './schema';
 
 export type Database = Kysely<DatabaseSchema>;
 
+export interface DatabaseConnection {
+  database: Database;
+  /** The pool under `database`, for named statements, which Kysely cannot send. */
+  pool: Pool;
+}
+
 /** Short enough to answer 503 within the app's own 15 s timeout. */
 const TIMEOUT_MS = 5000;
 
-export function connectDatabase(connectionString: string) {
+export function connectDatabase(connectionString: string): DatabaseConnection {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: TIMEOUT_MS,

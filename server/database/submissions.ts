@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import { summarizeSession, type Payload, type SessionSummary } from '@probewise/core';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { stringify as stringifySorted } from 'safe-stable-stringify';
 
-import type { Database } from './connection';
+import type { Database, DatabaseConnection } from './connection';
 import { createPage, PAGE_SIZE } from './paging';
 
 interface Receipt {
@@ -17,24 +17,35 @@ interface Overview {
   summary: SessionSummary;
 }
 
+function hashPayload(payload: Payload): Buffer {
+  return createHash('sha256').update(stringifySorted(payload)).digest();
+}
+
 /**
  * Claims the code and stores the payload in one statement, so that concurrent requests neither
- * share a single-use code nor store a payload twice.
+ * share a single-use code nor store a payload twice. Resolves to undefined, and changes nothing,
+ * when `code` cannot be used or `isAllowed` is false.
  */
-async function insertSubmission(database: Database, code: string, payload: Payload, hash: Buffer) {
+export async function storeSubmission(
+  { database, pool }: DatabaseConnection,
+  code: string,
+  payload: Payload,
+  isAllowed: Expression<boolean>
+): Promise<Receipt | undefined> {
+  const hash = hashPayload(payload);
   const sessionId = payload.session.id;
   const overview: Overview = {
     model: payload.deviceProfile.model,
     summary: summarizeSession(payload),
   };
-  const isLiveCode = sql`code = ${code} and revoked_at is null and expires_at > now()`;
-  const { rows } = await sql<Receipt>`
+  const isUsable = sql`code = ${code} and revoked_at is null and expires_at > now() and ${isAllowed}`;
+  const query = sql`
     with claimed_code as (
       update pairing_codes set session_id = ${sessionId}
-      where ${isLiveCode} and not is_reusable and (session_id is null or session_id = ${sessionId})
+      where ${isUsable} and not is_reusable and (session_id is null or session_id = ${sessionId})
       returning shop_id, code, ticket
     ), usable_code as (
-      select shop_id, code, ticket from pairing_codes where ${isLiveCode} and is_reusable
+      select shop_id, code, ticket from pairing_codes where ${isUsable} and is_reusable
       union all select * from claimed_code
     )
     insert into submissions (shop_id, code, ticket, payload_hash, payload, overview)
@@ -42,32 +53,25 @@ async function insertSubmission(database: Database, code: string, payload: Paylo
     -- The update changes nothing, and makes a repeated payload return its stored row.
     on conflict (payload_hash, shop_id) do update set ticket = submissions.ticket
     returning id as "submissionId", (select name from shops where shops.id = shop_id) as "shopName"
-  `.execute(database);
+  `.compile(database);
+  // PostgreSQL keeps the plan of a named statement.
+  const { rows } = await pool.query<Receipt>({
+    name: 'store_submission',
+    text: query.sql,
+    values: [...query.parameters],
+  });
   return rows[0];
 }
 
-function findReceipt(database: Database, code: string, hash: Buffer) {
+/** Finds a stored request, even if its code has expired or been revoked since. */
+export function findReceipt(database: Database, code: string, payload: Payload) {
   return database
     .selectFrom('submissions')
     .innerJoin('shops', 'shops.id', 'shop_id')
     .select(['submissions.id as submissionId', 'shops.name as shopName'])
-    .where('payload_hash', '=', hash)
+    .where('payload_hash', '=', hashPayload(payload))
     .where('code', '=', code)
     .executeTakeFirst();
-}
-
-/**
- * Resolves to undefined when the code cannot be used. The retry of a stored request succeeds even
- * if its code has expired or been revoked since.
- */
-export async function storeSubmission(
-  database: Database,
-  code: string,
-  payload: Payload
-): Promise<Receipt | undefined> {
-  const hash = createHash('sha256').update(stringifySorted(payload)).digest();
-  const receipt = await insertSubmission(database, code, payload, hash);
-  return receipt ?? findReceipt(database, code, hash);
 }
 
 export async function listSubmissions(database: Database, shopId: string, cursor: string) {
