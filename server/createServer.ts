@@ -51,6 +51,8 @@ export async function serveUntilSignal(server: FastifyInstance, config: ServerCo
       { signal, stack: err?.stack },
       'shutting down'
     );
+    // A connection that is busy now would otherwise stay open after its reply. 0 means no timeout.
+    server.server.keepAliveTimeout = 1;
     await server.close();
   });
   return server.listen({ host: config.HOST, port: config.PORT });

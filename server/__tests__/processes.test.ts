@@ -1,4 +1,7 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { createShopGateway } from '@/services/shop/createShopGateway';
@@ -91,8 +94,20 @@ it('logs JSON lines without codes or notes', async () => {
   expect(logLines.join()).not.toMatch(new RegExp(`${code}|Private remark`));
 });
 
-it('exits with 0 on SIGTERM', async () => {
-  expect(await (await startServer()).stopProcess()).toBe(0);
+it('finishes an open keep-alive request after SIGTERM and exits with 0', async () => {
+  const { origin, logLines, stopProcess } = await startServer();
+  const openRequest = request(`${origin}/codes/validate`, {
+    method: 'POST',
+    agent: new Agent({ keepAlive: true }),
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(openRequest, 'continue');
+
+  const exitCode = stopProcess();
+  while (!logLines.join().includes('shutting down')) await setTimeout(10);
+  const [response] = await once(openRequest.end('{"code":"ZZZZZZZZ"}'), 'response');
+
+  expect([response.statusCode, await exitCode]).toEqual([200, 0]);
 });
 
 it('creates a shop whose printed password signs in', async () => {
