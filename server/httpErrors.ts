@@ -4,8 +4,8 @@ import { ZodError } from 'zod';
 
 import { isDatabaseReachable, type Database } from './database/connection';
 
-/** PostgreSQL's error classes for connection failure, lack of resources and shutdown. */
-const OUTAGE_ERROR_CODE = /^(08|53|57)/;
+/** Socket errors, and PostgreSQL's classes for connection failure, lack of resources and shutdown. */
+const OUTAGE_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57)/;
 
 export class HttpError extends Error {
   constructor(

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { Pool } from 'pg';
 
@@ -14,11 +16,23 @@ export interface DatabaseConnection {
 /** Short enough to answer 503 within the app's own 15 s timeout. */
 const TIMEOUT_MS = 5000;
 
+/**
+ * The socket closes after `TIMEOUT_MS` of silence, so that the pool replaces it. pg's
+ * `query_timeout` would return the dead connection to the pool.
+ */
+function createSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(TIMEOUT_MS, () => {
+    const error = new Error(`PostgreSQL sent nothing for ${TIMEOUT_MS} ms`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
+}
+
 export function connectDatabase(connectionString: string): DatabaseConnection {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    stream: createSocket,
   });
   // A lost connection fails its query and is replaced. Its unheard `error` event would end the process.
   const ignoreError = () => undefined;
