@@ -8,9 +8,12 @@ import { HttpError } from './httpErrors';
 
 const WINDOW_SEC = 600;
 
+/** Some proxies forward a client as `192.0.2.1:5000` or `[2001:db8::1]:5000`. */
+const ADDRESS_WITH_PORT = /^(?:([\d.]+)|\[(.+)]):\d+$/;
+
 /** An IPv6 client can use any address of its /64 network, so the network is the client. */
 function getClientKey({ ip }: FastifyRequest): string {
-  const address = ipaddr.process(ip);
+  const address = ipaddr.process(ip.replace(ADDRESS_WITH_PORT, '$1$2'));
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 

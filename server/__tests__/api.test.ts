@@ -178,6 +178,17 @@ describe('rate limit', () => {
     expect((await validateCode(pairingCode.code)).statusCode).toBe(429);
   });
 
+  it.each(['127.0.1.1', '[2001:db8::1]'])(
+    'ignores the port that a proxy adds to %s',
+    async host => {
+      await guessCodes(index => forwardFrom(`${host}:${50_000 + index}`));
+
+      expect((await validateCode(pairingCode.code, forwardFrom(`${host}:60000`))).statusCode).toBe(
+        429
+      );
+    }
+  );
+
   it('counts an IPv6 /64 network as one client', async () => {
     await guessCodes(index => forwardFrom(`2001:db8::${index}`));
 
