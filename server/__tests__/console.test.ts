@@ -34,11 +34,11 @@ describe('signing in', () => {
     expect(response.headers.location).toBe('/sign-in');
   });
 
-  it('accepts a login in any letter case with spaces around it', async () => {
+  it('accepts a login in any letter case with white space around it', async () => {
     const { login, password } = context.shop.credentials;
 
     const otherClient = await signInAs({
-      credentials: { login: ` ${login.toUpperCase()} `, password },
+      credentials: { login: ` ${login.toUpperCase()}\t`, password },
     });
 
     expect((await otherClient.getPage('/')).statusCode).toBe(200);

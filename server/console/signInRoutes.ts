@@ -13,8 +13,9 @@ const SESSION_COOKIE = 'probewise_session';
 const credentialsSchema = z.object({
   login: z
     .string()
+    .trim()
     .max(200)
-    .regex(/^\P{Cc}*$/u),
+    .regex(/^\P{Cc}*$/u, 'Remove the invisible control characters.'),
   password: z.string().max(200),
 });
 
