@@ -50,12 +50,10 @@ export function createAndroidTransport(listDevices: () => Promise<UsbDevice[]>):
   return {
     name: 'Android (USB)',
     listPorts: async () => {
-      const ports = (await listDevices())
-        .filter(canBePhone)
-        .map(device => ({
-          name: getPortName(device),
-          openConnection: () => openConnection(device),
-        }));
+      const ports = (await listDevices()).filter(canBePhone).map(device => ({
+        name: getPortName(device),
+        openConnection: () => openConnection(device),
+      }));
       ignoredNames = new Set(ports.map(({ name }) => name).filter(name => ignoredNames.has(name)));
       return ports.filter(({ name }) => !ignoredNames.has(name));
     },

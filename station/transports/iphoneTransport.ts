@@ -9,10 +9,16 @@ import type { PhoneConnection, Transport } from './transport';
 
 const REPLY_TIMEOUT_MS = 5000;
 
-/** The library leaves a reset of its monitoring socket unhandled, which would end the process. */
 class DeviceMonitor extends UsbmuxClient {
+  /** The library misses a close within 10 ms of connecting, and would never reconnect. */
+  isClosed = false;
+
   override async listenToMessages(socket: Socket): Promise<void> {
     socket.setMaxListeners(0);
+    socket.on('close', () => (this.isClosed = true));
+    // Without a permanent listener, the library rereads a partial message in a busy loop.
+    socket.on('readable', () => undefined);
+    // The library leaves a reset unhandled, which would end the process.
     await super.listenToMessages(socket).catch(() => socket.destroy());
   }
 }
@@ -54,6 +60,7 @@ export function createIphoneTransport(address: NetConnectOpts | undefined): Tran
   return {
     name: 'iPhone (usbmuxd)',
     listPorts: async () => {
+      if (monitor.isClosed) monitor = new DeviceMonitor(address);
       try {
         const devices = await Promise.race([monitor.getDevices(), rejectAfterTimeout()]);
         return Object.entries(devices)

@@ -5,6 +5,7 @@ import type { PhoneConnection } from './transport';
 const GOOGLE_VENDOR_ID = 0x18d1;
 const ACCESSORY_PRODUCT_IDS = [0x2d00, 0x2d01, 0x2d04, 0x2d05];
 
+const PROTOCOL_VERSIONS = [1, 2];
 const GET_PROTOCOL_REQUEST = 51;
 const SEND_STRING_REQUEST = 52;
 const START_REQUEST = 53;
@@ -37,7 +38,8 @@ export async function startAccessoryMode(device: UsbDevice): Promise<boolean> {
     const reply = await device
       .controlTransferIn(createSetup(GET_PROTOCOL_REQUEST), 2)
       .catch(() => null);
-    if (reply?.data?.byteLength !== 2 || reply.data.getUint16(0, true) === 0) return false;
+    const version = reply?.data?.byteLength === 2 ? reply.data.getUint16(0, true) : 0;
+    if (!PROTOCOL_VERSIONS.includes(version)) return false;
 
     for (const [index, text] of IDENTITY_STRINGS.entries()) {
       await device.controlTransferOut(

@@ -5,7 +5,7 @@ import { createAndroidTransport } from '../../station/transports/androidTranspor
 import { createIphoneTransport } from '../../station/transports/iphoneTransport';
 import { createTestPayload } from '../support/records';
 import { createMockUsbBus } from '../support/station/mockUsbBus';
-import { startMockUsbmuxd } from '../support/station/mockUsbmuxd';
+import { encodeUsbmuxMessage, startMockUsbmuxd } from '../support/station/mockUsbmuxd';
 import { createPhoneApp } from '../support/station/phoneApp';
 import { createStationFixture } from '../support/station/stationFixture';
 
@@ -18,6 +18,7 @@ beforeEach(async () => {
   station.addTransport(createAndroidTransport(() => usbBus.listDevices()));
 });
 afterEach(async () => {
+  usbBus.detachDevices();
   await station.stopStation();
   await usbmuxd.stopServer();
 });
@@ -107,6 +108,20 @@ it('leaves keyboards, disks and hubs alone', async () => {
   expect(devices.flatMap(device => device.open.mock.calls)).toEqual([]);
 });
 
+it('writes nothing to a vendor-specific device whose reply is no accessory version', async () => {
+  const { controlTransferOut } = usbBus.attachDevice(0xff, {
+    controlTransferIn: async () => ({
+      status: 'ok',
+      data: new DataView(Uint8Array.of(0xff, 0xff).buffer),
+    }),
+    controlTransferOut: jest.fn(),
+  });
+
+  await sendWhenConnected(usbBus.attachPhone(createPhoneApp()).app);
+
+  expect(controlTransferOut).not.toHaveBeenCalled();
+});
+
 it('ignores an iPhone that is reachable only over the network', async () => {
   const networkPhone = usbmuxd.attachPhone(createPhoneApp(), 'Network');
 
@@ -127,6 +142,27 @@ it('recovers when usbmuxd resets its connection', async () => {
   await waitUntil(() => station.statusLines.includes('iPhone (usbmuxd): ready'));
 
   usbmuxd.sockets.forEach(socket => socket.resetAndDestroy());
+
+  expect(await sendWhenConnected(usbmuxd.attachPhone(createPhoneApp()).app)).toBe('sent');
+});
+
+it('recovers when usbmuxd exits right after it accepts the station', async () => {
+  await waitUntil(() => station.statusLines.includes('iPhone (usbmuxd): ready'));
+  usbmuxd.onListen.mockImplementationOnce(socket => socket.end());
+
+  usbmuxd.sockets.forEach(socket => socket.destroy());
+
+  expect(await sendWhenConnected(usbmuxd.attachPhone(createPhoneApp()).app)).toBe('sent');
+});
+
+it('keeps serving when an event from usbmuxd arrives in two parts', async () => {
+  await waitUntil(() => station.statusLines.includes('iPhone (usbmuxd): ready'));
+  const [socket] = usbmuxd.sockets;
+  const message = encodeUsbmuxMessage({ MessageType: 'Detached', DeviceID: 7 });
+
+  socket.write(message.subarray(0, 30));
+  await setTimeout(50);
+  socket.write(message.subarray(30));
 
   expect(await sendWhenConnected(usbmuxd.attachPhone(createPhoneApp()).app)).toBe('sent');
 });

@@ -10,6 +10,7 @@ const ENDPOINTS = [
 
 export function createMockUsbBus() {
   const devices = new Set();
+  const detachController = new AbortController();
   let lastAddress = 0;
 
   function attachDevice(interfaceClass, members = {}) {
@@ -48,7 +49,8 @@ export function createMockUsbBus() {
       },
       transferIn: async (endpointNumber, length) => {
         assert(isClaimed && endpointNumber === 1 && length % PACKET_SIZE === 0);
-        while (toStation.readableLength === 0) await once(toStation, 'readable');
+        const { signal } = detachController;
+        while (toStation.readableLength === 0) await once(toStation, 'readable', { signal });
         const packet = toStation.read(Math.min(length, toStation.readableLength));
         return { status: 'ok', data: new DataView(Uint8Array.from(packet).buffer) };
       },
@@ -84,5 +86,11 @@ export function createMockUsbBus() {
     return phone;
   }
 
-  return { attachDevice, attachPhone, listDevices: async () => [...devices] };
+  /** Fails the pending reads, as pulling the cables does. */
+  function detachDevices() {
+    devices.clear();
+    detachController.abort();
+  }
+
+  return { attachDevice, attachPhone, detachDevices, listDevices: async () => [...devices] };
 }

@@ -13,11 +13,15 @@ function formatPlistValue(value) {
   return `<dict>${entries.join('')}</dict>`;
 }
 
-function writeMessage(socket, message) {
+export function encodeUsbmuxMessage(message) {
   const body = Buffer.from(`<plist version="1.0">${formatPlistValue(message)}</plist>`);
   const header = Buffer.alloc(16);
   [16 + body.length, 1, 8, 1].forEach((field, index) => header.writeUInt32LE(field, 4 * index));
-  socket.write(Buffer.concat([header, body]));
+  return Buffer.concat([header, body]);
+}
+
+function writeMessage(socket, message) {
+  socket.write(encodeUsbmuxMessage(message));
 }
 
 function readInteger(request, key) {
@@ -28,6 +32,7 @@ export async function startMockUsbmuxd() {
   const phones = [];
   const sockets = new Set();
   const monitors = [];
+  const onListen = jest.fn();
 
   const announcePhone = (socket, DeviceID) =>
     writeMessage(socket, {
@@ -39,6 +44,7 @@ export async function startMockUsbmuxd() {
   function handleRequest(socket, request) {
     if (request.includes('Listen')) {
       writeMessage(socket, { MessageType: 'Result', Number: 0 });
+      onListen(socket);
       monitors.push(socket);
       phones.forEach((_, deviceId) => announcePhone(socket, deviceId));
       return;
@@ -60,6 +66,7 @@ export async function startMockUsbmuxd() {
   return {
     address: { host: '127.0.0.1', port: server.address().port },
     sockets,
+    onListen,
     /** `app` is null while the app is closed. */
     attachPhone: (app, connectionType = 'USB') => {
       phones.push({ app, connectionType, connectCount: 0 });
