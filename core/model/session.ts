@@ -43,7 +43,13 @@ export const sessionSchema = z.object({
 
 /** Summary figures only. The bounds leave no room for a recording or a frame. */
 const measuredSchema = z
-  .record(z.string().max(40), z.union([z.number(), z.boolean(), z.string().max(600)]))
+  .record(
+    z.string().max(40),
+    z.union(
+      [z.number(), z.boolean(), z.string().max(600)],
+      'Invalid input: expected a number, a boolean or a string'
+    )
+  )
   .refine(measured => Object.keys(measured).length <= 24, {
     error: 'Too many fields: expected at most 24',
   });

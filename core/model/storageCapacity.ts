@@ -10,5 +10,5 @@ export function convertToGb(byteCount: number): number {
  * size or the binary size (137.4 GB), and flash memory is sold in powers of two.
  */
 export function estimateAdvertisedGb(totalBytes: number): number {
-  return 2 ** Math.ceil(Math.log2(totalBytes / BYTES_PER_GIB));
+  return Math.ceil(2 ** Math.ceil(Math.log2(totalBytes / BYTES_PER_GIB)));
 }

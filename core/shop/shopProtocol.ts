@@ -30,12 +30,14 @@ export const sendSessionReplySchema = z.discriminatedUnion('status', [
 export type ValidateCodeReply = z.infer<typeof validateCodeReplySchema>;
 export type SendSessionReply = z.infer<typeof sendSessionReplySchema>;
 
+/** An issue can quote a key of the input, which has no length limit of its own. */
+const MAX_ISSUE_LENGTH = 200;
+
 /** Names the first invalid fields, such as `payload.session.grade: …`. */
 export function describeValidationError({ issues }: z.ZodError): string {
   return issues
     .slice(0, 3)
-    .map(({ path, message }) =>
-      path.length === 0 ? message : `${path.join('.').slice(0, 100)}: ${message}`
-    )
+    .map(({ path, message }) => (path.length === 0 ? message : `${path.join('.')}: ${message}`))
+    .map(text => text.slice(0, MAX_ISSUE_LENGTH))
     .join('; ');
 }

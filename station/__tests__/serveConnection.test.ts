@@ -61,6 +61,15 @@ it.each([
   }
 );
 
+it('shortens an error that quotes a long key', async () => {
+  const payload = createTestPayload();
+  payload.deviceProfile.capabilities['x'.repeat(200_000)] = true;
+
+  await deliverChunks([encodeSession(payload)]);
+
+  expect(station.statusLines[0].length).toBeLessThan(400);
+});
+
 it('leaves no partial file when the disk fills during the second write', async () => {
   const { writeFile } = fs;
   jest

@@ -31,3 +31,10 @@ it.each([
 
   expect(listIssuePaths(payload)).toEqual([expectedPath]);
 });
+
+it('says which types a measured value can have', () => {
+  const payload = createTestPayload();
+  Object.assign(payload.results[0], { measured: { samples: [1, 2] } });
+
+  expect(() => payloadSchema.parse(payload)).toThrow('expected a number, a boolean or a string');
+});
