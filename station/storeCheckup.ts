@@ -6,10 +6,10 @@ import path from 'node:path';
 import {
   formatSessionId,
   renderReportDocument,
+  serializePayload,
   type Payload,
   type ResultTranslator,
 } from '@probewise/core';
-import { stringify as stringifySorted } from 'safe-stable-stringify';
 
 /** Makes the renames durable. Windows cannot sync a directory, and NTFS journals them instead. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -44,7 +44,7 @@ export async function storeCheckup(
   outputDirectory: string,
   payload: Payload
 ): Promise<string> {
-  const hash = createHash('sha256').update(stringifySorted(payload)).digest('hex').slice(0, 16);
+  const hash = createHash('sha256').update(serializePayload(payload)).digest('hex').slice(0, 16);
   const basePath = path.join(outputDirectory, `${formatSessionId(payload.session.id)}-${hash}`);
   const contentsByPath = {
     [`${basePath}.html`]: renderReportDocument(t, payload),

@@ -94,3 +94,24 @@ export function createPayload(record: SessionRecord): Payload {
   const { session, results, cosmeticNotes, deviceProfile } = record;
   return { schemaVersion: 1, session, results, cosmeticNotes, deviceProfile };
 }
+
+function sortKeys<Value>(record: Record<string, Value>): Record<string, Value> {
+  return Object.fromEntries(
+    Object.entries(record).sort(([left], [right]) => (left < right ? -1 : 1))
+  );
+}
+
+/**
+ * JSON that does not depend on the sender's key order. `payload` must come from `payloadSchema`,
+ * which orders every key except those of `measured` and `capabilities`.
+ */
+export function serializePayload(payload: Payload): string {
+  const { results, deviceProfile } = payload;
+  return JSON.stringify({
+    ...payload,
+    results: results.map(result =>
+      result.measured == null ? result : { ...result, measured: sortKeys(result.measured) }
+    ),
+    deviceProfile: { ...deviceProfile, capabilities: sortKeys(deviceProfile.capabilities) },
+  });
+}

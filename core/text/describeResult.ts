@@ -1,7 +1,7 @@
 import type { Measured, TestResult } from '../model/session';
 
 import type { ReasonTexts } from './areaTexts';
-import type { Reason } from './resultTexts';
+import { RESULT_TEXTS, type Reason } from './resultTexts';
 import { translateOptional, type ResultTranslator } from './translate';
 
 type ResultContent = Pick<TestResult, 'testKey' | 'outcome' | 'method' | 'measured' | 'reason'>;
@@ -69,9 +69,12 @@ function formatMeasurement(t: ResultTranslator, field: string, value: Measured[s
   return typeof value === 'boolean' ? t(value ? 'booleans.true' : 'booleans.false') : String(value);
 }
 
+/** The rows have the order of the texts, because the key order of `measured` is not preserved. */
 export function listMeasurements(t: ResultTranslator, result: TestResult): MeasurementRow[] {
   const measured = result.measured ?? {};
-  return Object.entries(measured).flatMap(([field, value]) => {
+  return Object.keys(RESULT_TEXTS.measurements).flatMap(field => {
+    const value = measured[field];
+    if (value === undefined) return [];
     const label = translateOptional(t, `measurements.${field}.label`);
     if (label === null) return [];
     const limit = translateOptional(t, `measurements.${field}.limit`, measured);

@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import { summarizeSession, type Payload, type SessionSummary } from '@probewise/core';
+import {
+  serializePayload,
+  summarizeSession,
+  type Payload,
+  type SessionSummary,
+} from '@probewise/core';
 import { sql, type Expression } from 'kysely';
-import { stringify as stringifySorted } from 'safe-stable-stringify';
 
 import type { Database, DatabaseConnection } from './connection';
 import { createPage, PAGE_SIZE } from './paging';
@@ -17,8 +21,8 @@ interface Overview {
   summary: SessionSummary;
 }
 
-function hashPayload(payload: Payload): Buffer {
-  return createHash('sha256').update(stringifySorted(payload)).digest();
+function hashPayload(payloadJson: string): Buffer {
+  return createHash('sha256').update(payloadJson).digest();
 }
 
 /**
@@ -32,7 +36,8 @@ export async function storeSubmission(
   payload: Payload,
   isAllowed: Expression<boolean>
 ): Promise<Receipt | undefined> {
-  const hash = hashPayload(payload);
+  const payloadJson = serializePayload(payload);
+  const hash = hashPayload(payloadJson);
   const sessionId = payload.session.id;
   const overview: Overview = {
     model: payload.deviceProfile.model,
@@ -49,7 +54,7 @@ export async function storeSubmission(
       union all select * from claimed_code
     )
     insert into submissions (shop_id, code, ticket, payload_hash, payload, overview)
-    select *, ${hash}, ${JSON.stringify(payload)}, ${JSON.stringify(overview)} from usable_code
+    select *, ${hash}, ${payloadJson}, ${JSON.stringify(overview)} from usable_code
     -- The update changes nothing, and makes a repeated payload return its stored row.
     on conflict (payload_hash, shop_id) do update set ticket = submissions.ticket
     returning id as "submissionId", (select name from shops where shops.id = shop_id) as "shopName"
@@ -69,7 +74,7 @@ export function findReceipt(database: Database, code: string, payload: Payload) 
     .selectFrom('submissions')
     .innerJoin('shops', 'shops.id', 'shop_id')
     .select(['submissions.id as submissionId', 'shops.name as shopName'])
-    .where('payload_hash', '=', hashPayload(payload))
+    .where('payload_hash', '=', hashPayload(serializePayload(payload)))
     .where('code', '=', code)
     .executeTakeFirst();
 }

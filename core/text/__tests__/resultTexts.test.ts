@@ -40,3 +40,9 @@ it('lists a measurement with its limit and omits fields without a label', () => 
     { label: 'Most fingers at once', value: '3', limit: 'At least 5' },
   ]);
 });
+
+it('lists measurements in the same order whatever the order of their keys', () => {
+  expect(listMeasurements(t, { measured: { freeGb: 20, usableGb: 110 } })).toEqual(
+    listMeasurements(t, { measured: { usableGb: 110, freeGb: 20 } })
+  );
+});
