@@ -19,6 +19,8 @@ interface ScreenProps {
   contentKey?: string;
   /** Keeps the end of the content in view when the keyboard makes the screen shorter. */
   isEndPinned?: boolean;
+  /** Like `isEndPinned`, for the content that starts at this vertical offset. */
+  pinnedOffset?: number;
   /** Hides the screen from screen readers. TalkBack ignores `aria-modal` on a view that covers it. */
   isCovered?: boolean;
   children?: ReactNode;
@@ -31,6 +33,7 @@ export function Screen({
   isScrollable = true,
   contentKey,
   isEndPinned = false,
+  pinnedOffset,
   isCovered = false,
   children,
 }: ScreenProps) {
@@ -40,6 +43,7 @@ export function Screen({
   useEffect(() => contentRef.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
   const handleResize = () => {
     if (isEndPinned) contentRef.current?.scrollToEnd();
+    else if (pinnedOffset !== undefined) contentRef.current?.scrollTo({ y: pinnedOffset });
   };
   const safeAreaPadding = {
     paddingTop: insets.top + spacing.sm,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -7,12 +7,13 @@ import { AppText } from './AppText';
 
 interface SectionProps {
   title: string;
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
-export function Section({ title, children }: SectionProps) {
+export function Section({ title, onLayout, children }: SectionProps) {
   return (
-    <View style={styles.section}>
+    <View style={styles.section} onLayout={onLayout}>
       <AppText variant="overline" color="textSecondary" role="heading">
         {title}
       </AppText>

@@ -22,44 +22,35 @@ const MAST_TOP = { x: 68, y: -30 };
 const MAST_PATH = 'M46 72L68-22L90 72M60 14h16l-23 28h30L46 72';
 const MAST_WAVES_PATH = 'M56-41q-8 11 0 22M47-49q-14 19 0 38M80-41q8 11 0 22M89-49q14 19 0 38';
 
-export function CallView({ state, progress, sendInput }: CallProps) {
+export function CallView({ state, progress }: CallProps) {
   const { t } = useTranslation();
   const isMeasuring = state.phase.kind === 'measuring';
   const isPlaced = progress?.stage === 'question';
   const signalColor = isPlaced ? colors.accent : colors.borderStrong;
   return (
-    <>
-      {/* The field comes first, so that it stays above the keyboard. */}
-      {isMeasuring && progress?.stage === 'dial' && (
-        <PhoneNumberField
-          {...progress}
-          onChange={phoneNumber => sendInput({ type: 'edit', phoneNumber })}
+    <DrawingStage label={t('connectivity.call.drawing')}>
+      <DrawingLayer>
+        <G transform="translate(-64 0) scale(0.76)">
+          <DeviceOutline />
+          <Circle r={26} fill={colors.accent} />
+          <Path d={HANDSET_PATH} fill={colors.onAccent} />
+        </G>
+        <Path
+          d="M-19-12q22-20 48-19"
+          stroke={signalColor}
+          strokeWidth={3}
+          strokeDasharray={[0.1, 8]}
         />
-      )}
-      <DrawingStage label={t('connectivity.call.drawing')}>
-        <DrawingLayer>
-          <G transform="translate(-64 0) scale(0.76)">
-            <DeviceOutline />
-            <Circle r={26} fill={colors.accent} />
-            <Path d={HANDSET_PATH} fill={colors.onAccent} />
-          </G>
-          <Path
-            d="M-19-12q22-20 48-19"
-            stroke={signalColor}
-            strokeWidth={3}
-            strokeDasharray={[0.1, 8]}
-          />
-          <Path d={MAST_PATH} stroke={colors.textSecondary} />
-          <Path d={MAST_WAVES_PATH} stroke={signalColor} />
-          <Circle cx={MAST_TOP.x} cy={MAST_TOP.y} r={5} fill={signalColor} />
-        </DrawingLayer>
-        {isMeasuring && isPlaced && <PulseRing {...MAST_TOP} radius={46} color="accent" />}
-      </DrawingStage>
-    </>
+        <Path d={MAST_PATH} stroke={colors.textSecondary} />
+        <Path d={MAST_WAVES_PATH} stroke={signalColor} />
+        <Circle cx={MAST_TOP.x} cy={MAST_TOP.y} r={5} fill={signalColor} />
+      </DrawingLayer>
+      {isMeasuring && isPlaced && <PulseRing {...MAST_TOP} radius={46} color="accent" />}
+    </DrawingStage>
   );
 }
 
-export function CallActions({ progress, sendTap }: CallProps) {
+export function CallActions({ progress, sendInput, sendTap }: CallProps) {
   const { t } = useTranslation();
   if (progress === null) return null;
   const noSimButton = (
@@ -72,6 +63,11 @@ export function CallActions({ progress, sendTap }: CallProps) {
   if (progress.stage === 'dial') {
     return (
       <>
+        {/* The footer stays above the keyboard, so the field is here and not in the view. */}
+        <PhoneNumberField
+          {...progress}
+          onChange={phoneNumber => sendInput({ type: 'edit', phoneNumber })}
+        />
         <Button
           icon="call"
           label={t('connectivity.call.dial')}

@@ -1,5 +1,4 @@
 import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@probewise/core';
-import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, maxFontScales, radii, spacing } from '@/theme';
@@ -9,12 +8,13 @@ import { AppText } from '../common/AppText';
 interface CodeInputProps {
   label: string;
   code: string;
+  isFocused: boolean;
   onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 /** One box per character, under a single invisible field that takes typing and pasting. */
-export function CodeInput({ label, code, onChangeText }: CodeInputProps) {
-  const [isFocused, setIsFocused] = useState(false);
+export function CodeInput({ label, code, isFocused, onChangeText, onFocusChange }: CodeInputProps) {
   const characters = Array.from(code);
   const cursorIndex = Math.min(characters.length, PAIRING_CODE_LENGTH - 1);
   return (
@@ -54,8 +54,8 @@ export function CodeInput({ label, code, onChangeText }: CodeInputProps) {
         returnKeyType="done"
         style={[StyleSheet.absoluteFill, styles.input]}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
       />
     </View>
   );

@@ -40,6 +40,8 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   const [code, setCode] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<PairingCodeProblem | null>(null);
+  const [isTyping, setIsTyping] = useState(false);
+  const [fieldOffset, setFieldOffset] = useState(0);
 
   const handleCodeChange = (text: string) => {
     const newCode = cleanPairingCode(text);
@@ -52,6 +54,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
     setProblem(finalProblem);
     if (finalProblem !== null) return;
     Keyboard.dismiss();
+    setIsTyping(false);
     setSubmittedCode(code);
     await dispatch(queueTransfer(agreedRecord, code));
   });
@@ -71,6 +74,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
     <Screen
       header={<ScreenHeader title={t('shop.title')} />}
       footer={hasServer ? mainButton : null}
+      pinnedOffset={isTyping ? fieldOffset : undefined}
       contentKey={transfers[0]?.id}
     >
       <StationBanner record={record} />
@@ -78,8 +82,17 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
         <TransferCard key={transfer.id} transfer={transfer} />
       ))}
       {hasServer && !isHandedOver && (
-        <Section title={t('shop.codeLabel')}>
-          <CodeInput label={t('shop.codeLabel')} code={code} onChangeText={handleCodeChange} />
+        <Section
+          title={t('shop.codeLabel')}
+          onLayout={({ nativeEvent }) => setFieldOffset(nativeEvent.layout.y)}
+        >
+          <CodeInput
+            label={t('shop.codeLabel')}
+            code={code}
+            isFocused={isTyping}
+            onChangeText={handleCodeChange}
+            onFocusChange={setIsTyping}
+          />
           {problem === null ? (
             <AppText variant="caption" color="textSecondary">
               {t('shop.codeHint')}
