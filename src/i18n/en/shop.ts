@@ -45,7 +45,7 @@ export const shop = {
     queued: 'Queued',
     sending: 'Sending',
     sent: 'Sent to {{shopName}}',
-    failed: 'Failed',
+    failed: 'Failed to send',
     invalidCode: 'Code not recognised',
     waitingForNetwork: 'It will be sent once you’re online with Probewise open.',
     waitingToRetry:
