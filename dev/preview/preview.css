@@ -53,6 +53,7 @@ body {
     border-radius: 16px;
     background: #14172b;
     color: #c9cde0;
+    color-scheme: dark;
     font:
       14px/20px DMSans_400Regular,
       sans-serif;
@@ -94,6 +95,7 @@ body {
   background: #0b0d1a;
   color: #fff;
   font: inherit;
+  text-overflow: ellipsis;
 }
 
 #simulator input {
