@@ -29,7 +29,7 @@ test.each(['Depth sensor', 'Face-mapping camera'])(
   async testName => {
     const { page, consoleErrors } = await startTest('iphone-pro', testName);
     expect(await countDots(page)).toBeGreaterThan(500);
-    await page.getByText('All tests').waitFor();
+    await page.getByRole('heading', { name: 'Results' }).waitFor();
     expect(
       await page
         .getByLabel(/Grade A/)
@@ -45,7 +45,7 @@ test('the covered LiDAR of iphone-damaged shows an empty view at its prompt and 
   await page.getByText('Do dots fill most of the picture?').waitFor();
   expect(await countDots(page)).toBeLessThan(50);
   await pressButton(page, 'No');
-  await page.getByText('All tests').waitFor();
+  await page.getByRole('heading', { name: 'Results' }).waitFor();
   expect(await page.getByText('Measured little or nothing').first().isVisible()).toBe(true);
 });
 
