@@ -63,6 +63,10 @@ export const audioTexts = {
       summary: 'Sound is going to an accessory',
       advice: 'Unplug headphones, and disconnect Bluetooth earbuds, speakers or car audio.',
     },
+    mono_audio: {
+      summary: 'Mono audio is on',
+      advice: 'It can hide a dead speaker. Turn it off under Accessibility in Settings.',
+    },
     audio_muted: {
       summary: 'The volume stayed off',
       advice: 'Turn off Do Not Disturb, try again and press volume up while the test runs.',

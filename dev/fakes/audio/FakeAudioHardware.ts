@@ -32,12 +32,16 @@ const MICROPHONE_GAINS: Record<MicrophoneKey, number> = {
   microphone_extra: 0.6,
 };
 
+export const QUIET_ROOM_RMS = 0.004;
+
 /** The speakers and microphones of a simulated phone, and the room around them. */
 export class FakeAudioHardware {
-  roomNoiseRms = 0.004;
+  roomNoiseRms = QUIET_ROOM_RMS;
   callVolume = 0.4;
   /** A stereo channel that is silent on the loudspeaker and in headphones. */
   deadChannel: ToneChannel | null = null;
+  /** Every speaker plays both channels, so a working one stands in for a dead one. */
+  isMonoAudio = false;
   /** Noise suppression that removes a steady tone but keeps speech. */
   isToneSuppressed = false;
   /** A call or another app holds the audio hardware. */
@@ -74,6 +78,7 @@ export class FakeAudioHardware {
         }))
       ),
     hasEarpiece: () => Promise.resolve(this.phone.components.has('earpiece')),
+    isMonoAudioEnabled: () => Promise.resolve(this.isMonoAudio),
     listAccessories: () => Promise.resolve(this.accessories),
     subscribeToAccessories: this.accessoryChanges.subscribe,
     recordAudio: request => this.recordAudio(request),
@@ -110,7 +115,7 @@ export class FakeAudioHardware {
   }
 
   private getOutputRms(output: AudioRoute['output'], channel: ToneChannel): number {
-    if (output === null || channel === this.deadChannel) return 0;
+    if (output === null || (channel === this.deadChannel && !this.isMonoAudio)) return 0;
     const component = output === 'external' ? 'headphones' : output;
     if (this.phone.brokenComponents.has(component)) return 0;
     return TONE_RMS[output] * this.getVolume(output);

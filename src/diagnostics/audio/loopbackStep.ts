@@ -3,6 +3,7 @@ import type { TestKey } from '@probewise/core';
 import type { Services } from '@/services/services';
 import { observeUntil } from '@/utils/async';
 
+import { blockOnSetting } from '../common/blockOnSetting';
 import type { Step, StepContext } from '../runner/step';
 import type { BlockedVerdict, Verdict, Verdicts } from '../runner/verdict';
 
@@ -104,6 +105,37 @@ function judgeTest(run: LoopbackRun, testKey: TestKey, isPlaybackInaudible: bool
   return { ...verdict, runDemonstration: signal => demonstrateParts(run, parts, signal) };
 }
 
+async function measureLoopback(
+  context: StepContext<LoopbackProgress, LoopbackInput>
+): Promise<Verdicts> {
+  const { services, testKeys } = context;
+  let progress: LoopbackProgress = {
+    activity: { kind: 'idle' },
+    analysis: undefined,
+    verdicts: {},
+  };
+  const updateProgress: UpdateProgress = changes => {
+    progress = { ...progress, ...changes };
+    context.reportProgress(progress);
+  };
+  const microphones = await listMicrophones(services);
+  const run: LoopbackRun = { ...context, microphones, trials: [], updateProgress };
+
+  try {
+    const problem = (await hasAccessory(services.audioLoopback))
+      ? 'audio_accessory_connected'
+      : await runAtTestVolume(services, () => runTrials(run));
+    if (problem !== null) {
+      const verdict = await createBlockedVerdict(services, problem);
+      return { ...Object.fromEntries(testKeys.map(key => [key, verdict])), ...listPasses(run) };
+    }
+    const isSilent = await areSpeakersSilent(run);
+    return Object.fromEntries(testKeys.map(key => [key, judgeTest(run, key, isSilent)]));
+  } finally {
+    updateProgress({ activity: { kind: 'idle' } });
+  }
+}
+
 /** Plays the tone on one speaker while one microphone records, so each recording can prove both. */
 export const loopbackStep: Step<LoopbackProgress, LoopbackInput> = {
   id: 'audioLoopback',
@@ -111,30 +143,20 @@ export const loopbackStep: Step<LoopbackProgress, LoopbackInput> = {
   permissions: Object.fromEntries(TEST_KEYS.map(testKey => [testKey, 'microphone'])),
   async runProcedure(context) {
     const { services, testKeys } = context;
-    let progress: LoopbackProgress = {
-      activity: { kind: 'idle' },
-      analysis: undefined,
-      verdicts: {},
-    };
-    const updateProgress: UpdateProgress = changes => {
-      progress = { ...progress, ...changes };
-      context.reportProgress(progress);
-    };
-    const microphones = await listMicrophones(services);
-    const run: LoopbackRun = { ...context, microphones, trials: [], updateProgress };
+    const isStereo = async () => !(await services.audioLoopback.isMonoAudioEnabled());
+    if (!testKeys.includes('loudspeaker') || (await isStereo())) return measureLoopback(context);
 
-    try {
-      const problem = (await hasAccessory(services.audioLoopback))
-        ? 'audio_accessory_connected'
-        : await runAtTestVolume(services, () => runTrials(run));
-      if (problem !== null) {
-        const verdict = await createBlockedVerdict(services, problem);
-        return { ...Object.fromEntries(testKeys.map(key => [key, verdict])), ...listPasses(run) };
-      }
-      const isSilent = await areSpeakersSilent(run);
-      return Object.fromEntries(testKeys.map(key => [key, judgeTest(run, key, isSilent)]));
-    } finally {
-      updateProgress({ activity: { kind: 'idle' } });
-    }
+    // In mono, a working speaker also sounds the channel of a dead one.
+    return {
+      ...(await measureLoopback({
+        ...context,
+        testKeys: testKeys.filter(key => key !== 'loudspeaker'),
+      })),
+      loudspeaker: blockOnSetting(services, {
+        reason: 'mono_audio',
+        page: 'main',
+        isResolved: isStereo,
+      }),
+    };
   },
 };

@@ -11,6 +11,7 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
       location: location.toLowerCase(),
     })),
   hasEarpiece: () => AudioLoopback.hasEarpiece(),
+  isMonoAudioEnabled: () => AudioLoopback.isMonoAudioEnabled(),
   listAccessories: () => AudioLoopback.listAccessories(),
   subscribeToAccessories: listener =>
     convertSubscription(

@@ -59,6 +59,7 @@ export interface LoopbackRecording extends PcmAudio {
 export interface AudioLoopbackService {
   listMicrophones: () => Promise<MicrophoneDescriptor[]>;
   hasEarpiece: () => Promise<boolean>;
+  isMonoAudioEnabled: () => Promise<boolean>;
   listAccessories: () => Promise<AudioAccessory[]>;
   subscribeToAccessories: Subscribe<AudioAccessory[]>;
   /**

@@ -24,10 +24,10 @@ const getTonePhase = timeSec => 2 * Math.PI * 1000 * timeSec;
 it('computes the same spectrum as a direct Fourier transform', () => {
   const samples = createNoise(SAMPLE_RATE_HZ, 1).slice(0, 64);
   const windowed = samples.map((sample, index) => sample * Math.sin((Math.PI * index) / 64) ** 2);
-  const correlate = (bin, wave) =>
+  const correlateBin = (bin, wave) =>
     windowed.reduce((sum, value, index) => sum + value * wave((2 * Math.PI * bin * index) / 64), 0);
   const expectedPowers = Array.from({ length: 32 }, (_, bin) =>
-    expect.closeTo(correlate(bin, Math.cos) ** 2 + correlate(bin, Math.sin) ** 2, 8)
+    expect.closeTo(correlateBin(bin, Math.cos) ** 2 + correlateBin(bin, Math.sin) ** 2, 8)
   );
 
   expect([...computePowerSpectrum(samples, 64).powers]).toEqual(expectedPowers);

@@ -203,3 +203,13 @@ it.each([
 
   expect(testKeys).toEqual(expectedPositions.map(position => `microphone_${position}`));
 });
+
+it('does not let mono audio hide a dead stereo channel', async () => {
+  const simulator = createPhone();
+  Object.assign(simulator.audio.hardware, { deadChannel: 'right', isMonoAudio: true });
+
+  expect(await simulateTest(simulator, 'loudspeaker')).toMatchObject({
+    outcome: 'skipped',
+    reason: 'mono_audio',
+  });
+});

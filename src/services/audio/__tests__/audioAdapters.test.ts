@@ -103,8 +103,14 @@ describe('playRecording', () => {
   function playOnSpeaker(speaker, status) {
     File.mockReturnValue(file);
     const addListener = jest.fn(() => ({ remove: jest.fn() }));
-    const play = () => addListener.mock.calls[0][1](status);
-    createAudioPlayer.mockReturnValue({ addListener, play, pause() {}, remove() {}, release() {} });
+    const emitStatus = () => addListener.mock.calls[0][1](status);
+    createAudioPlayer.mockReturnValue({
+      addListener,
+      play: emitStatus,
+      pause() {},
+      remove() {},
+      release() {},
+    });
     const audio = { samples: new Int16Array(4), sampleRateHz: 48_000 };
     return audioPlayer.playRecording(audio, speaker, signal);
   }
