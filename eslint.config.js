@@ -19,6 +19,7 @@ module.exports = defineConfig(
             { pattern: '@probewise/**', group: 'external' },
             { pattern: '@/**', group: 'internal' },
           ],
+          pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,5 +1,6 @@
-import type { DeviceInfo } from '@/services/device/deviceService';
 import { COMPONENT_KEYS, type ComponentKey } from '@probewise/core';
+
+import type { DeviceInfo } from '@/services/device/deviceService';
 
 export interface DeviceSpec {
   description: string;

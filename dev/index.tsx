@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent, reloadAppAsync } from 'expo';
+import { Platform } from 'react-native';
+
 import { PERMISSION_KINDS } from '@/services/permissions/permissionService';
 import { createShopGateway } from '@/services/shop/createShopGateway';
 import { createAppRuntime } from '@/store/appRuntime';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
 
 import { App } from '../App';
 
@@ -33,6 +34,7 @@ const runtime = createAppRuntime(simulator.services);
 attachSimulatedUser(simulator, runtime.runnerChannel, 'gestures');
 prefillPhoneNumber(runtime.runnerChannel);
 if (isBrowser) simulator.documents.subscribeToShares(openDocument);
+simulator.services.restartApp = () => reloadAppAsync();
 
 // For the browser's console, to break a part or change a condition by hand.
 Object.assign(globalThis, { simulator, runtime });

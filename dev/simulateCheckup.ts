@@ -1,8 +1,9 @@
+import { TEST_KEYS, type TestKey } from '@probewise/core';
+
 import type { Services } from '@/services/services';
 import { createAppRuntime, type AppRuntime } from '@/store/appRuntime';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
 import { createSession, runSession } from '@/store/thunks/checkup';
-import { TEST_KEYS, type TestKey } from '@probewise/core';
 
 import type { Simulator } from './simulator';
 import { attachSimulatedUser } from './user/simulatedUser';

@@ -37,7 +37,7 @@ export function addSine(
 /** Quantizes values from -1 to 1, and clips those beyond. */
 export function convertToPcm(waveform: Float64Array, sampleRateHz: number): PcmAudio {
   const { max, min, round } = Math;
-  const quantize = (value: number) =>
+  const quantizeSample = (value: number) =>
     max(-FULL_SCALE, min(FULL_SCALE - 1, round(value * FULL_SCALE)));
-  return { samples: new Int16Array(waveform.map(quantize)), sampleRateHz };
+  return { samples: new Int16Array(waveform.map(quantizeSample)), sampleRateHz };
 }

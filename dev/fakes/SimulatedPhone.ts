@@ -1,6 +1,7 @@
+import type { ComponentKey } from '@probewise/core';
+
 import type { PermissionKind, PermissionStatus } from '@/services/permissions/permissionService';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
-import type { ComponentKey } from '@probewise/core';
 
 import { listComponents, type DeviceSpec } from '../devices';
 import { createRandom } from '../random';

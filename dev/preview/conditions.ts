@@ -1,5 +1,6 @@
 import type { ComponentKey } from '@probewise/core';
 
+import { QUIET_ROOM_RMS } from '../fakes/audio/FakeAudioHardware';
 import type { Simulator } from '../simulator';
 
 export interface Condition {
@@ -8,7 +9,6 @@ export interface Condition {
   setEnabled: (isEnabled: boolean) => void;
 }
 
-const QUIET_ROOM_RMS = 0.004;
 const NOISY_ROOM_RMS = 0.3;
 
 const BREAKABLE_COMPONENTS: [ComponentKey, string][] = [

@@ -1,8 +1,9 @@
 import { callStep, type CallInput } from '@/diagnostics/connectivity/callStep';
 import type { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
 
-/** The number is from the range that is reserved for fiction. */
-const PHONE_NUMBER_INPUT: CallInput = { type: 'edit', phoneNumber: '202 555 0100' };
+import { PHONE_NUMBER } from '../fakes/connectivity/createFakeCellular';
+
+const PHONE_NUMBER_INPUT: CallInput = { type: 'edit', phoneNumber: PHONE_NUMBER };
 
 /** Fills the call step's field as it appears, so that a mouse alone can go on without waiting. */
 export function prefillPhoneNumber(channel: RunnerChannel): void {

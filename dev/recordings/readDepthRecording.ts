@@ -2,6 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { z } from 'zod';
+
 import { frameSchema, parseFields } from '@/diagnostics/depth/validateFrame';
 import {
   MAX_FRAME_SIDE_PX,
@@ -9,7 +11,6 @@ import {
   type DepthFrame,
 } from '@/services/depth/depthServices';
 import { convertToError } from '@/utils/async';
-import { z } from 'zod';
 
 const CONFIDENCE_FILE_NAME = 'confidence.u8.gz';
 const MAX_CONFIDENCE = 2;

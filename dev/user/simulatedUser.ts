@@ -1,9 +1,10 @@
+import { getTestDefinition, type TestKey } from '@probewise/core';
+
 import type { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
 import type { RunnerCommand, RunnerPhase, RunnerState } from '@/diagnostics/runner/runnerState';
 import { RunAbortedError, throwIfAborted } from '@/diagnostics/runner/stepRun';
 import { observeUntil, waitForDuration } from '@/utils/async';
 import type { Unsubscribe } from '@/utils/emitter';
-import { getTestDefinition, type TestKey } from '@probewise/core';
 
 import type { Simulator } from '../simulator';
 

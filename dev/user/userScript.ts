@@ -1,5 +1,6 @@
-import type { Step } from '@/diagnostics/runner/step';
 import type { TestKey } from '@probewise/core';
+
+import type { Step } from '@/diagnostics/runner/step';
 
 /** The assumptions behind the simulated checkup's duration. */
 export const USER_DURATIONS_MS = {

@@ -17,7 +17,7 @@ export function useAction<Arguments extends unknown[]>(
   // State alone is too late for two taps that arrive before the next render.
   const isRunningRef = useRef(false);
 
-  const start = (...taskArguments: Arguments): void => {
+  const startAction = (...taskArguments: Arguments): void => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -31,5 +31,5 @@ export function useAction<Arguments extends unknown[]>(
         setIsRunning(false);
       });
   };
-  return { start, isRunning };
+  return { startAction, isRunning };
 }

@@ -1,5 +1,6 @@
-import type { Subscribe } from '@/utils/emitter';
 import { createElement, lazy, Suspense, useSyncExternalStore, type ComponentType } from 'react';
+
+import type { Subscribe } from '@/utils/emitter';
 
 /** Loaded on first use, because the headless simulation runs where React Native cannot load. */
 const ScenePreview = lazy(() => import('./ScenePreview'));

@@ -6,7 +6,7 @@ import { performActivity } from '../hardware/performActivity';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
 /** From the range that is reserved for fiction. */
-const PHONE_NUMBER = '202 555 0142';
+export const PHONE_NUMBER = '202 555 0142';
 
 export function createFakeCellular(phone: SimulatedPhone) {
   const state = {

@@ -1,6 +1,7 @@
+import { getTestDefinition } from '@probewise/core';
+
 import { buttonsStep, getActiveButton } from '@/diagnostics/hardware/buttonsStep';
 import { createEmitter } from '@/utils/emitter';
-import { getTestDefinition } from '@probewise/core';
 
 import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';

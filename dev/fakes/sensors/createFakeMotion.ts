@@ -1,10 +1,11 @@
+import type { ComponentKey } from '@probewise/core';
+
 import { turnStep } from '@/diagnostics/sensors/turnStep';
 import {
   MOTION_INTERVAL_MS,
   type MotionSample,
   type Vector,
 } from '@/services/sensors/sensorsServices';
-import type { ComponentKey } from '@probewise/core';
 
 import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
 import { performActivity } from '../hardware/performActivity';

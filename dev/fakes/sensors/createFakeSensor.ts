@@ -1,5 +1,6 @@
-import type { Sensor } from '@/services/sensors/sensorsServices';
 import type { ComponentKey } from '@probewise/core';
+
+import type { Sensor } from '@/services/sensors/sensorsServices';
 
 import type { SimulatedPhone } from '../SimulatedPhone';
 

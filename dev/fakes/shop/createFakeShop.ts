@@ -1,9 +1,10 @@
+import { normalizePairingCode, type Payload } from '@probewise/core';
+
 import {
   REQUEST_TIMEOUT_MS,
   type GatewayProblem,
   type ShopGateway,
 } from '@/services/shop/shopGateway';
-import { normalizePairingCode, type Payload } from '@probewise/core';
 
 const SHOP_NAME = 'Stand-in Repairs';
 

@@ -1,5 +1,3 @@
-import { createStationLink } from '@/services/station/createStationLink';
-import { createEmitter } from '@/utils/emitter';
 import {
   encodeAck,
   encodeHello,
@@ -7,6 +5,9 @@ import {
   parseSessionMessage,
   type Payload,
 } from '@probewise/core';
+
+import { createStationLink } from '@/services/station/createStationLink';
+import { createEmitter } from '@/utils/emitter';
 
 /** A station at the far end of a cable. It speaks bytes, so the app's real link runs against it. */
 export function createFakeStation() {

@@ -31,7 +31,7 @@ function createUuid(): string {
 }
 
 export function createFakeSystem(phone: SimulatedPhone, keyValueStorage: KeyValueStorage) {
-  const state = { isKeptAwake: false, settingsOpenCount: 0 };
+  const state = { isKeptAwake: false, settingsOpenCount: 0, restartCount: 0 };
 
   const services = {
     appVersion: packageJson.version,
@@ -56,6 +56,10 @@ export function createFakeSystem(phone: SimulatedPhone, keyValueStorage: KeyValu
     },
     openSettings: () => {
       state.settingsOpenCount += 1;
+      return Promise.resolve();
+    },
+    restartApp: () => {
+      state.restartCount += 1;
       return Promise.resolve();
     },
     playSelectionHaptic: () => Promise.resolve(),

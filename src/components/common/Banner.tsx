@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, spacing } from '@/theme';
@@ -12,18 +13,20 @@ import { IconButton } from './IconButton';
 interface BannerProps {
   message: string;
   onDismiss?: () => void;
+  children?: ReactNode;
 }
 
 /** A warning that stays on screen. */
-export function Banner({ message, onDismiss }: BannerProps) {
+export function Banner({ message, onDismiss, children }: BannerProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
     <Card style={styles.banner}>
       <Icon name="warning" color="warning" />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.message}>
+        <AppText variant="caption">{message}</AppText>
+        {children}
+      </View>
       {onDismiss !== undefined && (
         <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />
       )}
@@ -39,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.ms,
     borderColor: colors.warning,
   },
-  message: { flex: 1 },
+  message: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

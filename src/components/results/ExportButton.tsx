@@ -54,7 +54,7 @@ export function ExportButton({ record }: ExportButtonProps) {
             label={t('results.export.pdf')}
             isBusy={pdfExport.isRunning}
             isDisabled={jsonExport.isRunning}
-            onPress={pdfExport.start}
+            onPress={pdfExport.startAction}
           />
           <Button
             variant="secondary"
@@ -62,7 +62,7 @@ export function ExportButton({ record }: ExportButtonProps) {
             label={t('results.export.json')}
             isBusy={jsonExport.isRunning}
             isDisabled={pdfExport.isRunning}
-            onPress={jsonExport.start}
+            onPress={jsonExport.startAction}
           />
           <Button variant="link" label={t('common.cancel')} onPress={closeDialog} />
         </Dialog>

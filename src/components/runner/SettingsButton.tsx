@@ -12,5 +12,7 @@ interface SettingsButtonProps {
 export function SettingsButton({ variant, openSettings }: SettingsButtonProps) {
   const { t } = useTranslation();
   const opening = useAction(openSettings);
-  return <Button variant={variant} label={t('runner.openSettings')} onPress={opening.start} />;
+  return (
+    <Button variant={variant} label={t('runner.openSettings')} onPress={opening.startAction} />
+  );
 }

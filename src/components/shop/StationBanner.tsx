@@ -57,7 +57,7 @@ export function StationBanner({ record }: StationBannerProps) {
         >
           <Button
             label={t(isRepeat ? 'shop.station.retry' : 'shop.station.send')}
-            onPress={() => sending.start(station.shopName)}
+            onPress={() => sending.startAction(station.shopName)}
           />
         </ActionPanel>
       )}

@@ -15,7 +15,7 @@ export const common = {
     action: 'Back to Home',
   },
   readProblems: {
-    failed: 'Some saved data couldn’t be read. It is untouched, so restart the app to try again.',
+    failed: 'Some saved data couldn’t be read. It is untouched.',
     invalid: 'Some saved data is damaged and couldn’t be opened. Everything else is safe.',
     newer: 'Some data was saved by a newer Probewise. Update the app to open it.',
   },

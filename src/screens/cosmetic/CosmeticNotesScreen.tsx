@@ -58,7 +58,7 @@ export function CosmeticNotesScreen({ route, navigation }: ScreenProps<'Cosmetic
     <Screen
       header={<ScreenHeader title={tResult('cosmetic.title')} />}
       footer={
-        <Button label={t('cosmetic.save')} isBusy={saving.isRunning} onPress={saving.start} />
+        <Button label={t('cosmetic.save')} isBusy={saving.isRunning} onPress={saving.startAction} />
       }
       isEndPinned={isTyping}
     >

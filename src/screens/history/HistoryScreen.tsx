@@ -58,15 +58,15 @@ export function HistoryScreen() {
               icon="play"
               label={t('history.emptyAction')}
               isBusy={checkupStart.isRunning}
-              onPress={() => checkupStart.start(TEST_KEYS)}
+              onPress={() => checkupStart.startAction(TEST_KEYS)}
             />
           </MessageView>
         }
         renderItem={({ item: summary }) => (
           <HistoryRow
             summary={summary}
-            onOpen={() => sessionOpening.start('Results', summary.id)}
-            onResume={() => sessionOpening.start('Runner', summary.id)}
+            onOpen={() => sessionOpening.startAction('Results', summary.id)}
+            onResume={() => sessionOpening.startAction('Runner', summary.id)}
             onDelete={() => setDeletionCandidateId(summary.id)}
           />
         )}
@@ -76,7 +76,7 @@ export function HistoryScreen() {
           title={t('history.deleteTitle')}
           message={t('history.deleteMessage')}
           confirmLabel={t('history.delete')}
-          onConfirm={() => deletion.start(deletionCandidateId)}
+          onConfirm={() => deletion.startAction(deletionCandidateId)}
           onCancel={() => setDeletionCandidateId(null)}
         />
       )}

@@ -31,7 +31,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
         icon="play"
         label={t('home.runAll', { count: applicableKeys.length })}
         isBusy={checkupStart.isRunning}
-        onPress={() => checkupStart.start(testKeys)}
+        onPress={() => checkupStart.startAction(testKeys)}
       />
       <Section title={t('home.runOne')}>
         <ListCard>
@@ -41,7 +41,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
               title={tResult(`tests.${testKey}.name`)}
               subtitle={tResult(`tests.${testKey}.description`)}
               trailingIcon="play-outline"
-              onPress={() => checkupStart.start([testKey])}
+              onPress={() => checkupStart.startAction([testKey])}
             />
           ))}
         </ListCard>

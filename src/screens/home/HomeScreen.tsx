@@ -59,7 +59,7 @@ export function HomeScreen() {
           {lastSummary !== undefined && (
             <Button
               label={t('shop.station.openLast')}
-              onPress={() => sessionOpening.start('Results', lastSummary.id)}
+              onPress={() => sessionOpening.startAction('Results', lastSummary.id)}
             />
           )}
         </ActionPanel>
@@ -77,7 +77,7 @@ export function HomeScreen() {
           <SessionOverview
             summary={lastSummary}
             accessibilityHint={t('home.lastCheckup')}
-            onPress={() => sessionOpening.start('Results', lastSummary.id)}
+            onPress={() => sessionOpening.startAction('Results', lastSummary.id)}
           />
         )}
         {lastSummary !== undefined && lastSummary.status !== 'complete' && (
@@ -85,7 +85,7 @@ export function HomeScreen() {
             variant="link"
             icon="play"
             label={t('results.resume')}
-            onPress={() => sessionOpening.start('Runner', lastSummary.id)}
+            onPress={() => sessionOpening.startAction('Runner', lastSummary.id)}
           />
         )}
       </ListCard>
@@ -93,7 +93,7 @@ export function HomeScreen() {
         icon="play"
         label={t('home.start')}
         isBusy={checkupStart.isRunning}
-        onPress={() => checkupStart.start(TEST_KEYS)}
+        onPress={() => checkupStart.startAction(TEST_KEYS)}
       />
       <AppText variant="caption" color="textSecondary" isCentered>
         {t(needsSim ? 'home.preparation' : 'home.preparationWithoutSim')}

@@ -83,7 +83,7 @@ export function SettingsScreen() {
           title={t('settings.deleteAllTitle')}
           message={t('settings.deleteAllMessage')}
           confirmLabel={t('settings.deleteAllConfirm')}
-          onConfirm={deletion.start}
+          onConfirm={deletion.startAction}
           onCancel={() => setIsConfirming(false)}
         />
       )}

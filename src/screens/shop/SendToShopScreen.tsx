@@ -68,7 +68,11 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
     isHandedOver && !isSending ? (
       <Button label={t('shop.done')} onPress={() => navigation.goBack()} />
     ) : (
-      <Button label={t('shop.send')} isBusy={isSending} onPress={() => sending.start(record)} />
+      <Button
+        label={t('shop.send')}
+        isBusy={isSending}
+        onPress={() => sending.startAction(record)}
+      />
     );
   return (
     <Screen

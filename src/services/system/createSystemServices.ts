@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
@@ -29,6 +30,7 @@ export function createSystemServices(): SystemServices {
     createUuid: randomUUID,
     setKeepAwake: isEnabled => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
     openSettings,
+    restartApp: () => reloadAppAsync(),
     playSelectionHaptic: selectionAsync,
   };
 }

@@ -20,5 +20,6 @@ export interface SystemServices {
   createUuid: () => string;
   setKeepAwake: (isEnabled: boolean) => Promise<void>;
   openSettings: () => Promise<void>;
+  restartApp: () => Promise<void>;
   playSelectionHaptic: () => Promise<void>;
 }
