@@ -1,5 +1,5 @@
 import type { SessionSummary } from '@probewise/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -47,14 +47,15 @@ function DeleteAction({ label, translation, onPress }: DeleteActionProps) {
 
 interface HistoryRowProps {
   summary: SessionSummary;
-  onOpen: () => void;
-  onResume: () => void;
-  onDelete: () => void;
+  onOpen: (screenName: 'Results' | 'Runner', sessionId: string) => void;
+  onDelete: (sessionId: string) => void;
 }
 
-export function HistoryRow({ summary, onOpen, onResume, onDelete }: HistoryRowProps) {
+export const HistoryRow = memo(function HistoryRow({ summary, onOpen, onDelete }: HistoryRowProps) {
   const { t } = useTranslation();
   const [isSwiped, setIsSwiped] = useState(false);
+  const openResults = () => onOpen('Results', summary.id);
+  const requestDeletion = () => onDelete(summary.id);
   const deleteLabel = t('history.deleteLabel', { date: formatSessionDate(t, summary.createdAt) });
   return (
     <Swipeable
@@ -67,7 +68,7 @@ export function HistoryRow({ summary, onOpen, onResume, onDelete }: HistoryRowPr
           translation={translation}
           onPress={() => {
             swipeable.close();
-            onDelete();
+            requestDeletion();
           }}
         />
       )}
@@ -78,10 +79,10 @@ export function HistoryRow({ summary, onOpen, onResume, onDelete }: HistoryRowPr
           disabled={isSwiped}
           accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? onDelete() : onOpen()
+            nativeEvent.actionName === 'delete' ? requestDeletion() : openResults()
           }
-          onPress={onOpen}
-          onLongPress={onDelete}
+          onPress={openResults}
+          onLongPress={requestDeletion}
         />
         {summary.status !== 'complete' && (
           <Button
@@ -89,13 +90,13 @@ export function HistoryRow({ summary, onOpen, onResume, onDelete }: HistoryRowPr
             icon="play"
             label={t('results.resume')}
             isDisabled={isSwiped}
-            onPress={onResume}
+            onPress={() => onOpen('Runner', summary.id)}
           />
         )}
       </ListCard>
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   action: { width: ACTION_WIDTH, paddingLeft: spacing.sm },

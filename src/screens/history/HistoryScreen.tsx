@@ -37,6 +37,7 @@ export function HistoryScreen() {
       <FlatList
         data={summaries}
         windowSize={7}
+        maxToRenderPerBatch={3}
         contentContainerStyle={[screenStyles.column, screenStyles.content]}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -65,9 +66,8 @@ export function HistoryScreen() {
         renderItem={({ item: summary }) => (
           <HistoryRow
             summary={summary}
-            onOpen={() => sessionOpening.startAction('Results', summary.id)}
-            onResume={() => sessionOpening.startAction('Runner', summary.id)}
-            onDelete={() => setDeletionCandidateId(summary.id)}
+            onOpen={sessionOpening.startAction}
+            onDelete={setDeletionCandidateId}
           />
         )}
       />
