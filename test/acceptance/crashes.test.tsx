@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function crashTouchTest() {
   await pressButton('Start full checkup');
-  await waitForText('Some squares won’t fill');
+  await waitForText('This area doesn’t respond');
   act(() => runtime.runnerChannel.setProgress('malformed'));
   await pressButton('Back to Home');
 }

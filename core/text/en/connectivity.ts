@@ -119,7 +119,7 @@ export const connectivityTexts = {
       summary: 'No power from the pad',
       advice:
         'Many devices have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
-      failLabel: 'Mark as faulty',
+      failLabel: 'It should charge on a pad',
     },
   },
   measurements: {

@@ -31,6 +31,7 @@ export function BlockedPanel({ verdict, testCount, onCommand }: BlockedPanelProp
         {verdict.failure !== undefined && (
           <Button
             variant="secondary"
+            icon="close-circle"
             label={texts.failLabel ?? t('runner.markFaulty')}
             onPress={() => onCommand('fail')}
           />

@@ -49,7 +49,7 @@ export const connectivity = {
     metres: 'm',
     satellites: 'Satellites used',
     satellitesHeard: 'of {{visibleCount}}',
-    altitudeAccuracy: 'Altitude accuracy',
+    altitudeAccuracy: 'Altitude',
     indoors: 'I’m indoors',
   },
 } as const;

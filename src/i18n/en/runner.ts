@@ -8,7 +8,7 @@ export const runner = {
   secondsLeft_one: '1 second left',
   secondsLeft_other: '{{count}} seconds left',
   openSettings: 'Open Settings',
-  markFaulty: 'Mark as faulty',
+  markFaulty: 'It won’t work',
   passed: 'Passed',
   failed: '{{tests}} failed',
   checking: 'Checking',

@@ -2,7 +2,7 @@ export const screen = {
   touchGrid: {
     instruction: 'Drag a finger over every square.',
     surface: 'Touch grid. Double-tap and hold, then drag',
-    deadArea: 'Some squares won’t fill',
+    deadArea: 'This area doesn’t respond',
     map: 'Map of the screen. {{missed}} of {{total}} areas did not respond.',
   },
   multitouch: {

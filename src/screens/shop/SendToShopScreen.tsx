@@ -23,7 +23,7 @@ import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
-import { selectSessionTransfers } from '@/store/selectors/transferSelectors';
+import { selectCodeTransfers } from '@/store/selectors/transferSelectors';
 import { queueTransfer } from '@/store/thunks/transferQueue';
 
 import type { ScreenProps } from '../routes';
@@ -34,9 +34,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   const { sessionId } = route.params;
   const hasServer = useServices().shopGateway !== null;
   const record = useAppSelector(state => selectRecord(state, sessionId));
-  const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId)).filter(
-    ({ channel }) => channel === 'code'
-  );
+  const transfers = useAppSelector(state => selectCodeTransfers(state, sessionId));
   const [code, setCode] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<PairingCodeProblem | null>(null);

@@ -15,3 +15,13 @@ export const selectSessionTransfers = createSelector(
   ],
   (transfers, sessionId) => transfers.filter(transfer => transfer.sessionId === sessionId)
 );
+
+/** A session's transfers by code, with only the newest of those that share a code and a status. */
+export const selectCodeTransfers = createSelector([selectSessionTransfers], transfers =>
+  transfers.filter(
+    transfer =>
+      transfer.channel === 'code' &&
+      transfer ===
+        transfers.find(({ code, status }) => code === transfer.code && status === transfer.status)
+  )
+);

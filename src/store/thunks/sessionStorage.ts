@@ -21,7 +21,7 @@ export async function readRecord(
 }
 
 /** Brings the session's summary in History up to date. It writes nothing if it already is. */
-export function refreshSummary(record: SessionRecord): AppThunk<void> {
+function refreshSummary(record: SessionRecord): AppThunk<void> {
   return (dispatch, getState) => {
     const { summaries } = getState().history;
     const summary = summarizeSession(record);
