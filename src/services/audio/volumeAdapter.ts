@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { VolumeManager, type VolumeResult } from 'react-native-volume-manager';
 
+import { convertSubscription } from '@/utils/convertSubscription';
+
 import type { VolumeControl, VolumeService } from './audioServices';
 
 export const volumeAdapter: VolumeService = {
@@ -10,10 +12,11 @@ export const volumeAdapter: VolumeService = {
   subscribeToVolume: listener => {
     // iOS sends volume events only to an active audio session, and suspension deactivates it.
     void VolumeManager.setActive(true);
-    const subscription = VolumeManager.addVolumeListener(({ volume, type }) => {
-      if (type === undefined || type === 'music') listener(volume);
-    });
-    return () => subscription.remove();
+    return convertSubscription(
+      VolumeManager.addVolumeListener(({ volume, type }) => {
+        if (type === undefined || type === 'music') listener(volume);
+      })
+    );
   },
 };
 

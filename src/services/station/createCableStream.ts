@@ -1,6 +1,8 @@
 import { IPHONE_STATION_PORT } from '@probewise/core';
 import { Platform } from 'react-native';
 
+import { convertSubscription } from '@/utils/convertSubscription';
+
 import { StationLink } from '../../../modules/station-link';
 import type { BatteryService } from '../hardware/hardwareServices';
 import type { Lifecycle } from '../system/systemServices';
@@ -26,14 +28,9 @@ export function createCableStream(lifecycle: Lifecycle, battery: BatteryService)
   else StationLink.startListening(IPHONE_STATION_PORT);
 
   return {
-    subscribeToData: listener => {
-      const subscription = StationLink.addListener('onData', ({ bytes }) => listener(bytes));
-      return () => subscription.remove();
-    },
-    subscribeToClose: listener => {
-      const subscription = StationLink.addListener('onClose', listener);
-      return () => subscription.remove();
-    },
+    subscribeToData: listener =>
+      convertSubscription(StationLink.addListener('onData', ({ bytes }) => listener(bytes))),
+    subscribeToClose: listener => convertSubscription(StationLink.addListener('onClose', listener)),
     writeBytes: bytes => StationLink.writeBytes(bytes),
     dropConnection: () => StationLink.dropConnection(),
   };

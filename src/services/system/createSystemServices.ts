@@ -7,6 +7,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { convertSubscription } from '@/utils/convertSubscription';
+
 import type { SystemServices } from './systemServices';
 
 /** iOS is `inactive` under a system dialog, and can be `unknown` just after launch. */
@@ -20,12 +22,10 @@ export function createSystemServices(): SystemServices {
     keyValueStorage: AsyncStorage,
     lifecycle: {
       isForeground: () => isForegroundState(AppState.currentState),
-      subscribeToForeground: listener => {
-        const subscription = AppState.addEventListener('change', state =>
-          listener(isForegroundState(state))
-        );
-        return () => subscription.remove();
-      },
+      subscribeToForeground: listener =>
+        convertSubscription(
+          AppState.addEventListener('change', state => listener(isForegroundState(state)))
+        ),
     },
     createUuid: randomUUID,
     setKeepAwake: isEnabled => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
