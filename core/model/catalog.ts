@@ -84,6 +84,10 @@ const DEFINITIONS_BY_KEY = new Map<string, TestDefinition>(
   TEST_DEFINITIONS.map(definition => [definition.key, definition])
 );
 
+export function isTestKey(key: string): key is TestKey {
+  return DEFINITIONS_BY_KEY.has(key);
+}
+
 export function getTestDefinition(testKey: TestKey): TestDefinition {
   const definition = DEFINITIONS_BY_KEY.get(testKey);
   if (definition === undefined) {

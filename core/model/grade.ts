@@ -1,8 +1,9 @@
-import { CRITICAL_WEIGHT, getTestDefinition, type TestKey } from './catalog';
+import { CRITICAL_WEIGHT, getTestDefinition, isTestKey, type TestKey } from './catalog';
+import { isAnswered } from './resultKind';
 import type { Grade, Outcome } from './session';
 
 interface GradedResult {
-  testKey: TestKey;
+  testKey: string;
   outcome: Outcome;
 }
 
@@ -40,16 +41,28 @@ export function countApplicable(counts: OutcomeCounts): number {
   return countAnswered(counts) + counts.skipped + counts.pending;
 }
 
-function sumWeights(results: readonly GradedResult[], outcome: Outcome): number {
+function listKnownKeys(results: readonly GradedResult[], outcome: Outcome): TestKey[] {
   return results
     .filter(result => result.outcome === outcome)
-    .reduce((sum, result) => sum + getTestDefinition(result.testKey).weight, 0);
+    .map(result => result.testKey)
+    .filter(isTestKey);
 }
 
+function sumWeights(testKeys: readonly TestKey[]): number {
+  return testKeys.reduce((sum, testKey) => sum + getTestDefinition(testKey).weight, 0);
+}
+
+/** False when a test from a later release, whose weight is unknown, has passed or failed. */
+export function isGradeVerifiable(results: readonly GradedResult[]): boolean {
+  return results.every(result => isTestKey(result.testKey) || !isAnswered(result));
+}
+
+/** The score leaves out tests that are not in the catalog; see `isGradeVerifiable`. */
 export function computeGrade(results: readonly GradedResult[]): GradeSummary {
   const counts = countOutcomes(results);
-  const passedWeight = sumWeights(results, 'pass');
-  const answeredWeight = passedWeight + sumWeights(results, 'fail');
+  const failedKeys = listKnownKeys(results, 'fail');
+  const passedWeight = sumWeights(listKnownKeys(results, 'pass'));
+  const answeredWeight = passedWeight + sumWeights(failedKeys);
   // Multiplying first keeps a score that lies on a threshold exact.
   const score = answeredWeight === 0 ? null : (100 * passedWeight) / answeredWeight;
   if (score === null || countAnswered(counts) * 2 < countApplicable(counts)) {
@@ -57,10 +70,9 @@ export function computeGrade(results: readonly GradedResult[]): GradeSummary {
   }
 
   const grade = GRADE_THRESHOLDS.find(({ minScore }) => score >= minScore)?.grade ?? 'F';
-  const failedCriticalKeys = results
-    .filter(result => result.outcome === 'fail')
-    .map(result => result.testKey)
-    .filter(testKey => getTestDefinition(testKey).weight === CRITICAL_WEIGHT);
+  const failedCriticalKeys = failedKeys.filter(
+    testKey => getTestDefinition(testKey).weight === CRITICAL_WEIGHT
+  );
   const isCapped = failedCriticalKeys.length > 0 && (grade === 'A' || grade === 'B');
   return isCapped
     ? { score, grade: 'C', cappingTestKeys: failedCriticalKeys, counts }

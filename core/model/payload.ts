@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { computeGrade } from './grade';
+import { computeGrade, isGradeVerifiable } from './grade';
 import { sessionRecordSchema, type SessionRecord } from './session';
 
 /** The largest request body or station frame. A full checkup is about 15 KB. */
@@ -15,6 +15,7 @@ interface Inconsistency {
 }
 
 function findGradeMismatches({ session, results }: SessionRecord): Inconsistency[] {
+  if (!isGradeVerifiable(results)) return [];
   const expected = computeGrade(results);
   const score = session.score ?? null;
   const grade = session.grade ?? null;
@@ -79,7 +80,7 @@ function findInconsistencies(record: SessionRecord): Inconsistency[] {
   ];
 }
 
-/** What a shop receives. Parsing also recomputes the score and the grade from the results. */
+/** What a shop receives. Parsing also recomputes the score and the grade, where it can. */
 export const payloadSchema = z
   .object({ schemaVersion: z.literal(1), ...sessionRecordSchema.shape })
   .superRefine((payload, context) => {

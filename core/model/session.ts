@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
-import { REASONS } from '../text/resultTexts';
-
-import { CATEGORIES, COMPONENT_KEYS, TEST_KEYS } from './catalog';
+import { CATEGORIES, isTestKey, type TestKey } from './catalog';
+import { measuredSchema } from './measurements';
 
 export const GRADES = ['A', 'B', 'C', 'D', 'E', 'F'] as const;
 export const OUTCOMES = ['pending', 'pass', 'fail', 'skipped', 'unsupported'] as const;
 export const COSMETIC_AREAS = ['screen', 'back', 'frame', 'cameras'] as const;
 export const COSMETIC_CONDITIONS = ['none', 'light', 'moderate', 'heavy'] as const;
 export const MAX_NOTE_LENGTH = 500;
+
+/** Leaves room for the tests and components of later releases. */
+const MAX_KEY_COUNT = 100;
 
 /** Counts Unicode code points, so that a surrogate pair is one character. */
 export function countCharacters(text: string): number {
@@ -17,6 +19,12 @@ export function countCharacters(text: string): number {
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 const labelSchema = z.string().min(1).max(100);
+
+/** A test key, a component key or a reason. A reader keeps those that it does not know. */
+const keySchema = z
+  .string()
+  .regex(/^[a-z][\w-]{0,63}$/i, 'Invalid key: expected up to 64 letters, digits, "_" or "-"');
+
 const noteTextSchema = z.string().refine(text => countCharacters(text) <= MAX_NOTE_LENGTH, {
   error: `Too long: expected at most ${MAX_NOTE_LENGTH} characters`,
 });
@@ -26,7 +34,11 @@ export const deviceProfileSchema = z.object({
   model: labelSchema,
   osVersion: labelSchema,
   totalStorageBytes: z.int().nonnegative(),
-  capabilities: z.partialRecord(z.enum(COMPONENT_KEYS), z.boolean()),
+  capabilities: z
+    .record(keySchema, z.boolean())
+    .refine(capabilities => Object.keys(capabilities).length <= MAX_KEY_COUNT, {
+      error: `Too many capabilities: expected at most ${MAX_KEY_COUNT}`,
+    }),
   detectedAt: timestampSchema,
 });
 
@@ -36,33 +48,24 @@ export const sessionSchema = z.object({
   completedAt: timestampSchema.nullish(),
   status: z.enum(['in_progress', 'incomplete', 'complete']),
   categories: z.array(z.enum(CATEGORIES)).min(1).max(CATEGORIES.length),
+  /** Set when the session covers only some tests of its categories. */
+  testKeys: z.array(keySchema).min(1).max(MAX_KEY_COUNT).optional(),
+  /** Rises with each change of a result or a note. Sessions of version 1.0.0 have none. */
+  revision: z.int32().nonnegative().optional(),
   score: z.number().min(0).max(100).nullish(),
   grade: z.enum(GRADES).nullish(),
   deviceProfileId: labelSchema,
 });
 
-/** Summary figures only. The bounds leave no room for a recording or a frame. */
-const measuredSchema = z
-  .record(
-    z.string().max(40),
-    z.union(
-      [z.number(), z.boolean(), z.string().max(600)],
-      'Invalid input: expected a number, a boolean or a string'
-    )
-  )
-  .refine(measured => Object.keys(measured).length <= 24, {
-    error: 'Too many fields: expected at most 24',
-  });
-
 export const testResultSchema = z.object({
   id: z.guid(),
   sessionId: z.guid(),
-  testKey: z.enum(TEST_KEYS),
+  testKey: keySchema,
   outcome: z.enum(OUTCOMES),
   method: z.enum(['auto', 'manual']),
   measured: measuredSchema.nullish(),
   /** Why the test failed, was skipped or needed a manual answer. */
-  reason: z.enum(REASONS).nullish(),
+  reason: keySchema.nullish(),
   /** True when an earlier attempt in the same session failed. */
   hasFailedBefore: z.boolean().optional(),
   note: noteTextSchema.nullish(),
@@ -80,14 +83,13 @@ export const cosmeticNoteSchema = z.object({
 /** A session with everything that belongs to it: the unit of storage and of transfer. */
 export const sessionRecordSchema = z.object({
   session: sessionSchema,
-  results: z.array(testResultSchema).min(1).max(TEST_KEYS.length),
+  results: z.array(testResultSchema).min(1).max(MAX_KEY_COUNT),
   cosmeticNotes: z.array(cosmeticNoteSchema).max(COSMETIC_AREAS.length),
   deviceProfile: deviceProfileSchema,
 });
 
 export type DeviceProfile = z.infer<typeof deviceProfileSchema>;
 export type Session = z.infer<typeof sessionSchema>;
-export type Measured = z.infer<typeof measuredSchema>;
 export type TestResult = z.infer<typeof testResultSchema>;
 export type CosmeticNote = z.infer<typeof cosmeticNoteSchema>;
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
@@ -95,3 +97,16 @@ export type Grade = (typeof GRADES)[number];
 export type Outcome = (typeof OUTCOMES)[number];
 export type CosmeticArea = (typeof COSMETIC_AREAS)[number];
 export type CosmeticCondition = (typeof COSMETIC_CONDITIONS)[number];
+
+/** What a test found, without the fields that tie it to a session. */
+export type ResultContent = Pick<
+  TestResult,
+  'testKey' | 'outcome' | 'method' | 'measured' | 'reason'
+>;
+
+/** A result of a test in this release's catalog. */
+export type KnownResult = TestResult & { testKey: TestKey };
+
+export function isKnownResult(result: TestResult): result is KnownResult {
+  return isTestKey(result.testKey);
+}

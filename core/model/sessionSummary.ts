@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { CATEGORIES, TEST_KEYS } from './catalog';
-import { computeGrade } from './grade';
+import { CATEGORIES } from './catalog';
+import { computeGrade, countOutcomes, isGradeVerifiable } from './grade';
 import { sessionSchema, type SessionRecord } from './session';
 
 const countSchema = z.int().nonnegative();
@@ -20,15 +20,15 @@ export const sessionSummarySchema = sessionSchema
     /** Set when the session leaves out a category. */
     onlyCategories: z.array(z.enum(CATEGORIES)).optional(),
     /** Set when the session holds a single test. */
-    onlyTestKey: z.enum(TEST_KEYS).optional(),
+    onlyTestKey: z.string().optional(),
   });
 
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export function summarizeSession({ session, results }: SessionRecord): SessionSummary {
   const { id, createdAt, status, categories } = session;
-  const { score, grade, counts } = computeGrade(results);
-  const summary = { id, createdAt, status, score, grade, counts };
+  const { score, grade } = isGradeVerifiable(results) ? computeGrade(results) : session;
+  const summary = { id, createdAt, status, score, grade, counts: countOutcomes(results) };
   if (results.length === 1) return { ...summary, onlyTestKey: results[0]?.testKey };
   if (categories.length < CATEGORIES.length) return { ...summary, onlyCategories: categories };
   return summary;

@@ -2,12 +2,18 @@ import { format } from 'date-fns/format';
 
 import { CATEGORIES, getTestDefinition } from '../model/catalog';
 import { formatScore } from '../model/grade';
-import type { CosmeticNote, SessionRecord, TestResult } from '../model/session';
+import {
+  isKnownResult,
+  type CosmeticNote,
+  type SessionRecord,
+  type TestResult,
+} from '../model/session';
 import { formatSessionId, summarizeSession, type SessionSummary } from '../model/sessionSummary';
 import { estimateAdvertisedGb } from '../model/storageCapacity';
 import {
   describeOutcome,
   explainResult,
+  getTestName,
   listMeasurements,
   summarizeResult,
 } from '../text/describeResult';
@@ -79,7 +85,7 @@ function renderSection(title: string, rows: Markup[]): Markup | false {
 function renderProblem(t: ResultTranslator, result: TestResult): Markup {
   const affects = explainResult(t, result);
   return buildHtml`<tr>
-    <th class="fail">${OUTCOME_SYMBOLS.fail} ${t(`tests.${result.testKey}.name`)}</th>
+    <th class="fail">${OUTCOME_SYMBOLS.fail} ${getTestName(t, result.testKey)}</th>
     <td>${summarizeResult(t, result)}
       ${affects !== null && buildHtml`<p class="detail">${t('report.affects')} ${affects}</p>`}</td>
   </tr>`;
@@ -90,7 +96,7 @@ function renderResult(t: ResultTranslator, result: TestResult): Markup {
   const isAnswered = outcome === 'pass' || outcome === 'fail';
   const measurements = listMeasurements(t, result).map(({ label, value }) => `${label}: ${value}`);
   return buildHtml`<tr>
-    <th>${t(`tests.${testKey}.name`)}</th>
+    <th>${getTestName(t, testKey)}</th>
     <td class="status ${outcome}">${OUTCOME_SYMBOLS[outcome]} ${describeOutcome(t, result)}
       <p class="detail">${isAnswered && t(`report.methods.${method}`)}</p></td>
     <td>${summarizeResult(t, result)}
@@ -123,6 +129,7 @@ export function renderReport(t: ResultTranslator, record: SessionRecord): Markup
     renderSection(
       t(`categories.${category}`),
       results
+        .filter(isKnownResult)
         .filter(({ testKey }) => getTestDefinition(testKey).category === category)
         .map(result => renderResult(t, result))
     )

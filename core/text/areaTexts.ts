@@ -37,9 +37,10 @@ export interface MeasurementTexts {
   limit?: string;
 }
 
-/** The result texts of one area. A field of `measured` without an entry is not listed. */
-export interface AreaTexts {
+/** The result texts of one area: an entry for each of its reasons and measurement fields. */
+export interface AreaTexts<Reasons, Measurements> {
   tests: Partial<Record<TestKey, TestTexts>>;
-  reasons: Record<string, ReasonTexts>;
-  measurements: Record<string, MeasurementTexts>;
+  reasons: Record<keyof Reasons, ReasonTexts>;
+  /** Null for a field without a row of its own: a limit, or the data of a drawing. */
+  measurements: Record<keyof Measurements, MeasurementTexts | null>;
 }

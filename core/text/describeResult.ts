@@ -1,15 +1,26 @@
-import type { Measured, TestResult } from '../model/session';
+import { isTestKey } from '../model/catalog';
+import type { Measured, MeasuredValue } from '../model/measurements';
+import { isKnownReason } from '../model/reasons';
+import type { ResultContent, TestResult } from '../model/session';
 
 import type { ReasonTexts } from './areaTexts';
-import { RESULT_TEXTS, type Reason } from './resultTexts';
+import { RESULT_TEXTS } from './resultTexts';
 import { translateOptional, type ResultTranslator } from './translate';
-
-type ResultContent = Pick<TestResult, 'testKey' | 'outcome' | 'method' | 'measured' | 'reason'>;
 
 export interface MeasurementRow {
   label: string;
   value: string;
   limit: string | null;
+}
+
+/** Shows a key from a later release as words: `lens_fogged` and `lensFogged` give "Lens fogged". */
+function formatUnknownKey(key: string): string {
+  const words = key.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
+}
+
+export function getTestName(t: ResultTranslator, testKey: string): string {
+  return isTestKey(testKey) ? t(`tests.${testKey}.name`) : formatUnknownKey(testKey);
 }
 
 export function describeOutcome(t: ResultTranslator, result: TestResult): string {
@@ -18,11 +29,11 @@ export function describeOutcome(t: ResultTranslator, result: TestResult): string
     : t(`outcomes.${result.outcome}`);
 }
 
-export function describeReason(t: ResultTranslator, reason: Reason, measured?: Measured | null) {
+export function describeReason(t: ResultTranslator, reason: string, measured?: Measured | null) {
   const translateField = (field: keyof ReasonTexts) =>
     translateOptional(t, `reasons.${reason}.${field}`, measured ?? {});
   return {
-    summary: translateField('summary'),
+    summary: isKnownReason(reason) ? translateField('summary') : formatUnknownKey(reason),
     advice: translateField('advice'),
     skipLabel: translateField('skipLabel'),
     failLabel: translateField('failLabel'),
@@ -45,6 +56,8 @@ function listSummaryKeys({ testKey, outcome, method, reason }: ResultContent): s
 
 /** One line that says what was measured, or why there is no measurement. */
 export function summarizeResult(t: ResultTranslator, result: ResultContent): string {
+  const { reason } = result;
+  if (reason != null && !isKnownReason(reason)) return formatUnknownKey(reason);
   for (const key of listSummaryKeys(result)) {
     const summary = translateOptional(t, key, result.measured ?? {});
     if (summary !== null) return summary;
@@ -61,23 +74,35 @@ export function explainResult(t: ResultTranslator, result: TestResult): string |
   return null;
 }
 
-function formatMeasurement(t: ResultTranslator, field: string, value: Measured[string]): string {
-  const text =
-    translateOptional(t, `measurements.${field}.options.${String(value)}`) ??
-    translateOptional(t, `measurements.${field}.value`, { value });
-  if (text !== null) return text;
+function formatPlainValue(t: ResultTranslator, value: MeasuredValue): string {
   return typeof value === 'boolean' ? t(value ? 'booleans.true' : 'booleans.false') : String(value);
 }
 
+function formatMeasurement(t: ResultTranslator, field: string, value: MeasuredValue): string {
+  return (
+    translateOptional(t, `measurements.${field}.options.${String(value)}`) ??
+    translateOptional(t, `measurements.${field}.value`, { value }) ??
+    formatPlainValue(t, value)
+  );
+}
+
 /** The rows have the order of the texts, because the key order of `measured` is not preserved. */
-export function listMeasurements(t: ResultTranslator, result: TestResult): MeasurementRow[] {
+export function listMeasurements(t: ResultTranslator, result: ResultContent): MeasurementRow[] {
   const measured = result.measured ?? {};
-  return Object.keys(RESULT_TEXTS.measurements).flatMap(field => {
-    const value = measured[field];
-    if (value === undefined) return [];
-    const label = translateOptional(t, `measurements.${field}.label`);
-    if (label === null) return [];
-    const limit = translateOptional(t, `measurements.${field}.limit`, measured);
-    return [{ label, value: formatMeasurement(t, field, value), limit }];
+  const values = new Map<string, MeasuredValue>(Object.entries(measured));
+  const textsByField = new Map(Object.entries(RESULT_TEXTS.measurements));
+  const fields = new Set([...textsByField.keys(), ...[...values.keys()].sort()]);
+  return [...fields].flatMap(field => {
+    const value = values.get(field);
+    const texts = textsByField.get(field);
+    if (value === undefined || texts === null) return [];
+    if (texts === undefined) {
+      return { label: formatUnknownKey(field), value: formatPlainValue(t, value), limit: null };
+    }
+    return {
+      label: translateOptional(t, `measurements.${field}.label`) ?? field,
+      value: formatMeasurement(t, field, value),
+      limit: translateOptional(t, `measurements.${field}.limit`, measured),
+    };
   });
 }

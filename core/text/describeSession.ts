@@ -1,8 +1,9 @@
-import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition, type TestKey } from '../model/catalog';
+import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition } from '../model/catalog';
 import { computeGrade, countAnswered, countApplicable, GRADE_THRESHOLDS } from '../model/grade';
-import type { SessionRecord } from '../model/session';
+import { isKnownResult, type SessionRecord } from '../model/session';
 import type { SessionSummary } from '../model/sessionSummary';
 
+import { getTestName } from './describeResult';
 import type { ResultTranslator } from './translate';
 
 export interface UncheckedGroup {
@@ -11,8 +12,8 @@ export interface UncheckedGroup {
   isCritical: boolean;
 }
 
-export function listTestNames(t: ResultTranslator, testKeys: readonly TestKey[]): string {
-  return testKeys.map(testKey => t(`tests.${testKey}.name`)).join(', ');
+export function listTestNames(t: ResultTranslator, testKeys: readonly string[]): string {
+  return testKeys.map(testKey => getTestName(t, testKey)).join(', ');
 }
 
 /** "Full checkup", "Screen only" or "Gyroscope only". */
@@ -20,7 +21,7 @@ export function describeScope(t: ResultTranslator, summary: SessionSummary): str
   const scope =
     summary.onlyTestKey === undefined
       ? summary.onlyCategories?.map(category => t(`categories.${category}`)).join(', ')
-      : t(`tests.${summary.onlyTestKey}.name`);
+      : getTestName(t, summary.onlyTestKey);
   return scope === undefined ? t('grade.fullScope') : t('grade.partialScope', { scope });
 }
 
@@ -63,6 +64,7 @@ export function describeGradeRules(t: ResultTranslator): string[] {
 /** Everything that the grade says nothing about, most important first. */
 export function listUncheckedGroups(t: ResultTranslator, record: SessionRecord): UncheckedGroup[] {
   const unansweredKeys = record.results
+    .filter(isKnownResult)
     .filter(({ outcome }) => outcome === 'skipped' || outcome === 'pending')
     .map(({ testKey }) => testKey);
   const criticalKeys = unansweredKeys.filter(

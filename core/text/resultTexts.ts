@@ -42,7 +42,3 @@ export const RESULT_TEXTS = {
     ...connectivityTexts.measurements,
   },
 } as const;
-
-/** Reason codes are stored with results, so a released code is never renamed or removed. */
-export type Reason = keyof typeof RESULT_TEXTS.reasons;
-export const REASONS = Object.keys(RESULT_TEXTS.reasons) as Reason[];

@@ -1,4 +1,6 @@
-import { RECORDING_DURATION_MS, TONE_HZ } from '@/diagnostics/audio/detectTone';
+import { AUDIO_LIMITS } from '@probewise/core';
+
+import { RECORDING_DURATION_MS } from '@/diagnostics/audio/detectTone';
 import type { PcmAudio } from '@/services/audio/audioServices';
 
 import { createRandom } from '../random';
@@ -23,7 +25,7 @@ export function createNoise(sampleRateHz: number, rms: number): Float64Array {
 export function addSine(
   waveform: Float64Array,
   sampleRateHz: number,
-  { rms, startMs, endMs = Infinity, frequencyHz = TONE_HZ }: SineOptions
+  { rms, startMs, endMs = Infinity, frequencyHz = AUDIO_LIMITS.toneHz }: SineOptions
 ): Float64Array {
   const amplitude = rms * Math.SQRT2;
   const phaseStep = (2 * Math.PI * frequencyHz) / sampleRateHz;

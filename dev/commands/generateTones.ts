@@ -1,7 +1,9 @@
-// Writes assets/tones. Run from the project root: npx tsx dev/commands/generateTones.ts
 import { writeFileSync } from 'node:fs';
 
-import { TONE_HZ } from '@/diagnostics/audio/detectTone';
+import { AUDIO_LIMITS } from '@probewise/core';
+
+// Writes assets/tones. Run from the project root: npx tsx dev/commands/generateTones.ts
+
 import type { ToneChannel } from '@/services/audio/audioServices';
 import { encodeWav } from '@/services/audio/encodeWav';
 
@@ -22,7 +24,7 @@ runCommand(() => {
   const tone = Array.from({ length: DURATION_SEC * SAMPLE_RATE_HZ }, (_, index) => {
     const timeSec = index / SAMPLE_RATE_HZ;
     const envelope = Math.min(1, timeSec / FADE_SEC, (DURATION_SEC - timeSec) / FADE_SEC);
-    return AMPLITUDE * envelope * Math.sin(2 * Math.PI * TONE_HZ * timeSec);
+    return AMPLITUDE * envelope * Math.sin(2 * Math.PI * AUDIO_LIMITS.toneHz * timeSec);
   });
   for (const [channel, gains] of Object.entries(STEREO_GAINS)) {
     const frames = new Float64Array(tone.flatMap(value => gains.map(gain => gain * value)));

@@ -6,7 +6,7 @@ import { runSession, type RunRequest } from '@/store/thunks/checkup';
 import { useAppDispatch } from './useStore';
 
 /** Runs the request while the calling screen is mounted. */
-export function useRunner({ sessionId, retestKey }: RunRequest) {
+export function useRunner({ sessionId, retestKeys }: RunRequest) {
   const dispatch = useAppDispatch();
   const { runnerChannel, services } = useRuntime();
   const [isFinished, setIsFinished] = useState(false);
@@ -14,11 +14,11 @@ export function useRunner({ sessionId, retestKey }: RunRequest) {
 
   useEffect(() => {
     const controller = new AbortController();
-    void dispatch(runSession({ sessionId, retestKey }, controller.signal))
+    void dispatch(runSession({ sessionId, retestKeys }, controller.signal))
       .catch((error: unknown) => services.crashReporter.reportError(error, 'runSession'))
       .then(() => setIsFinished(!controller.signal.aborted));
     return () => controller.abort();
-  }, [dispatch, services, sessionId, retestKey]);
+  }, [dispatch, services, sessionId, retestKeys]);
 
   return { state, isFinished };
 }

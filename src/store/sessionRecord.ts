@@ -2,6 +2,9 @@ import {
   CATEGORIES,
   computeGrade,
   getTestDefinition,
+  isAnswered,
+  isKnownResult,
+  listTestKeys,
   type DeviceProfile,
   type Measured,
   type SessionRecord,
@@ -12,7 +15,10 @@ import {
 import type { ResultUpdate } from '@/diagnostics/runner/verdict';
 
 export function listPendingKeys({ results }: SessionRecord): TestKey[] {
-  return results.filter(({ outcome }) => outcome === 'pending').map(({ testKey }) => testKey);
+  return results
+    .filter(isKnownResult)
+    .filter(({ outcome }) => outcome === 'pending')
+    .map(({ testKey }) => testKey);
 }
 
 /** Derives the session's score, grade and completion from `results`. */
@@ -32,11 +38,17 @@ export function createSessionRecord(
   createUuid: () => string
 ): SessionRecord {
   const definitions = testKeys.map(getTestDefinition);
+  const categories = CATEGORIES.filter(name =>
+    definitions.some(({ category }) => category === name)
+  );
+  const coversCategories = categories.flatMap(listTestKeys).length === testKeys.length;
   const session = {
     id: createUuid(),
     createdAt: new Date().toISOString(),
     status: 'in_progress' as const,
-    categories: CATEGORIES.filter(name => definitions.some(({ category }) => category === name)),
+    categories,
+    ...(!coversCategories && { testKeys: [...testKeys] }),
+    revision: 0,
     deviceProfileId: deviceProfile.id,
   };
   const results = definitions.map(({ key, component }): TestResult => ({
@@ -48,10 +60,6 @@ export function createSessionRecord(
     updatedAt: session.createdAt,
   }));
   return replaceResults({ session, results, cosmeticNotes: [], deviceProfile }, results);
-}
-
-function isAnswered({ outcome }: ResultUpdate): boolean {
-  return outcome === 'pass' || outcome === 'fail';
 }
 
 /** JSON stores NaN and Infinity as null, which would make the whole session invalid to read. */
@@ -78,7 +86,15 @@ export function applyResultUpdate(record: SessionRecord, update: ResultUpdate): 
   const results = record.results.map(result =>
     result.testKey === update.testKey ? mergeResult(result, update) : result
   );
-  return replaceResults(record, results);
+  const isUnchanged = results.every((result, index) => result === record.results[index]);
+  return isUnchanged ? record : replaceResults(record, results);
+}
+
+/** Raises the revision of `changedRecord` if its results or notes are not those of `record`. */
+export function updateRevision(record: SessionRecord, changedRecord: SessionRecord): SessionRecord {
+  const { session, results, cosmeticNotes } = changedRecord;
+  if (results === record.results && cosmeticNotes === record.cosmeticNotes) return changedRecord;
+  return { ...changedRecord, session: { ...session, revision: (session.revision ?? 0) + 1 } };
 }
 
 /** Leaves a complete session as it is. */

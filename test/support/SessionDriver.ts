@@ -47,7 +47,10 @@ export class SessionDriver {
     this.controller.abort();
     this.controller = new AbortController();
     this.run = this.store.dispatch(
-      runSession({ sessionId: this.sessionId, retestKey }, this.controller.signal)
+      runSession(
+        { sessionId: this.sessionId, retestKeys: retestKey && [retestKey] },
+        this.controller.signal
+      )
     );
   }
 

@@ -21,7 +21,7 @@ it.each([
   ['session.deviceProfileId', payload => (payload.deviceProfile.id = 'other')],
   ['results.1.sessionId', payload => (payload.results[1].sessionId = payload.results[1].id)],
   ['results.3.testKey', payload => (payload.results[3].testKey = 'dead_pixels')],
-  ['results.0.testKey', payload => (payload.results[0].testKey = 'toaster')],
+  ['results.0.testKey', payload => (payload.results[0].testKey = '<b>toaster</b>')],
   ['cosmeticNotes.0.text', payload => (payload.cosmeticNotes[0].text = 'x'.repeat(501))],
   ['schemaVersion', payload => (payload.schemaVersion = 2)],
 ])('names %s when it is wrong', (expectedPath, alterPayload) => {

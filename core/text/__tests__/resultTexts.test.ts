@@ -7,6 +7,7 @@ import { depthTexts } from '../en/depth';
 import { hardwareTexts } from '../en/hardware';
 import { screenTexts } from '../en/screen';
 import { sensorsTexts } from '../en/sensors';
+import { RESULT_TEXTS } from '../resultTexts';
 import { createResultTranslator } from '../translate';
 
 const t = createResultTranslator();
@@ -33,8 +34,8 @@ it('uses a general summary when a figure is missing', () => {
   );
 });
 
-it('lists a measurement with its limit and omits fields without a label', () => {
-  const measured = { peakTouchCount: 3, requiredTouchCount: 5, constructor: 1 };
+it('lists a stored limit beside its measurement, not as a row', () => {
+  const measured = { peakTouchCount: 3, requiredTouchCount: 5 };
 
   expect(listMeasurements(t, { measured })).toEqual([
     { label: 'Most fingers at once', value: '3', limit: 'At least 5' },
@@ -45,4 +46,11 @@ it('lists measurements in the same order whatever the order of their keys', () =
   expect(listMeasurements(t, { measured: { freeGb: 20, usableGb: 110 } })).toEqual(
     listMeasurements(t, { measured: { usableGb: 110, freeGb: 20 } })
   );
+});
+
+it('interpolates only declared measurement fields', () => {
+  const { tests, reasons, measurements } = RESULT_TEXTS;
+  const fields = JSON.stringify([tests, reasons, measurements]).match(/(?<={{)\w+(?=}})/g);
+
+  expect(fields.filter(field => field !== 'value' && !(field in measurements))).toEqual([]);
 });

@@ -1,4 +1,7 @@
+import { AUDIO_LIMITS, type AUDIO_REASONS, type AudioMeasurements } from '../../model/areas/audio';
 import type { AreaTexts } from '../areaTexts';
+
+const { toneHz, toneToleranceHz, minSnrDb } = AUDIO_LIMITS;
 
 const SPEAKER_TEXTS = {
   passed: 'Tone {{snrDb}} dB above the noise',
@@ -96,14 +99,18 @@ export const audioTexts = {
     },
   },
   measurements: {
-    peakHz: { label: 'Pitch heard', value: '{{value}} Hz', limit: '950 to 1050 Hz' },
+    peakHz: {
+      label: 'Pitch heard',
+      value: '{{value}} Hz',
+      limit: `${toneHz - toneToleranceHz} to ${toneHz + toneToleranceHz} Hz`,
+    },
     snrDb: {
       label: 'Level above the noise',
       value: '{{value}} dB',
-      limit: 'At least 20 dB, and steady',
+      limit: `At least ${minSnrDb} dB, and steady`,
     },
     isLeftChannelHeard: { label: 'Left channel picked up' },
     isRightChannelHeard: { label: 'Right channel picked up' },
     areHeadphonesDetected: { label: 'Plug noticed' },
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof AUDIO_REASONS, AudioMeasurements>;

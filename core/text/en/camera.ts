@@ -1,3 +1,8 @@
+import {
+  CAMERA_LIMITS,
+  type CAMERA_REASONS,
+  type CameraMeasurements,
+} from '../../model/areas/camera';
 import type { AreaTexts } from '../areaTexts';
 
 const LENS_TEXTS = {
@@ -85,13 +90,17 @@ export const cameraTexts = {
   },
   measurements: {
     pictureCount: { label: 'Pictures checked' },
-    pictureBrightnessPercent: { label: 'Brightness', value: '{{value}}%', limit: 'At least 8%' },
-    pictureDetail: { label: 'Detail score', limit: 'At least 1.5' },
+    pictureBrightnessPercent: {
+      label: 'Brightness',
+      value: '{{value}}%',
+      limit: `At least ${CAMERA_LIMITS.minBrightnessPercent}%`,
+    },
+    pictureDetail: { label: 'Detail score', limit: `At least ${CAMERA_LIMITS.minDetail}` },
     isFocusLocked: { label: 'Found focus' },
     sharpnessRatio: {
       label: 'Sharper in focus than out of it',
       value: '{{value}} times',
-      limit: 'At least 1.4 times',
+      limit: `At least ${CAMERA_LIMITS.minSharpnessRatio} times`,
     },
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof CAMERA_REASONS, CameraMeasurements>;

@@ -1,3 +1,6 @@
+import type { COMMON_REASONS } from '../../model/reasons';
+import type { ReasonTexts } from '../areaTexts';
+
 export const commonTexts = {
   categories: {
     screen: 'Screen',
@@ -99,5 +102,17 @@ export const commonTexts = {
       summary: 'Could not be made to work',
       advice: 'It would not switch on, connect or set up when tried in Settings.',
     },
-  },
+    cannot_tell: {
+      summary: 'Could not be judged here',
+      advice: 'Run this test again somewhere that you can see, hear and feel it clearly.',
+    },
+    declared_absent: {
+      summary: 'The person testing said that it has none',
+      advice: 'The maker’s specifications say whether this model has it.',
+    },
+    finished_early: {
+      summary: 'The checkup was finished before this test',
+      advice: 'Run it when you have a moment.',
+    },
+  } satisfies Record<keyof typeof COMMON_REASONS, ReasonTexts>,
 } as const;

@@ -1,4 +1,12 @@
+import {
+  GPS_LIMITS,
+  type CONNECTIVITY_REASONS,
+  type ConnectivityMeasurements,
+} from '../../model/areas/connectivity';
+import { getTestDefinition } from '../../model/catalog';
 import type { AreaTexts } from '../areaTexts';
+
+const GPS_TIMEOUT_SEC = getTestDefinition('gps').timeoutSec;
 
 export const connectivityTexts = {
   tests: {
@@ -33,9 +41,9 @@ export const connectivityTexts = {
     },
     gps: {
       name: 'GPS',
-      description: 'Must find an accurate position in 30 seconds',
+      description: `Must find an accurate position in ${GPS_TIMEOUT_SEC} seconds`,
       passed: 'Found a position within {{gpsAccuracyM}} m',
-      timedOut: 'No accurate position in 30 seconds outdoors',
+      timedOut: `No accurate position in ${GPS_TIMEOUT_SEC} seconds outdoors`,
       affects: 'Navigation, and tracking runs and rides.',
     },
     nfc: {
@@ -127,8 +135,15 @@ export const connectivityTexts = {
     isCellularRegistered: { label: 'Registered on a network' },
     simState: { label: 'SIM', options: { ready: 'Ready', unknown: 'Not shown to apps' } },
     isRadioOn: { label: 'Switched on' },
-    gpsAccuracyM: { label: 'Accuracy', value: '± {{value}} m', limit: 'Within 20 m' },
+    gpsAccuracyM: {
+      label: 'Accuracy',
+      value: '± {{value}} m',
+      limit: `Within ${GPS_LIMITS.maxHorizontalErrorM} m`,
+    },
     visibleSatelliteCount: { label: 'Satellites heard' },
-    usedSatelliteCount: { label: 'Satellites used', limit: 'At least 4' },
+    usedSatelliteCount: {
+      label: 'Satellites used',
+      limit: `At least ${GPS_LIMITS.minSatelliteCount}`,
+    },
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof CONNECTIVITY_REASONS, ConnectivityMeasurements>;

@@ -1,3 +1,4 @@
+import type { DEPTH_REASONS, DepthMeasurements } from '../../model/areas/depth';
 import type { AreaTexts } from '../areaTexts';
 
 export const depthTexts = {
@@ -131,5 +132,17 @@ export const depthTexts = {
       limit: 'At most {{depthMaxRepeatPercent}}%',
     },
     depthFrameCount: { label: 'Pictures checked', limit: 'At least {{depthMinFrameCount}}' },
+    depthMinSignalPercent: null,
+    depthMaxDropoutPercent: null,
+    depthMaxBlindSpotPercent: null,
+    depthMaxNoisePercent: null,
+    depthMinMotionPercent: null,
+    depthMaxRepeatPercent: null,
+    depthMinFrameCount: null,
+    depthCoverageMap: null,
+    faceMaxNoiseMm: null,
+    faceMinReliefMm: null,
+    faceMinSizeCm: null,
+    faceMaxSizeCm: null,
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof DEPTH_REASONS, DepthMeasurements>;

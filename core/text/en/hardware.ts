@@ -1,3 +1,4 @@
+import type { HARDWARE_REASONS, HardwareMeasurements } from '../../model/areas/hardware';
 import type { AreaTexts } from '../areaTexts';
 
 export const hardwareTexts = {
@@ -131,4 +132,4 @@ export const hardwareTexts = {
       options: { cable: 'Cable', wireless: 'Wireless pad', other: 'Dock' },
     },
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof HARDWARE_REASONS, HardwareMeasurements>;

@@ -1,3 +1,4 @@
+import type { SCREEN_REASONS, ScreenMeasurements } from '../../model/areas/screen';
 import type { AreaTexts } from '../areaTexts';
 
 export const screenTexts = {
@@ -44,5 +45,8 @@ export const screenTexts = {
     cellCount: { label: 'Areas tested' },
     missedCellCount: { label: 'Areas without a response', limit: 'None' },
     peakTouchCount: { label: 'Most fingers at once', limit: 'At least {{requiredTouchCount}}' },
+    requiredTouchCount: null,
+    columnCount: null,
+    touchedCellMap: null,
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof SCREEN_REASONS, ScreenMeasurements>;

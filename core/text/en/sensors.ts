@@ -1,3 +1,8 @@
+import {
+  SENSOR_LIMITS,
+  type SENSOR_REASONS,
+  type SensorMeasurements,
+} from '../../model/areas/sensors';
 import type { AreaTexts } from '../areaTexts';
 
 const NO_READINGS = 'The sensor gave no readings';
@@ -152,18 +157,42 @@ export const sensorsTexts = {
     },
   },
   measurements: {
-    gravityG: { label: 'Gravity at rest', value: '{{value}} g', limit: '0.8 to 1.2 g' },
+    gravityG: {
+      label: 'Gravity at rest',
+      value: '{{value}} g',
+      limit: `${SENSOR_LIMITS.minGravityG} to ${SENSOR_LIMITS.maxGravityG} g`,
+    },
     changingAxisCount: { label: 'Directions with changing readings', limit: 'All 3' },
-    pressureHpa: { label: 'Air pressure', value: '{{value}} hPa', limit: '300 to 1100 hPa' },
+    pressureHpa: {
+      label: 'Air pressure',
+      value: '{{value}} hPa',
+      limit: `${SENSOR_LIMITS.minPressureHpa} to ${SENSOR_LIMITS.maxPressureHpa} hPa`,
+    },
     isUwbSessionOpened: { label: 'Chip answered' },
-    gyroscopeTurnDeg: { label: 'Turn measured', value: '{{value}}°', limit: 'At least 90°' },
+    gyroscopeTurnDeg: {
+      label: 'Turn measured',
+      value: '{{value}}°',
+      limit: `At least ${SENSOR_LIMITS.minTurnDeg}°`,
+    },
     peakTurnRateDps: { label: 'Fastest turning', value: '{{value}}° a second' },
-    compassTurnDeg: { label: 'Change of heading', value: '{{value}}°', limit: 'At least 90°' },
+    compassTurnDeg: {
+      label: 'Change of heading',
+      value: '{{value}}°',
+      limit: `At least ${SENSOR_LIMITS.minTurnDeg}°`,
+    },
     magneticFieldUt: { label: 'Magnetic field at the sensor', value: '{{value}} µT' },
     hasProximityFlipped: { label: 'Reacted to a hand in the app' },
     proximitySensorName: { label: 'Sensor' },
-    brightestLux: { label: 'Uncovered', value: '{{value}} lux', limit: 'At least 10 lux' },
-    darkestLux: { label: 'Covered', value: '{{value}} lux', limit: 'At most half as much' },
+    brightestLux: {
+      label: 'Uncovered',
+      value: '{{value}} lux',
+      limit: `At least ${SENSOR_LIMITS.minRoomLux} lux`,
+    },
+    darkestLux: {
+      label: 'Covered',
+      value: '{{value}} lux',
+      limit: `At most ${SENSOR_LIMITS.maxCoveredLightPercent}% of that`,
+    },
     biometricKind: {
       label: 'Recognised by',
       options: {
@@ -174,4 +203,4 @@ export const sensorsTexts = {
       },
     },
   },
-} as const satisfies AreaTexts;
+} as const satisfies AreaTexts<typeof SENSOR_REASONS, SensorMeasurements>;

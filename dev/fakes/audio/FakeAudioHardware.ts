@@ -1,4 +1,5 @@
-import { TONE_HZ } from '@/diagnostics/audio/detectTone';
+import { AUDIO_LIMITS } from '@probewise/core';
+
 import { MICROPHONE_KEYS, type MicrophoneKey } from '@/diagnostics/audio/microphones';
 import type {
   AudioAccessory,
@@ -136,7 +137,7 @@ export class FakeAudioHardware {
     if (channel === null) return { ...VOICE, noiseRms: this.roomNoiseRms };
     const gain = microphoneKey === undefined ? 1 : MICROPHONE_GAINS[microphoneKey];
     const signalRms = this.isToneSuppressed ? 0 : gain * this.getOutputRms(output, channel);
-    return { noiseRms: this.roomNoiseRms, signalRms, signalHz: TONE_HZ };
+    return { noiseRms: this.roomNoiseRms, signalRms, signalHz: AUDIO_LIMITS.toneHz };
   }
 
   private async recordAudio(request: LoopbackRequest): Promise<LoopbackRecording | null> {

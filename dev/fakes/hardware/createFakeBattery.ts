@@ -1,10 +1,7 @@
+import type { BatteryHealth, ChargeState } from '@probewise/core';
+
 import { chargingStep, getCharger, type Charger } from '@/diagnostics/connectivity/chargingStep';
-import type {
-  BatteryHealth,
-  BatteryService,
-  ChargeState,
-  PowerStatus,
-} from '@/services/hardware/hardwareServices';
+import type { BatteryService, PowerStatus } from '@/services/hardware/hardwareServices';
 
 import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';

@@ -1,8 +1,9 @@
+import { AUDIO_LIMITS } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { MIN_SNR_DB, SPECTRUM_BAND_COUNT, type ToneAnalysis } from '@/diagnostics/audio/detectTone';
+import { SPECTRUM_BAND_COUNT, type ToneAnalysis } from '@/diagnostics/audio/detectTone';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors, radii, spacing, type ColorName } from '@/theme';
 
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: `${100 * getHeightFraction(MIN_SNR_DB)}%`,
+    bottom: `${100 * getHeightFraction(AUDIO_LIMITS.minSnrDb)}%`,
     alignItems: 'flex-end',
     borderBottomWidth: 1,
     borderColor: colors.border,

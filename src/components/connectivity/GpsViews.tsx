@@ -1,15 +1,11 @@
+import { GPS_LIMITS } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
 
 import { useServices } from '@/contexts/RuntimeContext';
 import type { GpsInput } from '@/diagnostics/connectivity/gpsStep';
-import {
-  MAX_HORIZONTAL_ERROR_M,
-  MAX_VERTICAL_ERROR_M,
-  MIN_SATELLITE_COUNT,
-  type GpsReadings,
-} from '@/diagnostics/connectivity/judgeGps';
+import { type GpsReadings } from '@/diagnostics/connectivity/judgeGps';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import type { SatelliteStatus } from '@/services/connectivity/connectivityServices';
 import { colors } from '@/theme';
@@ -117,7 +113,7 @@ export function GpsView({ state, progress }: GpsProps) {
           icon="locate-outline"
           label={t('connectivity.gps.accuracy')}
           errorM={errorM}
-          maxErrorM={MAX_HORIZONTAL_ERROR_M}
+          maxErrorM={GPS_LIMITS.maxHorizontalErrorM}
         />
         {platform === 'android' ? (
           <StatCard
@@ -125,14 +121,14 @@ export function GpsView({ state, progress }: GpsProps) {
             label={t('connectivity.gps.satellites')}
             value={satellites.usedCount}
             unit={t('connectivity.gps.satellitesHeard', { visibleCount: satellites.visibleCount })}
-            fraction={satellites.usedCount / MIN_SATELLITE_COUNT}
+            fraction={satellites.usedCount / GPS_LIMITS.minSatelliteCount}
           />
         ) : (
           <AccuracyCard
             icon="swap-vertical-outline"
             label={t('connectivity.gps.altitudeAccuracy')}
             errorM={progress?.fix?.verticalAccuracyM ?? null}
-            maxErrorM={MAX_VERTICAL_ERROR_M}
+            maxErrorM={GPS_LIMITS.maxVerticalErrorM}
           />
         )}
       </GaugeRow>

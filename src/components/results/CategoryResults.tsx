@@ -1,4 +1,4 @@
-import { countOutcomes, type Category, type TestResult } from '@probewise/core';
+import { countOutcomes, type Category, type KnownResult } from '@probewise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ const ROW_ORDER = ['fail', 'skipped', 'pending', 'pass', 'unsupported'] as const
 
 interface CategoryResultsProps extends ResultActions {
   category: Category;
-  results: readonly TestResult[];
+  results: readonly KnownResult[];
   isInitiallyExpanded: boolean;
 }
 

@@ -1,4 +1,10 @@
-import { describeOutcome, summarizeResult, type TestKey, type TestResult } from '@probewise/core';
+import {
+  describeOutcome,
+  summarizeResult,
+  type TestKey,
+  type KnownResult,
+  type ResultContent,
+} from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
@@ -13,11 +19,11 @@ export interface ResultActions {
 }
 
 interface ResultRowProps extends ResultActions {
-  result: TestResult;
+  result: KnownResult;
 }
 
 /** A part that only the user declared absent can be tested after all. */
-export function canRetest({ outcome, method }: TestResult): boolean {
+export function canRetest({ outcome, method }: ResultContent): boolean {
   return outcome !== 'unsupported' || method === 'manual';
 }
 

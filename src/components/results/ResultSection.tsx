@@ -1,4 +1,4 @@
-import type { TestResult } from '@probewise/core';
+import type { KnownResult } from '@probewise/core';
 
 import { ListCard } from '../common/ListCard';
 import { Section } from '../common/Section';
@@ -7,7 +7,7 @@ import { ResultRow, type ResultActions } from './ResultRow';
 
 interface ResultSectionProps extends ResultActions {
   title: string;
-  results: readonly TestResult[];
+  results: readonly KnownResult[];
 }
 
 export function ResultSection({ title, results, ...actions }: ResultSectionProps) {

@@ -1,4 +1,9 @@
-import { CRITICAL_WEIGHT, getTestDefinition, type SessionRecord } from '@probewise/core';
+import {
+  CRITICAL_WEIGHT,
+  getTestDefinition,
+  isKnownResult,
+  type SessionRecord,
+} from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../common/ListCard';
@@ -13,9 +18,10 @@ interface SessionResultsProps extends ResultActions {
 }
 
 /** The results that a buyer must see first, then every result by category. */
-export function SessionResults({ record: { session, results }, ...actions }: SessionResultsProps) {
+export function SessionResults({ record, ...actions }: SessionResultsProps) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
+  const results = record.results.filter(isKnownResult);
   if (results.length === 1) {
     return <ResultSection title={t('results.singleTest')} results={results} {...actions} />;
   }
@@ -32,14 +38,14 @@ export function SessionResults({ record: { session, results }, ...actions }: Ses
       <ResultSection title={t('results.criticalSkips')} results={criticalSkips} {...actions} />
       <Section title={t('results.allTests')}>
         <ListCard>
-          {session.categories.map(category => (
+          {record.session.categories.map(category => (
             <CategoryResults
               key={category}
               category={category}
               results={results.filter(
                 ({ testKey }) => getTestDefinition(testKey).category === category
               )}
-              isInitiallyExpanded={session.categories.length === 1}
+              isInitiallyExpanded={record.session.categories.length === 1}
               {...actions}
             />
           ))}

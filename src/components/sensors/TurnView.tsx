@@ -1,8 +1,8 @@
+import { SENSOR_LIMITS } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { REQUIRED_TURN_DEG } from '@/diagnostics/sensors/judgeTurn';
 import type { TurnProgress } from '@/diagnostics/sensors/turnStep';
 import { colors, durationsMs } from '@/theme';
 
@@ -48,7 +48,7 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
       const hasPassed = state.results[sensor.testKey]?.outcome === 'pass';
       return {
         ...sensor,
-        fraction: hasPassed ? 1 : Math.min(1, sensor.turnDeg / REQUIRED_TURN_DEG),
+        fraction: hasPassed ? 1 : Math.min(1, sensor.turnDeg / SENSOR_LIMITS.minTurnDeg),
       };
     });
   const totalFraction = gauges.reduce((sum, { fraction }) => sum + fraction, 0) / gauges.length;
@@ -95,8 +95,10 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
             key={testKey}
             icon={icon}
             label={tResult(`tests.${testKey}.name`)}
-            value={t('sensors.turn.angle', { degrees: Math.floor(fraction * REQUIRED_TURN_DEG) })}
-            unit={t('sensors.turn.target', { degrees: REQUIRED_TURN_DEG })}
+            value={t('sensors.turn.angle', {
+              degrees: Math.floor(fraction * SENSOR_LIMITS.minTurnDeg),
+            })}
+            unit={t('sensors.turn.target', { degrees: SENSOR_LIMITS.minTurnDeg })}
             fraction={fraction}
           />
         ))}

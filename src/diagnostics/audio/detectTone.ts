@@ -1,10 +1,9 @@
+import { AUDIO_LIMITS } from '@probewise/core';
+
 import type { PcmAudio } from '@/services/audio/audioServices';
 
 import { computePowerSpectrum, summarizeBand, type PowerSpectrum } from './fft';
 
-export const TONE_HZ = 1000;
-export const TONE_TOLERANCE_HZ = 50;
-export const MIN_SNR_DB = 20;
 export const TONE_DELAY_MS = 250;
 export const RECORDING_DURATION_MS = 1250;
 
@@ -37,7 +36,7 @@ const MIN_ANALYSIS_RATE_HZ = 4000;
 const KERNEL_DROOP_DB = 5;
 
 const SPECTRUM_BAND_HZ = 50;
-export const SPECTRUM_BAND_COUNT = (2 * TONE_HZ) / SPECTRUM_BAND_HZ - 1;
+export const SPECTRUM_BAND_COUNT = (2 * AUDIO_LIMITS.toneHz) / SPECTRUM_BAND_HZ - 1;
 
 export interface ToneAnalysis {
   isDetected: boolean;
@@ -54,7 +53,7 @@ interface Waveform {
 
 /** A Blackman window of 1 ms passes 1 kHz and rejects 3 kHz and above, which would alias onto it. */
 function createLowPassKernel(sampleRateHz: number): Float64Array {
-  const tapCount = Math.round(sampleRateHz / TONE_HZ);
+  const tapCount = Math.round(sampleRateHz / AUDIO_LIMITS.toneHz);
   return new Float64Array(tapCount).map((_, index) => {
     const angle = (2 * Math.PI * index) / tapCount;
     return (0.42 - 0.5 * Math.cos(angle) + 0.08 * Math.cos(2 * angle)) / (0.42 * tapCount);
@@ -151,21 +150,25 @@ export function detectTone(audio: PcmAudio): ToneAnalysis {
   const waveform = decimateAudio(audio);
   const toneWindow = waveform.values.subarray(getSampleIndex(waveform, TONE_WINDOW_START_MS));
   const spectrum = computePowerSpectrum(toneWindow, waveform.sampleRateHz);
-  const noisePower = summarizeBand(spectrum, TONE_HZ, NOISE_HALF_WIDTH_HZ).medianPower;
+  const noisePower = summarizeBand(spectrum, AUDIO_LIMITS.toneHz, NOISE_HALF_WIDTH_HZ).medianPower;
   const getLevelDb = (power: number) => convertToDb((power + MIN_POWER) / (noisePower + MIN_POWER));
 
-  const { peakIndex, peakPower } = summarizeBand(spectrum, TONE_HZ, TONE_TOLERANCE_HZ);
+  const { peakIndex, peakPower } = summarizeBand(
+    spectrum,
+    AUDIO_LIMITS.toneHz,
+    AUDIO_LIMITS.toneToleranceHz
+  );
   const peakHz = interpolatePeakHz(spectrum, peakIndex);
   const snrDb = getLevelDb(peakPower);
   const spectrumDb = Array.from({ length: SPECTRUM_BAND_COUNT }, (_, index) => {
     const centerHz = (index + 1) * SPECTRUM_BAND_HZ;
-    const droopDb = KERNEL_DROOP_DB * ((centerHz / TONE_HZ) ** 2 - 1);
+    const droopDb = KERNEL_DROOP_DB * ((centerHz / AUDIO_LIMITS.toneHz) ** 2 - 1);
     return getLevelDb(
       summarizeBand(spectrum, centerHz, SPECTRUM_BAND_HZ / 2).peakPower * 10 ** (droopDb / 10)
     );
   });
   return {
-    isDetected: snrDb >= MIN_SNR_DB && isRequestedTone(waveform, peakHz, snrDb),
+    isDetected: snrDb >= AUDIO_LIMITS.minSnrDb && isRequestedTone(waveform, peakHz, snrDb),
     peakHz: Math.round(peakHz),
     snrDb: Math.floor(snrDb),
     spectrumDb,

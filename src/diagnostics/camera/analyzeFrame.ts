@@ -1,12 +1,8 @@
+import { CAMERA_LIMITS } from '@probewise/core';
+
 import type { CameraFrame } from '@/services/camera/cameraServices';
 
 type LumaFrame = Pick<CameraFrame, 'luma' | 'width' | 'height'>;
-
-/** Out of 255. A covered lens stays below this even at the highest gain. */
-const MIN_BRIGHTNESS = 20;
-
-/** In luma levels. Sensor noise averages to under 0.5 in a block. */
-const MIN_DETAIL = 1.5;
 
 /** Static from a broken sensor averages out within each block; a scene does not. */
 const MIN_BLOCK_VARIANCE_SHARE = 0.2;
@@ -62,8 +58,8 @@ export function analyzeFrame(frame: LumaFrame): FrameAnalysis {
   const isScene = computeMoments(blockMeans).variance >= MIN_BLOCK_VARIANCE_SHARE * variance;
   const detail = isScene ? measureDetail(blockMeans) : 0;
   return {
-    isDark: brightness < MIN_BRIGHTNESS,
-    hasDetail: detail >= MIN_DETAIL,
+    isDark: brightness < (255 * CAMERA_LIMITS.minBrightnessPercent) / 100,
+    hasDetail: detail >= CAMERA_LIMITS.minDetail,
     brightness,
     detail,
   };

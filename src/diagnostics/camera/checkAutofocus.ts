@@ -1,3 +1,5 @@
+import { CAMERA_LIMITS } from '@probewise/core';
+
 import { observeUntil, runInScope } from '@/utils/async';
 
 import type { Verdict } from '../runner/verdict';
@@ -10,9 +12,6 @@ const FRAME_TIMEOUT_MS = 500;
 
 /** The lens's travel, and the frames that were already in the camera's pipeline. */
 const LENS_SETTLING_MS = 240;
-
-/** Half of the lens's travel costs far more sharpness than this; hand shake costs less. */
-const MIN_SHARPNESS_RATIO = 1.4;
 
 /** Resolves to the lens position at the focus lock, or to null without one. */
 function lockFocus(session: CameraSession): Promise<number | null> {
@@ -57,6 +56,6 @@ export async function checkAutofocus(session: CameraSession): Promise<Verdict> {
   const ratio = Math.min(initialSharpness, restoredSharpness) / defocusedSharpness;
   if (Number.isNaN(ratio)) return { status: 'inconclusive', measured: { isFocusLocked: true } };
   const measured = { isFocusLocked: true, sharpnessRatio: Math.floor(10 * ratio) / 10 };
-  if (ratio >= MIN_SHARPNESS_RATIO) return { status: 'pass', measured };
+  if (ratio >= CAMERA_LIMITS.minSharpnessRatio) return { status: 'pass', measured };
   return { status: 'inconclusive', reason: 'focus_unchanged', measured };
 }

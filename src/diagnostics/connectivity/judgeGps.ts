@@ -1,16 +1,9 @@
-import type { Measured } from '@probewise/core';
+import { GPS_LIMITS, type Measured } from '@probewise/core';
 
 import type { LocationFix, SatelliteStatus } from '@/services/connectivity/connectivityServices';
 import type { DeviceInfo } from '@/services/device/deviceService';
 
 import type { Verdict } from '../runner/verdict';
-
-/** Satellites give 3 to 15 m. Wi-Fi positioning gives 30 m or worse, cell towers about 1 km. */
-export const MAX_HORIZONTAL_ERROR_M = 20;
-export const MAX_VERTICAL_ERROR_M = 30;
-
-/** A position and the receiver's clock are four unknowns. */
-export const MIN_SATELLITE_COUNT = 4;
 
 const MAX_FIX_AGE_MS = 10_000;
 
@@ -33,11 +26,12 @@ export function hasSatelliteFix(
   { fix, satellites }: GpsReadings,
   platform: DeviceInfo['platform']
 ): boolean {
-  if (fix === null || (fix.horizontalAccuracyM ?? Infinity) > MAX_HORIZONTAL_ERROR_M) return false;
+  if (fix === null || (fix.horizontalAccuracyM ?? Infinity) > GPS_LIMITS.maxHorizontalErrorM)
+    return false;
   // iOS names no source. An accurate altitude is the closest evidence of satellites.
   return platform === 'android'
-    ? (satellites?.usedCount ?? 0) >= MIN_SATELLITE_COUNT
-    : (fix.verticalAccuracyM ?? Infinity) <= MAX_VERTICAL_ERROR_M;
+    ? (satellites?.usedCount ?? 0) >= GPS_LIMITS.minSatelliteCount
+    : (fix.verticalAccuracyM ?? Infinity) <= GPS_LIMITS.maxVerticalErrorM;
 }
 
 export function summarizeGps({ fix, satellites }: GpsReadings): Measured {

@@ -1,10 +1,7 @@
-import type { Measured, Reason, TestKey, TestResult } from '@probewise/core';
+import type { Measured, Reason, ResultContent, TestKey, TestResult } from '@probewise/core';
 
 /** A result as the runner hands it over for saving. */
-export type ResultUpdate = Pick<
-  TestResult,
-  'testKey' | 'outcome' | 'method' | 'measured' | 'reason'
->;
+export type ResultUpdate = ResultContent & { testKey: TestKey };
 
 interface Evidence {
   measured?: Measured;

@@ -1,3 +1,5 @@
+import { SENSOR_LIMITS } from '@probewise/core';
+
 import type { MotionSample } from '@/services/sensors/sensorsServices';
 import type { Services } from '@/services/services';
 import { observeUntil } from '@/utils/async';
@@ -6,9 +8,6 @@ import { askAboutFault } from '../common/askAboutFault';
 import type { Verdict } from '../runner/verdict';
 
 import { computeMagnitude } from './vector';
-
-const MIN_GRAVITY_G = 0.8;
-const MAX_GRAVITY_G = 1.2;
 
 /** The spread of a device held in a steady hand. Walking or a car gives several times more. */
 const MAX_REST_SPREAD_G = 0.1;
@@ -31,7 +30,7 @@ function judgeSamples(samples: readonly MotionSample[]): Verdict {
   if (!isAtRest) {
     return askAboutFault('device_moving', 'accelerometer_erratic', measured);
   }
-  if (gravityG < MIN_GRAVITY_G || gravityG > MAX_GRAVITY_G) {
+  if (gravityG < SENSOR_LIMITS.minGravityG || gravityG > SENSOR_LIMITS.maxGravityG) {
     return { status: 'fail', reason: 'gravity_out_of_range', measured };
   }
   // A coarse sensor on a table can repeat its value on any axis.

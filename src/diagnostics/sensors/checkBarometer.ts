@@ -1,16 +1,15 @@
+import { SENSOR_LIMITS } from '@probewise/core';
+
 import type { Services } from '@/services/services';
 import { observeUntil } from '@/utils/async';
 
 import type { Verdict } from '../runner/verdict';
 
-const MIN_PRESSURE_HPA = 300;
-const MAX_PRESSURE_HPA = 1100;
-
 /** A sensor that has just powered up can report 0 for its first samples. */
 const MAX_SAMPLE_COUNT = 5;
 
 function isPlausible(pressureHpa: number): boolean {
-  return pressureHpa >= MIN_PRESSURE_HPA && pressureHpa <= MAX_PRESSURE_HPA;
+  return pressureHpa >= SENSOR_LIMITS.minPressureHpa && pressureHpa <= SENSOR_LIMITS.maxPressureHpa;
 }
 
 export async function checkBarometer(

@@ -1,3 +1,5 @@
+import { SENSOR_LIMITS } from '@probewise/core';
+
 import type { Unsubscribe } from '@/utils/emitter';
 
 import { askAboutFault } from '../common/askAboutFault';
@@ -5,12 +7,6 @@ import type { Step } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
 import { judgeUntilSettled } from './judgeUntilSettled';
-
-/** Below this, a hand makes no clear difference. A dim living room has about 50 lux. */
-const MIN_ROOM_LUX = 10;
-
-/** A hand blocks nearly all light, but a sensor under the display still sees the screen's own. */
-const MAX_COVERED_LIGHT_RATIO = 0.5;
 
 export interface CoverProgress {
   /** Null before the first reading. */
@@ -20,14 +16,17 @@ export interface CoverProgress {
 }
 
 export function isLightCovered(lux: number, roomLux: number): boolean {
-  return roomLux >= MIN_ROOM_LUX && lux <= MAX_COVERED_LIGHT_RATIO * roomLux;
+  return (
+    roomLux >= SENSOR_LIMITS.minRoomLux &&
+    lux <= (SENSOR_LIMITS.maxCoveredLightPercent / 100) * roomLux
+  );
 }
 
 function judgeLight(light: CoverProgress['light']): Verdict {
   if (light === null) return { status: 'inconclusive' };
   const measured = { brightestLux: Math.round(light.maxLux), darkestLux: Math.round(light.minLux) };
   if (isLightCovered(light.minLux, light.maxLux)) return { status: 'pass', measured };
-  if (light.maxLux >= MIN_ROOM_LUX) return { status: 'inconclusive', measured };
+  if (light.maxLux >= SENSOR_LIMITS.minRoomLux) return { status: 'inconclusive', measured };
 
   return askAboutFault('room_too_dark', 'light_sensor_dark', measured);
 }

@@ -1,13 +1,13 @@
+import { SENSOR_LIMITS } from '@probewise/core';
+
 import { askAboutFault } from '../common/askAboutFault';
 import type { Verdict } from '../runner/verdict';
 
 import type { HeadingTracker } from './HeadingTracker';
 import type { RotationTracker } from './RotationTracker';
 
-export const REQUIRED_TURN_DEG = 90;
-
 /** A sensor is at fault only once the other has measured twice the turn that it needs. */
-const CONCLUSIVE_TURN_DEG = 2 * REQUIRED_TURN_DEG;
+const CONCLUSIVE_TURN_DEG = 2 * SENSOR_LIMITS.minTurnDeg;
 
 export function judgeGyroscope(gyroscope: RotationTracker, compassTurnDeg: number): Verdict {
   if (gyroscope.sampleCount === 0) return { status: 'inconclusive' };
@@ -15,7 +15,7 @@ export function judgeGyroscope(gyroscope: RotationTracker, compassTurnDeg: numbe
     gyroscopeTurnDeg: Math.floor(gyroscope.turnedDeg),
     peakTurnRateDps: Math.round(gyroscope.peakRateDps),
   };
-  if (gyroscope.turnedDeg >= REQUIRED_TURN_DEG) return { status: 'pass', measured };
+  if (gyroscope.turnedDeg >= SENSOR_LIMITS.minTurnDeg) return { status: 'pass', measured };
   return compassTurnDeg >= CONCLUSIVE_TURN_DEG && !gyroscope.hasResponded
     ? { status: 'fail', reason: 'gyroscope_unresponsive', measured }
     : askAboutFault('turn_not_detected', 'gyroscope_unresponsive', measured);
@@ -27,7 +27,7 @@ export function judgeCompass(compass: HeadingTracker, gyroscopeTurnDeg: number):
     compassTurnDeg: Math.floor(compass.turnedDeg),
     magneticFieldUt: Math.round(compass.fieldUt),
   };
-  if (compass.turnedDeg >= REQUIRED_TURN_DEG) return { status: 'pass', measured };
+  if (compass.turnedDeg >= SENSOR_LIMITS.minTurnDeg) return { status: 'pass', measured };
   if (gyroscopeTurnDeg < CONCLUSIVE_TURN_DEG) {
     return askAboutFault('turn_not_detected', 'compass_unresponsive', measured);
   }

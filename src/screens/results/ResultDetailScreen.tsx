@@ -45,7 +45,7 @@ export function ResultDetailScreen({ route, navigation }: ScreenProps<'ResultDet
           <Button
             icon="refresh"
             label={t(outcome === 'pending' ? 'results.runTest' : 'results.retest')}
-            onPress={() => navigation.navigate('Runner', { sessionId, retestKey: testKey })}
+            onPress={() => navigation.navigate('Runner', { sessionId, retestKeys: [testKey] })}
           />
         ) : null
       }

@@ -34,7 +34,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const gradeNotice = describeGradeNotice(tResult, record);
   const actions: ResultActions = {
     onOpen: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
-    onRetest: retestKey => navigation.navigate('Runner', { sessionId, retestKey }),
+    onRetest: testKey => navigation.navigate('Runner', { sessionId, retestKeys: [testKey] }),
   };
 
   return (

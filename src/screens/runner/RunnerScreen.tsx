@@ -10,7 +10,7 @@ import type { ScreenProps } from '../routes';
 import { StepScreen } from './StepScreen';
 
 export function RunnerScreen({ route, navigation }: ScreenProps<'Runner'>) {
-  const { sessionId, retestKey } = route.params;
+  const { sessionId, retestKeys } = route.params;
   const { state, isFinished } = useRunner(route.params);
   const exitConfirmation = useExitConfirmation(!isFinished);
 
@@ -22,7 +22,7 @@ export function RunnerScreen({ route, navigation }: ScreenProps<'Runner'>) {
     <>
       {state === null ? <Screen /> : <StepScreen state={state} />}
       {exitConfirmation !== null && (
-        <ExitDialog isRetest={retestKey !== undefined} {...exitConfirmation} />
+        <ExitDialog isRetest={retestKeys !== undefined} {...exitConfirmation} />
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import type { BatteryHealth, ChargeState, PowerSource } from '@probewise/core';
+
 import type { Subscribe } from '@/utils/emitter';
 
 export interface DiskSpace {
@@ -12,17 +14,11 @@ export interface DiskService {
   writeAndReadBack: (content: string) => Promise<string>;
 }
 
-/** `paused` is connected to power without charging, as under a charge limit. */
-export type ChargeState = 'unknown' | 'unplugged' | 'charging' | 'full' | 'paused';
-export type PowerSource = 'none' | 'cable' | 'wireless' | 'other';
-
 export interface PowerStatus {
   chargeState: ChargeState;
   /** Null on iOS, which does not tell. */
-  source: PowerSource | null;
+  source: PowerSource | 'none' | null;
 }
-
-export type BatteryHealth = 'good' | 'overheated' | 'cold' | 'dead' | 'overvoltage' | 'failed';
 
 /** A field is null where the system does not report it; on iOS both are. */
 export interface BatteryCondition {

@@ -20,8 +20,8 @@ import { saveRecord, updateRecord } from './sessionStorage';
 
 export interface RunRequest {
   sessionId: string;
-  /** The single test to run again. Without it, the session's pending tests run. */
-  retestKey?: TestKey;
+  /** The tests to run again. Without them, the session's pending tests run. */
+  retestKeys?: readonly TestKey[];
 }
 
 export function detectDevice(): AppThunk<Promise<DeviceProfile>> {
@@ -44,7 +44,7 @@ export function createSession(testKeys: readonly TestKey[]): AppThunk<Promise<st
 }
 
 /** Runs an open session until its tests have results or `signal` aborts. */
-export function runSession({ sessionId, retestKey }: RunRequest, signal: AbortSignal): AppThunk {
+export function runSession({ sessionId, retestKeys }: RunRequest, signal: AbortSignal): AppThunk {
   return (dispatch, getState, { services, runnerChannel, enqueueRun }) => {
     const setKeepAwake = (isEnabled: boolean) =>
       services
@@ -52,14 +52,14 @@ export function runSession({ sessionId, retestKey }: RunRequest, signal: AbortSi
         .catch((error: unknown) => services.crashReporter.reportError(error, 'setKeepAwake'));
 
     const saveResult = async (update: ResultUpdate) => {
-      if (retestKey !== undefined && update.outcome === 'skipped') return;
+      if (retestKeys !== undefined && update.outcome === 'skipped') return;
       await dispatch(updateRecord(sessionId, record => applyResultUpdate(record, update)));
     };
 
     return enqueueRun(async () => {
       const openRecord = selectRecord(getState(), sessionId);
       if (openRecord === undefined) throw new Error(`session ${sessionId} is not open`);
-      const testKeys = retestKey === undefined ? listPendingKeys(openRecord) : [retestKey];
+      const testKeys = retestKeys ?? listPendingKeys(openRecord);
 
       await setKeepAwake(true);
       await dispatch(updateRecord(sessionId, record => setOpenStatus(record, 'in_progress')));

@@ -3,7 +3,7 @@ import { sessionRecordSchema, summarizeSession, type SessionRecord } from '@prob
 import type { ReadResult, RecordStorage } from '../persistence/RecordStorage';
 import { getSessionKey } from '../persistence/storageKeys';
 import { selectActiveRecord, selectRecord } from '../selectors/sessionSelectors';
-import { setOpenStatus } from '../sessionRecord';
+import { setOpenStatus, updateRevision } from '../sessionRecord';
 import { sessionActivated } from '../slices/activeSessionSlice';
 import { mergeSummaries, summariesReplaced } from '../slices/historySlice';
 import { recordStored } from '../slices/sessionsSlice';
@@ -74,6 +74,6 @@ export function updateRecord(
     const record = selectRecord(getState(), sessionId);
     if (record === undefined) return;
     const changedRecord = applyChange(record);
-    if (changedRecord !== record) await dispatch(saveRecord(changedRecord));
+    if (changedRecord !== record) await dispatch(saveRecord(updateRevision(record, changedRecord)));
   };
 }

@@ -1,0 +1,28 @@
+import type { ReasonEvidence } from './evidence';
+
+export const HARDWARE_REASONS = {
+  storage_full: 'neutral',
+  storage_corrupt: 'adverse',
+  battery_unreadable: 'adverse',
+  battery_faulty: 'adverse',
+  battery_temperature: 'neutral',
+  charge_state_unknown: 'adverse',
+  low_power_mode: 'neutral',
+} as const satisfies ReasonEvidence;
+
+/** `paused` is connected to power without charging, as under a charge limit. */
+export type ChargeState = 'unknown' | 'unplugged' | 'charging' | 'full' | 'paused';
+export type PowerSource = 'cable' | 'wireless' | 'other';
+export type BatteryHealth = 'good' | 'overheated' | 'cold' | 'dead' | 'overvoltage' | 'failed';
+
+export interface HardwareMeasurements {
+  advertisedGb: number;
+  usableGb: number;
+  freeGb: number;
+  isFileIntact: boolean;
+  batteryPercent: number;
+  batteryHealth: BatteryHealth;
+  batteryCycleCount: number;
+  chargeState: ChargeState;
+  powerSource: PowerSource;
+}

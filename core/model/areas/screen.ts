@@ -1,0 +1,15 @@
+import type { ReasonEvidence } from './evidence';
+
+export const SCREEN_REASONS = {
+  system_gesture: 'neutral',
+} as const satisfies ReasonEvidence;
+
+export interface ScreenMeasurements {
+  cellCount: number;
+  missedCellCount: number;
+  columnCount: number;
+  /** Row-major, with `1` for each cell that was touched and `0` for each other one. */
+  touchedCellMap: string;
+  peakTouchCount: number;
+  requiredTouchCount: number;
+}

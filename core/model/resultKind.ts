@@ -1,0 +1,39 @@
+import type { TestKey } from './catalog';
+import { isAdverseReason, isKnownReason } from './reasons';
+import type { ResultContent } from './session';
+
+/** What a pass or failure rests on: the part's own readings, the system's word, or a person's. */
+export type ResultKind = 'measured' | 'status' | 'judged';
+
+const STATUS_ONLY_KEYS: readonly string[] = [
+  'battery_level',
+  'charging_state',
+  'ultra_wideband',
+  'nfc',
+  'bluetooth',
+] satisfies TestKey[];
+
+export function isAnswered({ outcome }: Pick<ResultContent, 'outcome'>): boolean {
+  return outcome === 'pass' || outcome === 'fail';
+}
+
+/** Null for a result that is neither a pass nor a failure. */
+export function getResultKind(result: ResultContent): ResultKind | null {
+  if (!isAnswered(result)) return null;
+  if (result.method === 'manual') return 'judged';
+  return STATUS_ONLY_KEYS.includes(result.testKey) ? 'status' : 'measured';
+}
+
+/**
+ * Whether a person passed, skipped or denied a part after readings that were against it. An unknown
+ * reason counts on a pass, so that a reader never shows a later release's doubt as a clean pass.
+ */
+export function isUnconfirmed({ outcome, reason }: ResultContent): boolean {
+  if (outcome === 'fail' || reason == null) return false;
+  return isKnownReason(reason) ? isAdverseReason(reason) : outcome === 'pass';
+}
+
+/** Whether `unsupported` is the user's statement and not the system's. */
+export function isDeclaredAbsent({ outcome, method }: ResultContent): boolean {
+  return outcome === 'unsupported' && method === 'manual';
+}
