@@ -6,8 +6,8 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     moduleNameMapper,
     testEnvironment: 'node',
-    // Fastify's request injection needs `cookie`, which is an ES module.
-    transformIgnorePatterns: ['^(?!.*/cookie/).*/node_modules/'],
+    // The station's `plist` is an ES module.
+    transformIgnorePatterns: ['^(?!.*/plist/).*/node_modules/'],
   };
 }
 

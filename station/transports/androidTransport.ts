@@ -11,6 +11,8 @@ const IMAGING_CLASS = 0x06;
 const VENDOR_CLASS = 0xff;
 const ADB_SUBCLASS = 0x42;
 
+const MAX_HANDSHAKE_ATTEMPTS = 5;
+
 function canBePhone({ vendorId, deviceClass }: UsbDevice): boolean {
   return vendorId !== APPLE_VENDOR_ID && PHONE_DEVICE_CLASSES.includes(deviceClass);
 }
@@ -37,14 +39,23 @@ function getPortName({ bus, address, vendorId, productId }: UsbDevice): string {
 }
 
 export function createAndroidTransport(listDevices: () => Promise<UsbDevice[]>): Transport {
-  /** The attached devices that turned out not to be Android phones. */
-  let ignoredNames = new Set<string>();
+  /** The handshakes that each attached device has left, by port name. */
+  const remainingAttempts = new Map<string, number>();
 
   async function openConnection(device: UsbDevice): Promise<PhoneConnection | null> {
     if (isAccessory(device)) return openAccessory(device);
-    const isSwitching = hasPhoneInterfaces(device) && (await startAccessoryMode(device));
-    if (!isSwitching) ignoredNames.add(getPortName(device));
-    return null;
+
+    const name = getPortName(device);
+    const result = hasPhoneInterfaces(device) ? await startAccessoryMode(device) : 'unsupported';
+    if (result === 'unsupported') remainingAttempts.set(name, 0);
+    if (result !== 'unanswered') return null;
+
+    const attemptCount = (remainingAttempts.get(name) ?? MAX_HANDSHAKE_ATTEMPTS) - 1;
+    remainingAttempts.set(name, attemptCount);
+    if (attemptCount > 0) return null;
+    throw new Error(
+      `no reply to ${MAX_HANDSHAKE_ATTEMPTS} accessory requests. If it is a phone, unlock it and plug it in again`
+    );
   }
 
   return {
@@ -54,8 +65,10 @@ export function createAndroidTransport(listDevices: () => Promise<UsbDevice[]>):
         name: getPortName(device),
         openConnection: () => openConnection(device),
       }));
-      ignoredNames = new Set(ports.map(({ name }) => name).filter(name => ignoredNames.has(name)));
-      return ports.filter(({ name }) => !ignoredNames.has(name));
+      for (const name of remainingAttempts.keys()) {
+        if (!ports.some(port => port.name === name)) remainingAttempts.delete(name);
+      }
+      return ports.filter(({ name }) => remainingAttempts.get(name) !== 0);
     },
   };
 }

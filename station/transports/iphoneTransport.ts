@@ -1,78 +1,66 @@
-import type { NetConnectOpts, Socket } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
-import { promisify } from 'node:util';
+import type { NetConnectOpts } from 'node:net';
 
 import { IPHONE_STATION_PORT } from '@probewise/core';
-import { UsbmuxClient, UsbmuxError } from 'usbmux-client';
+import { z } from 'zod';
 
 import type { PhoneConnection, Transport } from './transport';
+import { UsbmuxConnection } from './UsbmuxConnection';
 
-const REPLY_TIMEOUT_MS = 5000;
+const SYSTEM_ADDRESS =
+  process.platform === 'win32' ? { host: '127.0.0.1', port: 27015 } : { path: '/var/run/usbmuxd' };
 
-class DeviceMonitor extends UsbmuxClient {
-  /** The library misses a close within 10 ms of connecting, and would never reconnect. */
-  isClosed = false;
+/** usbmuxd takes the port in network byte order. */
+const PORT_NUMBER = ((IPHONE_STATION_PORT & 0xff) << 8) | (IPHONE_STATION_PORT >> 8);
 
-  override async listenToMessages(socket: Socket): Promise<void> {
-    socket.setMaxListeners(0);
-    socket.on('close', () => (this.isClosed = true));
-    // Without a permanent listener, the library rereads a partial message in a busy loop.
-    socket.on('readable', () => undefined);
-    // The library leaves a reset unhandled, which would end the process.
-    await super.listenToMessages(socket).catch(() => socket.destroy());
-  }
-}
+const deviceEventSchema = z.object({
+  MessageType: z.string(),
+  DeviceID: z.int(),
+  Properties: z.object({ ConnectionType: z.string() }).optional(),
+});
 
-/** The library waits forever when usbmuxd closes a socket without a reply. */
-async function rejectAfterTimeout(): Promise<never> {
-  await setTimeout(REPLY_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`usbmuxd did not reply within ${REPLY_TIMEOUT_MS} ms`);
-}
-
-/** Uses a client of its own, because the library keeps a refused socket open until its client closes. */
+/** Resolves to null while the app is not listening, because usbmuxd then refuses the tunnel. */
 async function openTunnel(
-  address: NetConnectOpts | undefined,
-  deviceId: string
+  address: NetConnectOpts,
+  deviceId: number
 ): Promise<PhoneConnection | null> {
-  const client = new UsbmuxClient(address);
-  try {
-    const socket = await Promise.race([
-      client.createDeviceTunnel(deviceId, IPHONE_STATION_PORT),
-      rejectAfterTimeout(),
-    ]);
-    return {
-      chunks: socket.iterator({ destroyOnReturn: false }),
-      writeBytes: promisify<Uint8Array>(socket.write.bind(socket)),
-      closeConnection: () => client.close(),
-      needsRepeatedHello: false,
-    };
-  } catch (error) {
-    await client.close();
-    // usbmuxd refuses the tunnel until the app is open.
-    if (error instanceof UsbmuxError) return null;
-    throw error;
+  const connection = new UsbmuxConnection(address);
+  const request = { MessageType: 'Connect', DeviceID: deviceId, PortNumber: PORT_NUMBER };
+  return (await connection.sendRequest(request)) ? connection.createTunnel() : null;
+}
+
+/** Keeps `deviceIds` equal to the phones on a cable. Rejects when `connection` ends. */
+async function trackDevices(connection: UsbmuxConnection, deviceIds: Set<number>): Promise<never> {
+  for (;;) {
+    const { MessageType, DeviceID, Properties } = await connection.readMessage(deviceEventSchema);
+    if (MessageType === 'Attached' && Properties?.ConnectionType === 'USB') deviceIds.add(DeviceID);
+    if (MessageType === 'Detached') deviceIds.delete(DeviceID);
   }
 }
 
-/** Without `address`, it uses the system's usbmuxd. */
-export function createIphoneTransport(address: NetConnectOpts | undefined): Transport {
-  let monitor = new DeviceMonitor(address);
+export function createIphoneTransport(address: NetConnectOpts = SYSTEM_ADDRESS): Transport {
+  const deviceIds = new Set<number>();
+  let isListening = false;
+
+  async function startListening(): Promise<void> {
+    const connection = new UsbmuxConnection(address);
+    isListening = await connection.sendRequest({ MessageType: 'Listen' });
+    if (!isListening) throw new Error('usbmuxd refused the Listen request');
+    // The next poll connects again, and reports the cause if that fails too.
+    trackDevices(connection, deviceIds).catch(() => {
+      connection.closeSocket();
+      deviceIds.clear();
+      isListening = false;
+    });
+  }
+
   return {
     name: 'iPhone (usbmuxd)',
     listPorts: async () => {
-      if (monitor.isClosed) monitor = new DeviceMonitor(address);
-      try {
-        const devices = await Promise.race([monitor.getDevices(), rejectAfterTimeout()]);
-        return Object.entries(devices)
-          .filter(([, { ConnectionType }]) => ConnectionType === 'USB')
-          .map(([deviceId]) => ({
-            name: `iPhone ${deviceId}`,
-            openConnection: () => openTunnel(address, deviceId),
-          }));
-      } catch (error) {
-        monitor = new DeviceMonitor(address);
-        throw error;
-      }
+      if (!isListening) await startListening();
+      return [...deviceIds].map(deviceId => ({
+        name: `iPhone ${deviceId}`,
+        openConnection: () => openTunnel(address, deviceId),
+      }));
     },
   };
 }

@@ -27,10 +27,12 @@ export function isAccessory({ vendorId, productId }: UsbDevice): boolean {
 }
 
 /**
- * Runs the Open Accessory handshake, after which the phone reappears as an accessory. Resolves to
- * false when the device does not support it.
+ * Runs the Open Accessory handshake, after which the phone reappears as an accessory. `usb` rejects
+ * both a stalled and a timed-out request, so `unanswered` can be another device or a busy phone.
  */
-export async function startAccessoryMode(device: UsbDevice): Promise<boolean> {
+export async function startAccessoryMode(
+  device: UsbDevice
+): Promise<'started' | 'unsupported' | 'unanswered'> {
   await device.open();
   try {
     // WinUSB sends control requests only through a claimed interface.
@@ -38,8 +40,9 @@ export async function startAccessoryMode(device: UsbDevice): Promise<boolean> {
     const reply = await device
       .controlTransferIn(createSetup(GET_PROTOCOL_REQUEST), 2)
       .catch(() => null);
-    const version = reply?.data?.byteLength === 2 ? reply.data.getUint16(0, true) : 0;
-    if (!PROTOCOL_VERSIONS.includes(version)) return false;
+    if (reply === null) return 'unanswered';
+    const version = reply.data?.byteLength === 2 ? reply.data.getUint16(0, true) : 0;
+    if (!PROTOCOL_VERSIONS.includes(version)) return 'unsupported';
 
     for (const [index, text] of IDENTITY_STRINGS.entries()) {
       await device.controlTransferOut(
@@ -48,7 +51,7 @@ export async function startAccessoryMode(device: UsbDevice): Promise<boolean> {
       );
     }
     await device.controlTransferOut(createSetup(START_REQUEST));
-    return true;
+    return 'started';
   } finally {
     await closeDevice(device);
   }
@@ -63,11 +66,20 @@ async function* readPackets(device: UsbDevice, { endpointNumber, packetSize }: U
   }
 }
 
+/** Where WebUSB gives null for a device without an active configuration, `usb` throws. */
+function isConfigured(device: UsbDevice): boolean {
+  try {
+    return device.configuration.configurationValue > 0;
+  } catch {
+    return false;
+  }
+}
+
 export async function openAccessory(device: UsbDevice): Promise<PhoneConnection> {
   await device.open();
   try {
     // Selecting the active configuration again would end accessory mode.
-    if ((device as USBDevice).configuration == null) await device.selectConfiguration(1);
+    if (!isConfigured(device)) await device.selectConfiguration(1);
     await device.claimInterface(0);
     const endpoints = device.configuration.interfaces[0]?.alternate.endpoints ?? [];
     const input = endpoints.find(({ direction }) => direction === 'in');

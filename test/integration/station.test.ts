@@ -8,6 +8,7 @@ import { createMockUsbBus } from '../support/station/mockUsbBus';
 import { encodeUsbmuxMessage, startMockUsbmuxd } from '../support/station/mockUsbmuxd';
 import { createPhoneApp } from '../support/station/phoneApp';
 import { createStationFixture } from '../support/station/stationFixture';
+import { waitUntil } from '../support/waitUntil';
 
 let station, usbmuxd, usbBus;
 
@@ -22,11 +23,6 @@ afterEach(async () => {
   await station.stopStation();
   await usbmuxd.stopServer();
 });
-
-async function waitUntil(isReady) {
-  const signal = AbortSignal.timeout(20_000);
-  while (!isReady()) await setTimeout(10, undefined, { signal });
-}
 
 async function sendWhenConnected(app, payload = createTestPayload()) {
   await waitUntil(app.link.isConnected);
@@ -120,6 +116,35 @@ it('writes nothing to a vendor-specific device whose reply is no accessory versi
   await sendWhenConnected(usbBus.attachPhone(createPhoneApp()).app);
 
   expect(controlTransferOut).not.toHaveBeenCalled();
+});
+
+it('configures an accessory that the system left unconfigured', async () => {
+  const { app } = usbBus.attachPhone(createPhoneApp(), { isConfigured: false });
+
+  expect(await sendWhenConnected(app)).toBe('sent');
+});
+
+it('serves an Android phone whose first accessory requests fail', async () => {
+  const { app } = usbBus.attachPhone(createPhoneApp(), { failingRequestCount: 4 });
+
+  expect(await sendWhenConnected(app)).toBe('sent');
+});
+
+it('names a device that answers none of 5 accessory requests, and sends it no more', async () => {
+  const phone = usbBus.attachPhone(null, { failingRequestCount: Infinity });
+
+  await waitUntil(() => station.statusLines.join().includes('no reply to 5 accessory requests'));
+  await sendWhenConnected(usbBus.attachPhone(createPhoneApp()).app);
+
+  expect(phone.requestCount).toBe(5);
+});
+
+it('recovers when usbmuxd sends an invalid message length', async () => {
+  await waitUntil(() => station.statusLines.includes('iPhone (usbmuxd): ready'));
+
+  usbmuxd.sockets.forEach(socket => socket.write(Buffer.alloc(16, 0xff)));
+
+  expect(await sendWhenConnected(usbmuxd.attachPhone(createPhoneApp()).app)).toBe('sent');
 });
 
 it('ignores an iPhone that is reachable only over the network', async () => {

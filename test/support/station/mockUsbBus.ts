@@ -14,7 +14,10 @@ export function createMockUsbBus() {
   let lastAddress = 0;
 
   function attachDevice(interfaceClass, members = {}) {
-    const configuration = { interfaces: [{ alternate: { interfaceClass, endpoints: ENDPOINTS } }] };
+    const configuration = {
+      configurationValue: 1,
+      interfaces: [{ alternate: { interfaceClass, endpoints: ENDPOINTS } }],
+    };
     const device = {
       bus: '1',
       address: (lastAddress += 1),
@@ -54,12 +57,22 @@ export function createMockUsbBus() {
         const packet = toStation.read(Math.min(length, toStation.readableLength));
         return { status: 'ok', data: new DataView(Uint8Array.from(packet).buffer) };
       },
+      selectConfiguration: async () => {
+        assert(!phone.isConfigured, 'selecting the configuration again ends accessory mode');
+        phone.isConfigured = true;
+      },
+    });
+    Object.defineProperty(device, 'configuration', {
+      get: () => {
+        assert(phone.isConfigured, 'configuration error: device is not configured');
+        return device.configurations[0];
+      },
     });
   }
 
   /** A phone that becomes an accessory only after the complete handshake, in order. */
-  function attachPhone(app) {
-    const phone = { app };
+  function attachPhone(app, { isConfigured = true, failingRequestCount = 0 } = {}) {
+    const phone = { app, isConfigured, requestCount: 0 };
     let identityStrings = null;
     const checkSetup = ({ requestType, recipient, value }) =>
       assert(device.opened && requestType === 'vendor' && recipient === 'device' && value === 0);
@@ -68,6 +81,8 @@ export function createMockUsbBus() {
       controlTransferIn: async (setup, length) => {
         checkSetup(setup);
         assert(setup.request === 51 && length === 2);
+        phone.requestCount += 1;
+        assert(phone.requestCount > failingRequestCount, 'controlTransferIn error: timed out');
         identityStrings = [];
         return { status: 'ok', data: new DataView(Uint8Array.of(2, 0).buffer) };
       },
