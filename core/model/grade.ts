@@ -41,6 +41,11 @@ export function countApplicable(counts: OutcomeCounts): number {
   return countAnswered(counts) + counts.skipped + counts.pending;
 }
 
+/** Whether at least half of the applicable tests have passed or failed. */
+export function hasEnoughResults(counts: OutcomeCounts): boolean {
+  return countAnswered(counts) * 2 >= countApplicable(counts);
+}
+
 function listKnownKeys(results: readonly GradedResult[], outcome: Outcome): TestKey[] {
   return results
     .filter(result => result.outcome === outcome)
@@ -65,7 +70,7 @@ export function computeGrade(results: readonly GradedResult[]): GradeSummary {
   const answeredWeight = passedWeight + sumWeights(failedKeys);
   // Multiplying first keeps a score that lies on a threshold exact.
   const score = answeredWeight === 0 ? null : (100 * passedWeight) / answeredWeight;
-  if (score === null || countAnswered(counts) * 2 < countApplicable(counts)) {
+  if (score === null || !hasEnoughResults(counts)) {
     return { score, grade: null, cappingTestKeys: [], counts };
   }
 

@@ -98,6 +98,13 @@ export type Outcome = (typeof OUTCOMES)[number];
 export type CosmeticArea = (typeof COSMETIC_AREAS)[number];
 export type CosmeticCondition = (typeof COSMETIC_CONDITIONS)[number];
 
+/** A `DeviceProfile`, a `SessionSummary` or the device's own `DeviceInfo`. */
+export type DeviceSystem = Pick<DeviceProfile, 'osVersion'>;
+
+export function isAppleDevice({ osVersion }: DeviceSystem): boolean {
+  return /^i(Pad)?OS\b/.test(osVersion);
+}
+
 /** What a test found, without the fields that tie it to a session. */
 export type ResultContent = Pick<
   TestResult,

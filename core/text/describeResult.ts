@@ -1,7 +1,12 @@
 import { isTestKey } from '../model/catalog';
 import type { Measured, MeasuredValue } from '../model/measurements';
 import { isKnownReason } from '../model/reasons';
-import type { ResultContent, TestResult } from '../model/session';
+import {
+  isAppleDevice,
+  type DeviceSystem,
+  type ResultContent,
+  type TestResult,
+} from '../model/session';
 
 import type { ReasonTexts } from './areaTexts';
 import { RESULT_TEXTS } from './resultTexts';
@@ -19,8 +24,12 @@ function formatUnknownKey(key: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
 }
 
-export function getTestName(t: ResultTranslator, testKey: string): string {
-  return isTestKey(testKey) ? t(`tests.${testKey}.name`) : formatUnknownKey(testKey);
+/** With an Apple `device`, the parts that Apple has its own names for get those. */
+export function getTestName(t: ResultTranslator, testKey: string, device?: DeviceSystem): string {
+  if (!isTestKey(testKey)) return formatUnknownKey(testKey);
+  const name = t(`tests.${testKey}.name`);
+  const isApple = device !== undefined && isAppleDevice(device);
+  return isApple ? (translateOptional(t, `appleTestNames.${testKey}`) ?? name) : name;
 }
 
 export function describeOutcome(t: ResultTranslator, result: TestResult): string {

@@ -1,7 +1,7 @@
 import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition } from '../model/catalog';
 import { computeGrade, countAnswered, countApplicable, GRADE_THRESHOLDS } from '../model/grade';
-import { isKnownResult, type SessionRecord } from '../model/session';
-import type { SessionSummary } from '../model/sessionSummary';
+import { isKnownResult, type DeviceSystem, type SessionRecord } from '../model/session';
+import { MAX_NAMED_TEST_COUNT, type SessionSummary } from '../model/sessionSummary';
 
 import { getTestName } from './describeResult';
 import type { ResultTranslator } from './translate';
@@ -12,28 +12,51 @@ export interface UncheckedGroup {
   isCritical: boolean;
 }
 
-export function listTestNames(t: ResultTranslator, testKeys: readonly string[]): string {
-  return testKeys.map(testKey => getTestName(t, testKey)).join(', ');
+export function listTestNames(
+  t: ResultTranslator,
+  testKeys: readonly string[],
+  device?: DeviceSystem
+): string {
+  return testKeys.map(testKey => getTestName(t, testKey, device)).join(', ');
+}
+
+/** "A", "A and B" or "A, B and C". Hermes has no `Intl.ListFormat`. */
+function joinNames(t: ResultTranslator, names: readonly string[]): string {
+  return names.length < 2
+    ? names.join('')
+    : t('list.and', { first: names.slice(0, -1).join(', '), last: names.at(-1) ?? '' });
+}
+
+/** "A, B and C", or "A, B and 6 more" when `totalCount` exceeds `MAX_NAMED_TEST_COUNT`. */
+export function joinTestNames(
+  t: ResultTranslator,
+  testKeys: readonly string[],
+  device: DeviceSystem,
+  totalCount = testKeys.length
+): string {
+  const names = testKeys.map(testKey => getTestName(t, testKey, device));
+  if (totalCount <= MAX_NAMED_TEST_COUNT) return joinNames(t, names);
+  const firstNames = names.slice(0, MAX_NAMED_TEST_COUNT - 1);
+  return joinNames(t, [...firstNames, t('list.more', { count: totalCount - firstNames.length })]);
 }
 
 /** "Full checkup", "Screen only" or "Gyroscope only". */
 export function describeScope(t: ResultTranslator, summary: SessionSummary): string {
+  const { onlyTestKeys, onlyCategories = [] } = summary;
+  const categoryNames = onlyCategories.map(category => t(`categories.${category}`));
   const scope =
-    summary.onlyTestKey === undefined
-      ? summary.onlyCategories?.map(category => t(`categories.${category}`)).join(', ')
-      : getTestName(t, summary.onlyTestKey);
-  return scope === undefined ? t('grade.fullScope') : t('grade.partialScope', { scope });
+    onlyTestKeys === undefined
+      ? joinNames(t, categoryNames)
+      : joinTestNames(t, onlyTestKeys, summary);
+  return scope === '' ? t('grade.fullScope') : t('grade.partialScope', { scope });
 }
 
-/** "39 of 41 tested · 2 skipped". */
+/** "39 of 41 tested". */
 export function describeCoverage(t: ResultTranslator, { counts }: SessionSummary): string {
-  const tested = t('grade.tested', {
+  return t('grade.tested', {
     answered: countAnswered(counts),
     applicable: countApplicable(counts),
   });
-  return counts.skipped === 0
-    ? tested
-    : `${tested} · ${t('grade.skipped', { count: counts.skipped })}`;
 }
 
 export function describeProblemCount(t: ResultTranslator, { counts }: SessionSummary): string {

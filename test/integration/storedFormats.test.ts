@@ -1,3 +1,5 @@
+import { createResultTranslator, describeHeadline } from '@probewise/core';
+
 import { selectSummaries } from '@/store/selectors/sessionSelectors';
 import { openSession } from '@/store/thunks/sessionStorage';
 
@@ -31,9 +33,21 @@ describe('format version 1', () => {
 
   it('lists every session', () => {
     expect(selectSummaries(store.getState())).toMatchObject([
-      { status: 'incomplete', onlyTestKey: 'gyroscope' },
+      { status: 'incomplete', onlyTestKeys: ['gyroscope'] },
       { status: 'complete', grade: 'C', counts: { fail: 3 } },
     ]);
+  });
+
+  it('gives each stored summary its headline', () => {
+    const t = createResultTranslator();
+
+    expect(
+      selectSummaries(store.getState()).map(summary => describeHeadline(t, summary).text)
+    ).toEqual(['Gyroscope not tested', 'Back microphone, Telephoto camera and LiDAR failed']);
+  });
+
+  it('reports no read problem', () => {
+    expect(store.getState().status.readProblem).toBeNull();
   });
 
   it.each(listStoredData('session:'))('opens session $session.id whole', async record => {

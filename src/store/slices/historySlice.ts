@@ -4,9 +4,20 @@ import { z } from 'zod';
 
 import { allDataDeleted, sessionDeleted } from './sharedActions';
 
-export const historySchema = z.object({ summaries: z.array(sessionSummarySchema) });
+/** Rises when `summarizeSession` changes. Version 1.0.0 stored no `indexVersion`. */
+const INDEX_VERSION = 2;
 
-const initialState: z.infer<typeof historySchema> = { summaries: [] };
+const indexSchema = z.object({
+  indexVersion: z.literal(INDEX_VERSION),
+  summaries: z.array(sessionSummarySchema),
+});
+
+const initialState: z.infer<typeof indexSchema> = { indexVersion: INDEX_VERSION, summaries: [] };
+
+/** An index of version 1.0.0 reads as empty, and `reconcileHistory` rebuilds it from the sessions. */
+export const historySchema = indexSchema.or(
+  z.strictObject({ summaries: z.array(z.unknown()) }).transform(() => initialState)
+);
 
 /** An index of the stored sessions, newest first. It can be rebuilt from their entries. */
 export const historySlice = createSlice({
@@ -14,12 +25,14 @@ export const historySlice = createSlice({
   initialState,
   reducers: {
     summariesReplaced: (_state, action: PayloadAction<SessionSummary[]>) => ({
+      ...initialState,
       summaries: action.payload,
     }),
   },
   extraReducers: builder =>
     builder
       .addCase(sessionDeleted, (state, action) => ({
+        ...initialState,
         summaries: current(state).summaries.filter(({ id }) => id !== action.payload),
       }))
       .addCase(allDataDeleted, () => initialState),
