@@ -8,7 +8,12 @@ import { createSerialQueue } from '@/utils/serialQueue';
 import { RecordStorage, type ReadProblem } from './persistence/RecordStorage';
 import { WriteQueue } from './persistence/WriteQueue';
 import { createRootReducer } from './rootReducer';
-import { readProblemChanged, storedDataLoaded, writeFailingChanged } from './slices/statusSlice';
+import {
+  readProblemChanged,
+  storedDataLoaded,
+  writeFailingChanged,
+  writeRefused,
+} from './slices/statusSlice';
 import type { AppThunk, ThunkDependencies } from './thunks/appThunk';
 import { detectDevice } from './thunks/checkup';
 import { reconcileHistory } from './thunks/reconcileHistory';
@@ -31,8 +36,10 @@ export function createAppRuntime(services: Services) {
     void store.dispatch(writeFailingChanged(isFailing));
   const onReadProblem = (problem: ReadProblem): void =>
     void store.dispatch(readProblemChanged(problem));
+  const onWriteRefused = (): void => void store.dispatch(writeRefused());
 
-  const storage = new RecordStorage(new WriteQueue(services.keyValueStorage, onFailingChange));
+  const writeQueue = new WriteQueue(services.keyValueStorage, onFailingChange);
+  const storage = new RecordStorage(writeQueue, onWriteRefused);
   const runnerChannel = new RunnerChannel();
   const extraArgument: ThunkDependencies = {
     services,
@@ -40,6 +47,7 @@ export function createAppRuntime(services: Services) {
     runnerChannel,
     flushSlices: () => persistor.flush(),
     enqueueRun: createSerialQueue(),
+    enqueueSave: createSerialQueue(),
   };
   const store = configureStore({
     reducer: createRootReducer({ storage, onReadProblem }),

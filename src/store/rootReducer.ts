@@ -11,7 +11,6 @@ import { transfersSchema, transfersSlice } from './slices/transfersSlice';
 export function createRootReducer(storage: SliceStorage) {
   return combineReducers({
     settings: persistSlice(settingsSlice, settingsSchema, storage),
-    // A flush writes in this order, and History must be current before the active session changes.
     history: persistSlice(historySlice, historySchema, storage),
     activeSession: persistSlice(activeSessionSlice, activeSessionSchema, storage),
     transfers: persistSlice(transfersSlice, transfersSchema, storage),

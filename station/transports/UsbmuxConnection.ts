@@ -87,7 +87,10 @@ export class UsbmuxConnection {
     return {
       chunks: this.readRemainingChunks(),
       writeBytes: promisify<Uint8Array>(this.socket.write.bind(this.socket)),
-      closeConnection: () => Promise.resolve(this.closeSocket()),
+      closeConnection: () => {
+        this.closeSocket();
+        return Promise.resolve();
+      },
       needsRepeatedHello: false,
     };
   }

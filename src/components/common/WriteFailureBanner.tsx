@@ -7,5 +7,7 @@ import { Banner } from './Banner';
 export function WriteFailureBanner() {
   const { t } = useTranslation();
   const isWriteFailing = useAppSelector(state => state.status.isWriteFailing);
-  return isWriteFailing ? <Banner message={t('common.writeFailing')} /> : null;
+  const hasRefusedWrite = useAppSelector(state => state.status.hasRefusedWrite);
+  if (isWriteFailing) return <Banner message={t('common.writeFailing')} />;
+  return hasRefusedWrite ? <Banner message={t('common.writeRefused')} /> : null;
 }

@@ -9,6 +9,8 @@ export const common = {
   unexpectedError: 'That didn’t work. Please try again.',
   writeFailing:
     'Your latest changes aren’t saved yet. Free up some space and keep the app open; it keeps trying.',
+  writeRefused:
+    'Some changes can’t be saved, because earlier data couldn’t be read. Keep the app open until anything queued has been sent.',
   crash: {
     title: 'Something went wrong',
     message: 'This is a fault in the app, not in your device. Your results so far are saved.',

@@ -28,7 +28,11 @@ export class RecordStorage {
   private readonly readOnlyKeys = new Set<string>();
   private readonly invalidValues = new Map<string, string>();
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  /** `onWriteRefused` reports each write that is not made, because it would replace an unread value. */
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly onWriteRefused: () => void
+  ) {}
 
   async readEntry<Data>(key: string, schema: z.ZodType<Data>): Promise<ReadResult<Data>> {
     let text;
@@ -48,7 +52,10 @@ export class RecordStorage {
   }
 
   async writeEntry(key: string, data: unknown): Promise<void> {
-    if (this.readOnlyKeys.has(key)) return;
+    if (this.readOnlyKeys.has(key)) {
+      this.onWriteRefused();
+      return;
+    }
     const invalidValue = this.invalidValues.get(key);
     this.invalidValues.delete(key);
     await Promise.all([

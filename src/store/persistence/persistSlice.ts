@@ -24,7 +24,9 @@ export function persistSlice<State extends object>(
   let storedState: object = slice.getInitialState();
 
   async function readState(): Promise<PersistedState> {
-    const result = await storage.readEntry(key, schema);
+    let result = await storage.readEntry(key, schema);
+    // A slice is read only at launch, so one transient failure would block its writes until the next.
+    if (result.status === 'failed') result = await storage.readEntry(key, schema);
     if (result.status === 'ok') storedState = result.data;
     else if (result.status !== 'missing') onReadProblem(result.status);
     return storedState as PersistedState;

@@ -10,6 +10,8 @@ interface StatusState {
   deviceProfile: DeviceProfile | null;
   readProblem: ReadProblem | null;
   isWriteFailing: boolean;
+  /** True once a change exists only in memory, because its stored value could not be read. */
+  hasRefusedWrite: boolean;
 }
 
 const initialState: StatusState = {
@@ -17,6 +19,7 @@ const initialState: StatusState = {
   deviceProfile: null,
   readProblem: null,
   isWriteFailing: false,
+  hasRefusedWrite: false,
 };
 
 /** What the app has learned since launch. It is not persisted. */
@@ -36,12 +39,21 @@ export const statusSlice = createSlice({
     writeFailingChanged(state, action: PayloadAction<boolean>) {
       state.isWriteFailing = action.payload;
     },
+    writeRefused(state) {
+      state.hasRefusedWrite = true;
+    },
   },
   extraReducers: builder =>
     builder.addCase(allDataDeleted, state => {
       state.readProblem = null;
+      state.hasRefusedWrite = false;
     }),
 });
 
-export const { storedDataLoaded, deviceProfileDetected, readProblemChanged, writeFailingChanged } =
-  statusSlice.actions;
+export const {
+  storedDataLoaded,
+  deviceProfileDetected,
+  readProblemChanged,
+  writeFailingChanged,
+  writeRefused,
+} = statusSlice.actions;

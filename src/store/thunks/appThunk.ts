@@ -15,6 +15,8 @@ export interface ThunkDependencies {
   runnerChannel: RunnerChannel;
   /** A run starts only after the previous one has released the hardware. */
   enqueueRun: SerialQueue;
+  /** The writes that save one session are never interleaved with those of another. */
+  enqueueSave: SerialQueue;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

@@ -52,16 +52,30 @@ export function openSession(sessionId: string): AppThunk<Promise<ReadResult<Sess
   };
 }
 
-export function saveRecord(record: SessionRecord): AppThunk {
+/**
+ * Only the active session's summary may be out of date in storage. Each write below therefore
+ * completes before the next starts, so that the process can end between any two.
+ */
+function writeSession(sessionId: string): AppThunk {
   return async (dispatch, getState, { storage, flushSlices }) => {
-    const sessionId = record.session.id;
     if (getState().activeSession.sessionId !== sessionId) {
       const previousRecord = selectActiveRecord(getState());
       if (previousRecord !== undefined) dispatch(refreshSummary(previousRecord));
+      await flushSlices();
+
       dispatch(sessionActivated(sessionId));
+      await flushSlices();
     }
+    // The session may have changed again, or have been deleted, during those writes.
+    const record = selectRecord(getState(), sessionId);
+    if (record !== undefined) await storage.writeEntry(getSessionKey(sessionId), record);
+  };
+}
+
+export function saveRecord(record: SessionRecord): AppThunk {
+  return (dispatch, _getState, { enqueueSave }) => {
     dispatch(recordStored(record));
-    await Promise.all([flushSlices(), storage.writeEntry(getSessionKey(sessionId), record)]);
+    return enqueueSave(() => dispatch(writeSession(record.session.id)));
   };
 }
 
