@@ -36,7 +36,8 @@ export function createAppRuntime(services: Services) {
     void store.dispatch(writeFailingChanged(isFailing));
   const onReadProblem = (problem: ReadProblem): void =>
     void store.dispatch(readProblemChanged(problem));
-  const onWriteRefused = (): void => void store.dispatch(writeRefused());
+  // redux-persist starts a flush inside a reducer, where nothing may be dispatched.
+  const onWriteRefused = (): void => void Promise.resolve(writeRefused()).then(store.dispatch);
 
   const writeQueue = new WriteQueue(services.keyValueStorage, onFailingChange);
   const storage = new RecordStorage(writeQueue, onWriteRefused);
