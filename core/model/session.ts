@@ -8,6 +8,7 @@ export const OUTCOMES = ['pending', 'pass', 'fail', 'skipped', 'unsupported'] as
 export const COSMETIC_AREAS = ['screen', 'back', 'frame', 'cameras'] as const;
 export const COSMETIC_CONDITIONS = ['none', 'light', 'moderate', 'heavy'] as const;
 export const MAX_NOTE_LENGTH = 500;
+const MAX_LABEL_LENGTH = 100;
 
 /** Leaves room for the tests and components of later releases. */
 const MAX_KEY_COUNT = 100;
@@ -18,7 +19,12 @@ export function countCharacters(text: string): number {
 }
 
 export const timestampSchema = z.iso.datetime({ offset: true });
-const labelSchema = z.string().min(1).max(100);
+const labelSchema = z.string().min(1).max(MAX_LABEL_LENGTH);
+
+/** Makes a system's model name or version valid for `labelSchema`, without splitting a surrogate pair. */
+export function convertToLabel(text: string): string {
+  return text === '' ? '–' : text.slice(0, MAX_LABEL_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+}
 
 /** A test key, a component key or a reason. A reader keeps those that it does not know. */
 const keySchema = z
@@ -33,6 +39,8 @@ export const deviceProfileSchema = z.object({
   id: labelSchema,
   model: labelSchema,
   osVersion: labelSchema,
+  /** Profiles of version 1.0.0 do not say. */
+  isTablet: z.boolean().optional(),
   totalStorageBytes: z.int().nonnegative(),
   capabilities: z
     .record(keySchema, z.boolean())
@@ -46,6 +54,8 @@ export const sessionSchema = z.object({
   id: z.guid(),
   createdAt: timestampSchema,
   completedAt: timestampSchema.nullish(),
+  /** When the cosmetic notes were last saved. */
+  notesUpdatedAt: timestampSchema.optional(),
   status: z.enum(['in_progress', 'incomplete', 'complete']),
   categories: z.array(z.enum(CATEGORIES)).min(1).max(CATEGORIES.length),
   /** Set when the session covers only some tests of its categories. */
@@ -103,6 +113,18 @@ export type DeviceSystem = Pick<DeviceProfile, 'osVersion'>;
 
 export function isAppleDevice({ osVersion }: DeviceSystem): boolean {
   return /^i(Pad)?OS\b/.test(osVersion);
+}
+
+export function isTabletDevice(device: Pick<DeviceProfile, 'osVersion' | 'isTablet'>): boolean {
+  return device.isTablet ?? device.osVersion.startsWith('iPadOS');
+}
+
+/** The timestamp of the latest change of a result or of the notes. */
+export function getLastChangeTime({ session, results }: SessionRecord): string {
+  return results.reduce(
+    (latest, { updatedAt }) => (Date.parse(updatedAt) > Date.parse(latest) ? updatedAt : latest),
+    session.notesUpdatedAt ?? session.createdAt
+  );
 }
 
 /** What a test found, without the fields that tie it to a session. */

@@ -1,9 +1,16 @@
-import { CRITICAL_WEIGHT, getTestDefinition, isTestKey, listTestKeys } from './catalog';
+import {
+  CATEGORIES,
+  CRITICAL_WEIGHT,
+  getTestDefinition,
+  isTestKey,
+  listTestKeys,
+  type Category,
+} from './catalog';
 import { isUnconfirmed } from './resultKind';
 import type { ResultContent, SessionRecord, TestResult } from './session';
 
 /** A stored result, or the stand-in for a test in the session's scope that has none. */
-export type ScopedResult = ResultContent & Pick<TestResult, 'hasFailedBefore' | 'note'>;
+export type ScopedResult = ResultContent & Partial<TestResult>;
 
 export const FINDING_KINDS = ['failed', 'unconfirmed', 'untested'] as const;
 export type FindingKind = (typeof FINDING_KINDS)[number];
@@ -55,4 +62,23 @@ export function filterFindings(
   return results
     .filter(result => getFindingKind(result) === kind)
     .sort((first, second) => getWeight(second) - getWeight(first));
+}
+
+export interface CategoryGroup {
+  /** `other` holds the tests that are not in this release's catalog. */
+  category: Category | 'other';
+  results: ScopedResult[];
+}
+
+/** Every result in scope, without the categories that have none. */
+export function groupByCategory(record: SessionRecord): CategoryGroup[] {
+  const results = listScopedResults(record);
+  const getCategory = ({ testKey }: ScopedResult) =>
+    isTestKey(testKey) ? getTestDefinition(testKey).category : 'other';
+  return [...CATEGORIES, 'other' as const]
+    .map(category => ({
+      category,
+      results: results.filter(result => getCategory(result) === category),
+    }))
+    .filter(group => group.results.length > 0);
 }

@@ -36,7 +36,7 @@ export interface Headline extends Verdict {
   scoreText: string | null;
 }
 
-function describeFinding(t: ResultTranslator, summary: SessionSummary): string | null {
+function describeMainFinding(t: ResultTranslator, summary: SessionSummary): string | null {
   if (summary.finding === undefined) return null;
   const { kind, testKeys, count } = summary.finding;
   return t(`headline.findings.${kind}`, { tests: joinTestNames(t, testKeys, summary, count) });
@@ -57,7 +57,7 @@ function getTone({ finding, grade, counts }: SessionSummary): HeadlineTone {
 function getCheckupVerdict(t: ResultTranslator, summary: SessionSummary): Verdict {
   const { grade, counts } = summary;
   const tone = getTone(summary);
-  const finding = describeFinding(t, summary);
+  const finding = describeMainFinding(t, summary);
   if (grade == null) {
     return { ring: { style: 'empty' }, tone, title: t('grade.missing'), detail: finding };
   }
@@ -88,7 +88,7 @@ function getVerdict(t: ResultTranslator, summary: SessionSummary): Verdict {
   }
   const outcome = OUTCOMES.find(name => counts[name] > 0) ?? 'pending';
   const title =
-    describeFinding(t, summary) ??
+    describeMainFinding(t, summary) ??
     t(`headline.outcomes.${outcome}`, { test: joinTestNames(t, onlyTestKeys, summary) });
   return { ...verdict, ring: { style: 'outcome', outcome }, title, detail: null };
 }

@@ -1,12 +1,9 @@
 import { isTestKey } from '../model/catalog';
 import type { Measured, MeasuredValue } from '../model/measurements';
 import { isKnownReason } from '../model/reasons';
-import {
-  isAppleDevice,
-  type DeviceSystem,
-  type ResultContent,
-  type TestResult,
-} from '../model/session';
+import { isAnswered, isDeclaredAbsent, isUnconfirmed } from '../model/resultKind';
+import { isAppleDevice, type DeviceSystem, type ResultContent } from '../model/session';
+import type { ScopedResult } from '../model/sessionScope';
 
 import type { ReasonTexts } from './areaTexts';
 import { RESULT_TEXTS } from './resultTexts';
@@ -32,7 +29,8 @@ export function getTestName(t: ResultTranslator, testKey: string, device?: Devic
   return isApple ? (translateOptional(t, `appleTestNames.${testKey}`) ?? name) : name;
 }
 
-export function describeOutcome(t: ResultTranslator, result: TestResult): string {
+export function describeOutcome(t: ResultTranslator, result: ScopedResult): string {
+  if (isUnconfirmed(result)) return t('findings.unconfirmed');
   return result.outcome === 'pass' && result.hasFailedBefore === true
     ? t('passedOnRetest')
     : t(`outcomes.${result.outcome}`);
@@ -54,7 +52,9 @@ function listSummaryKeys({ testKey, outcome, method, reason }: ResultContent): s
   const isManual = method === 'manual';
   const reasonKeys = reason == null ? [] : [`reasons.${reason}.summary`];
   if (outcome === 'pass') {
-    return [`tests.${testKey}.${isManual ? 'passedManually' : 'passed'}`];
+    return isManual
+      ? [`tests.${testKey}.passedManually`]
+      : [...reasonKeys, `tests.${testKey}.passed`];
   }
   if (outcome === 'fail' && isManual) {
     // A timeout explains why the question was asked, not what is wrong with the part.
@@ -63,9 +63,20 @@ function listSummaryKeys({ testKey, outcome, method, reason }: ResultContent): s
   return reason === 'timeout' ? [`tests.${testKey}.timedOut`, ...reasonKeys] : reasonKeys;
 }
 
+/** The reason's summary is quoted, because summaries are not all clauses that can follow "after". */
+function summarizeUnconfirmed(t: ResultTranslator, result: ResultContent, reason: string): string {
+  const reading = describeReason(t, reason, result.measured).summary ?? formatUnknownKey(reason);
+  if (result.outcome === 'pass') return t(`unconfirmed.pass.${result.method}`, { reading });
+  return t(result.outcome === 'unsupported' ? 'unconfirmed.absent' : 'unconfirmed.skipped', {
+    reading,
+  });
+}
+
 /** One line that says what was measured, or why there is no measurement. */
 export function summarizeResult(t: ResultTranslator, result: ResultContent): string {
   const { reason } = result;
+  if (reason != null && isUnconfirmed(result)) return summarizeUnconfirmed(t, result, reason);
+  if (isDeclaredAbsent(result)) return t('reasons.declared_absent.summary');
   if (reason != null && !isKnownReason(reason)) return formatUnknownKey(reason);
   for (const key of listSummaryKeys(result)) {
     const summary = translateOptional(t, key, result.measured ?? {});
@@ -74,8 +85,17 @@ export function summarizeResult(t: ResultTranslator, result: ResultContent): str
   return t(`defaultSummaries.${result.outcome}`);
 }
 
+/** The outcome and its summary, each only where it adds to the other. */
+export function describeResultLine(t: ResultTranslator, result: ScopedResult): string {
+  if (isUnconfirmed(result) || isDeclaredAbsent(result)) return summarizeResult(t, result);
+  const outcome = describeOutcome(t, result);
+  return isAnswered(result) || result.reason != null
+    ? `${outcome} · ${summarizeResult(t, result)}`
+    : outcome;
+}
+
 /** What a fault affects, or what a pass does not prove. */
-export function explainResult(t: ResultTranslator, result: TestResult): string | null {
+export function describeImplication(t: ResultTranslator, result: ResultContent): string | null {
   const { testKey, outcome, measured } = result;
   if (outcome === 'fail') return translateOptional(t, `tests.${testKey}.affects`, measured ?? {});
   if (outcome === 'pass')
@@ -95,23 +115,33 @@ function formatMeasurement(t: ResultTranslator, field: string, value: MeasuredVa
   );
 }
 
+/** The fields from a later release, by name. */
+export function listUnknownMeasurements(
+  t: ResultTranslator,
+  result: ResultContent
+): MeasurementRow[] {
+  return Object.entries<MeasuredValue>(result.measured ?? {})
+    .filter(([field]) => !Object.hasOwn(RESULT_TEXTS.measurements, field))
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([field, value]) => ({
+      label: formatUnknownKey(field),
+      value: formatPlainValue(t, value),
+      limit: null,
+    }));
+}
+
 /** The rows have the order of the texts, because the key order of `measured` is not preserved. */
 export function listMeasurements(t: ResultTranslator, result: ResultContent): MeasurementRow[] {
   const measured = result.measured ?? {};
   const values = new Map<string, MeasuredValue>(Object.entries(measured));
-  const textsByField = new Map(Object.entries(RESULT_TEXTS.measurements));
-  const fields = new Set([...textsByField.keys(), ...[...values.keys()].sort()]);
-  return [...fields].flatMap(field => {
+  const knownRows = Object.entries(RESULT_TEXTS.measurements).flatMap(([field, texts]) => {
     const value = values.get(field);
-    const texts = textsByField.get(field);
     if (value === undefined || texts === null) return [];
-    if (texts === undefined) {
-      return { label: formatUnknownKey(field), value: formatPlainValue(t, value), limit: null };
-    }
     return {
       label: translateOptional(t, `measurements.${field}.label`) ?? field,
       value: formatMeasurement(t, field, value),
       limit: translateOptional(t, `measurements.${field}.limit`, measured),
     };
   });
+  return [...knownRows, ...listUnknownMeasurements(t, result)];
 }

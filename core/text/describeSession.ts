@@ -1,16 +1,17 @@
-import { CATEGORIES, CRITICAL_WEIGHT, getTestDefinition } from '../model/catalog';
+import { CRITICAL_WEIGHT, TEST_DEFINITIONS } from '../model/catalog';
 import { computeGrade, countAnswered, countApplicable, GRADE_THRESHOLDS } from '../model/grade';
-import { isKnownResult, type DeviceSystem, type SessionRecord } from '../model/session';
-import { MAX_NAMED_TEST_COUNT, type SessionSummary } from '../model/sessionSummary';
+import { getResultKind } from '../model/resultKind';
+import type { DeviceSystem, SessionRecord } from '../model/session';
+import {
+  MAX_NAMED_TEST_COUNT,
+  summarizeSession,
+  type SessionSummary,
+} from '../model/sessionSummary';
 
 import { getTestName } from './describeResult';
 import type { ResultTranslator } from './translate';
 
-export interface UncheckedGroup {
-  title: string;
-  items: string;
-  isCritical: boolean;
-}
+const RESULT_KINDS = ['measured', 'status', 'judged'] as const;
 
 export function listTestNames(
   t: ResultTranslator,
@@ -65,50 +66,41 @@ export function describeProblemCount(t: ResultTranslator, { counts }: SessionSum
     : t('grade.problems', { count: counts.fail });
 }
 
-/** Says why there is no grade, or names the tests that capped it. Null when neither applies. */
+/** The number of passes and failures of each kind, without the kinds that have none. */
+export function countResultKinds({ results }: SessionRecord) {
+  return RESULT_KINDS.map(kind => ({
+    kind,
+    count: results.filter(result => getResultKind(result) === kind).length,
+  })).filter(({ count }) => count > 0);
+}
+
+/** "31 measured · 4 status only · 5 judged by a person". */
+export function describeResultKinds(t: ResultTranslator, record: SessionRecord): string {
+  return countResultKinds(record)
+    .map(({ kind, count }) => t(`kinds.${kind}.count`, { count }))
+    .join(' · ');
+}
+
+/** Says why there is no grade or no verified one, or names the tests that capped it. */
 export function describeGradeNotice(t: ResultTranslator, record: SessionRecord): string | null {
-  const { grade, cappingTestKeys } = computeGrade(record.results);
-  if (grade === null) return t('grade.missingReason');
+  const { grade, isGradeUnverified } = summarizeSession(record);
+  if (grade == null) return record.results.length > 1 ? t('grade.missingReason') : null;
+  if (isGradeUnverified === true) return t('grade.unverifiedReason');
+  const { cappingTestKeys } = computeGrade(record.results);
   if (cappingTestKeys.length === 0) return null;
   return t('grade.capped', { tests: listTestNames(t, cappingTestKeys) });
 }
 
 export function describeGradeRules(t: ResultTranslator): string[] {
   const thresholds = GRADE_THRESHOLDS.map(threshold => t('gradeRules.threshold', threshold));
+  const criticalKeys = TEST_DEFINITIONS.filter(({ weight }) => weight === CRITICAL_WEIGHT).map(
+    ({ key }) => key
+  );
   return [
     t('gradeRules.score'),
     t('gradeRules.thresholds', { thresholds: thresholds.join(', ') }),
-    t('gradeRules.cap'),
+    t('gradeRules.cap', { tests: listTestNames(t, criticalKeys) }),
     t('grade.missingReason'),
     t('gradeRules.exclusions'),
   ];
-}
-
-/** Everything that the grade says nothing about, most important first. */
-export function listUncheckedGroups(t: ResultTranslator, record: SessionRecord): UncheckedGroup[] {
-  const unansweredKeys = record.results
-    .filter(isKnownResult)
-    .filter(({ outcome }) => outcome === 'skipped' || outcome === 'pending')
-    .map(({ testKey }) => testKey);
-  const criticalKeys = unansweredKeys.filter(
-    testKey => getTestDefinition(testKey).weight === CRITICAL_WEIGHT
-  );
-  const otherKeys = unansweredKeys.filter(testKey => !criticalKeys.includes(testKey));
-  const outOfScope =
-    record.results.length === 1
-      ? t('notChecked.outOfScopeSingle')
-      : CATEGORIES.filter(category => !record.session.categories.includes(category))
-          .map(category => t(`categories.${category}`))
-          .join(', ');
-
-  return [
-    { title: t('notChecked.essential'), items: listTestNames(t, criticalKeys), isCritical: true },
-    { title: t('notChecked.other'), items: listTestNames(t, otherKeys), isCritical: false },
-    { title: t('notChecked.outOfScope'), items: outOfScope, isCritical: false },
-    {
-      title: t('notChecked.unreadable'),
-      items: t('notChecked.unreadableItems'),
-      isCritical: false,
-    },
-  ].filter(({ items }) => items !== '');
 }

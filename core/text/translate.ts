@@ -1,8 +1,17 @@
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type i18n, type TFunction } from 'i18next';
+
+import { formatCapacity } from '../model/storageCapacity';
 
 import { RESULT_TEXTS } from './resultTexts';
 
 export type ResultTranslator = TFunction<'result'>;
+
+/** Adds the formats that `RESULT_TEXTS` names. A missing value stays a placeholder. */
+export function addResultFormatters(instance: i18n): void {
+  instance.services.formatter?.add('capacity', (value: unknown) =>
+    typeof value === 'number' ? formatCapacity(value) : '{{}}'
+  );
+}
 
 /** A translator for code outside React. Its output is plain text, to be escaped by the caller. */
 export function createResultTranslator(): ResultTranslator {
@@ -13,6 +22,7 @@ export function createResultTranslator(): ResultTranslator {
     interpolation: { escapeValue: false },
     initAsync: false,
   });
+  addResultFormatters(instance);
   return instance.getFixedT('en', 'result');
 }
 

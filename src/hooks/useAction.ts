@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 
 import { useServices } from '@/contexts/RuntimeContext';
+import { raceWithTimeout } from '@/utils/async';
 
 /**
- * Turns an async task into an event handler. Calls are ignored while it runs, and an exception is
- * recorded and shown.
+ * Turns an async task into an event handler. Calls are ignored while it runs, for at most
+ * `maxBusyMs`, and an exception is recorded and shown.
  */
 export function useAction<Arguments extends unknown[]>(
-  runTask: (...taskArguments: Arguments) => Promise<void>
+  runTask: (...taskArguments: Arguments) => Promise<void>,
+  maxBusyMs?: number
 ) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
@@ -21,15 +23,14 @@ export function useAction<Arguments extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    void runTask(...taskArguments)
-      .catch((error: unknown) => {
-        crashReporter.reportError(error, 'action');
-        Toast.show({ type: 'error', text1: t('common.unexpectedError') });
-      })
-      .finally(() => {
-        isRunningRef.current = false;
-        setIsRunning(false);
-      });
+    const task = runTask(...taskArguments).catch((error: unknown) => {
+      crashReporter.reportError(error, 'action');
+      Toast.show({ type: 'error', text1: t('common.unexpectedError') });
+    });
+    void (maxBusyMs === undefined ? task : raceWithTimeout(task, maxBusyMs)).finally(() => {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    });
   };
   return { startAction, isRunning };
 }

@@ -1,7 +1,8 @@
-import { RESULT_TEXTS } from '@probewise/core';
+import { addResultFormatters, RESULT_TEXTS } from '@probewise/core';
 import { createInstance, type TFunction } from 'i18next';
 
 import { audio } from './en/audio';
+import { buyerGuide } from './en/buyerGuide';
 import { camera } from './en/camera';
 import { common } from './en/common';
 import { connectivity } from './en/connectivity';
@@ -10,6 +11,7 @@ import { depth } from './en/depth';
 import { hardware } from './en/hardware';
 import { history } from './en/history';
 import { home } from './en/home';
+import { privacy } from './en/privacy';
 import { results } from './en/results';
 import { runner } from './en/runner';
 import { screen } from './en/screen';
@@ -20,6 +22,7 @@ import { shop } from './en/shop';
 const ENGLISH_RESOURCES = {
   app: {
     audio,
+    buyerGuide,
     camera,
     common,
     connectivity,
@@ -28,6 +31,7 @@ const ENGLISH_RESOURCES = {
     hardware,
     history,
     home,
+    privacy,
     results,
     runner,
     screen,
@@ -57,3 +61,4 @@ void i18n.init({
   interpolation: { escapeValue: false },
   initAsync: false,
 });
+addResultFormatters(i18n);

@@ -1,4 +1,4 @@
-import type { Category, TestKey } from '@probewise/core';
+import type { Category } from '@probewise/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
@@ -13,7 +13,8 @@ export type RootRoutes = {
   Results: { sessionId: string };
   CosmeticNotes: { sessionId: string };
   SendToShop: { sessionId: string };
-  ResultDetail: { sessionId: string; testKey: TestKey };
+  ResultDetail: { sessionId: string; testKey: string };
+  BuyerGuide: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { createSession } from '@/store/thunks/checkup';
-import { openSession } from '@/store/thunks/sessionStorage';
+import { loadSession } from '@/store/thunks/sessionStorage';
 
 import { useRootNavigation } from './routes';
 
@@ -20,13 +20,13 @@ export function useCheckupStart() {
 }
 
 /** Reads a stored session and opens it on the given screen, or says why it cannot be read. */
-export function useSessionOpening() {
+export function useSessionLoading() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   return useAction(async (screenName: 'Results' | 'Runner', sessionId: string) => {
-    const { status } = await dispatch(openSession(sessionId));
+    const { status } = await dispatch(loadSession(sessionId));
     if (status === 'ok') navigation.navigate(screenName, { sessionId });
-    else Toast.show({ type: 'error', text1: t(`common.openProblems.${status}`) });
+    else Toast.show({ type: 'error', text1: t(`common.loadProblems.${status}`) });
   });
 }

@@ -8,6 +8,9 @@ export const colors = {
   onAccent: '#082F2B',
   warning: '#FFD147',
   danger: '#FFB3AD',
+  /** Status-only and person-judged results. Measured ones use `accent`. */
+  status: '#5CB8FF',
+  judged: '#C9B8FF',
   text: '#FFFFFF',
   textSecondary: '#DDE1EE',
   placeholder: '#A9B0C8',
@@ -23,6 +26,7 @@ export const colors = {
   stage: 'rgba(8, 10, 32, 0.62)',
   /** Opaque, for dialogs, toasts and full-screen tests. */
   surface: '#1B2150',
+  surfaceRaised: '#2E3478',
   surfaceDeep: '#10142F',
   scrim: 'rgba(4, 6, 20, 0.7)',
   transparent: 'transparent',

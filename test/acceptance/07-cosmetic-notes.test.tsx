@@ -5,7 +5,7 @@ import { openFinishedCheckup, pressButton, restartApp } from '../support/renderA
 const NOTE_TEXT = 'Éraflure près du coin\n背面に傷 📱';
 
 async function enterBackNote(text) {
-  await pressButton('Cosmetic notes');
+  await pressButton('Add cosmetic notes');
   fireEvent.press(screen.getByRole('tab', { name: /^Back/ }));
   fireEvent.press(screen.getByRole('radio', { name: 'Moderate' }));
   fireEvent.changeText(screen.getByLabelText('Back: details (optional)'), text);
@@ -17,7 +17,7 @@ it('keeps a note after a restart and leaves the grade unchanged', async () => {
   await pressButton('Save notes');
 
   await restartApp(simulator);
-  await pressButton(/Full checkup · 100/);
+  await pressButton(/Last full checkup/);
 
   expect(screen.getByText('Back · Moderate damage')).toBeOnTheScreen();
   expect(screen.getByText(NOTE_TEXT, { normalizer: text => text })).toBeOnTheScreen();
@@ -45,11 +45,34 @@ it('keeps text that is too long on screen and says by how much', async () => {
 
 it('asks for a condition instead of dropping text without one', async () => {
   await openFinishedCheckup();
-  await pressButton('Cosmetic notes');
+  await pressButton('Add cosmetic notes');
   fireEvent.changeText(screen.getByLabelText('Screen: details (optional)'), 'Hairline');
   fireEvent.press(screen.getByRole('tab', { name: /^Frame/ }));
 
   await pressButton('Save notes');
 
   expect(screen.getByText('Pick how much damage there is')).toBeOnTheScreen();
+});
+
+it('sets an area back to "Not noted"', async () => {
+  await openFinishedCheckup({ notes: [{ area: 'screen', text: '' }] });
+  await pressButton('Edit cosmetic notes');
+
+  await pressButton('Set back to “Not noted”');
+  await pressButton('Save notes');
+
+  expect(screen.getByRole('button', { name: 'Add cosmetic notes' })).toBeOnTheScreen();
+});
+
+it('shows the warning and no success message when the write fails', async () => {
+  const { simulator } = await openFinishedCheckup();
+  await enterBackNote('Dent');
+  jest
+    .spyOn(simulator.services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await pressButton('Save notes');
+
+  expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Notes saved')).toBeNull();
 });

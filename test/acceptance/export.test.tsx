@@ -2,17 +2,16 @@ import { createPayload } from '@probewise/core';
 
 import { openFinishedCheckup, pressButton } from '../support/renderApp';
 
-async function exportCheckup(formatName) {
+async function exportCheckup(buttonName) {
   const { simulator, record } = await openFinishedCheckup({
     notes: [{ text: 'Dent by the port' }],
   });
-  await pressButton('Export');
-  await pressButton(formatName);
+  await pressButton(buttonName);
   return { state: simulator.documents.state, record };
 }
 
 it('shares the report as a PDF', async () => {
-  const { state } = await exportCheckup('PDF report');
+  const { state } = await exportCheckup('Share report');
 
   expect(state.documents).toMatchObject([
     {
@@ -23,13 +22,13 @@ it('shares the report as a PDF', async () => {
 });
 
 it('shares the payload as JSON', async () => {
-  const { state, record } = await exportCheckup('Data file (JSON)');
+  const { state, record } = await exportCheckup('Export data file (JSON)');
 
   expect(JSON.parse(state.documents[0].content)).toEqual(createPayload(record));
 });
 
 it('removes exported files with all data', async () => {
-  const { state } = await exportCheckup('PDF report');
+  const { state } = await exportCheckup('Share report');
 
   for (const name of ['Back', 'Settings', /^Delete all data/, 'Delete all'])
     await pressButton(name);

@@ -24,7 +24,7 @@ it('queues the instruction, the verdict and the grade in order', async () => {
   expect(announceMock.mock.calls).toEqual([
     ['Multitouch. Rest all five fingers on the screen.', { queue: true }],
     ['Passed', { queue: true }],
-    ['Grade A. No problems found', { queue: true }],
+    ['Grade A for Multitouch only. Multitouch passed', { queue: true }],
   ]);
 });
 

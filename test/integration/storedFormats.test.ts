@@ -1,7 +1,7 @@
 import { createResultTranslator, describeHeadline } from '@probewise/core';
 
 import { selectSummaries } from '@/store/selectors/sessionSelectors';
-import { openSession } from '@/store/thunks/sessionStorage';
+import { loadSession } from '@/store/thunks/sessionStorage';
 
 import { MemoryStorage } from '../../dev/fakes/system/MemoryStorage';
 import { launchRuntime } from '../../dev/simulateCheckup';
@@ -51,7 +51,7 @@ describe('format version 1', () => {
   });
 
   it.each(listStoredData('session:'))('opens session $session.id whole', async record => {
-    const { data } = await store.dispatch(openSession(record.session.id));
+    const { data } = await store.dispatch(loadSession(record.session.id));
 
     expect(data).toMatchObject({
       ...record,

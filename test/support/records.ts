@@ -4,16 +4,27 @@ import { CATEGORIES, computeGrade, createPayload, TEST_KEYS } from '@probewise/c
 
 const TIMESTAMP = '2027-01-05T14:05:00.000Z';
 
-/** A complete full checkup in which every test passed, except as `outcomes` says by test key. */
-export function createTestRecord({ outcomes = {}, notes = [], createdAt = TIMESTAMP } = {}) {
+/**
+ * A complete full checkup in which every test passed, except as `outcomes` says by test key.
+ * `fields` adds result fields by test key, and `session` and `testKeys` narrow the scope.
+ */
+export function createTestRecord({
+  outcomes = {},
+  fields = {},
+  notes = [],
+  createdAt = TIMESTAMP,
+  testKeys = TEST_KEYS,
+  session = {},
+} = {}) {
   const sessionId = randomUUID();
-  const results = TEST_KEYS.map(testKey => ({
+  const results = testKeys.map(testKey => ({
     id: randomUUID(),
     sessionId,
     testKey,
     outcome: outcomes[testKey] ?? 'pass',
     method: 'auto',
     updatedAt: createdAt,
+    ...fields[testKey],
   }));
   const { score, grade } = computeGrade(results);
   const deviceProfile = {
@@ -34,6 +45,7 @@ export function createTestRecord({ outcomes = {}, notes = [], createdAt = TIMEST
       score,
       grade,
       deviceProfileId: deviceProfile.id,
+      ...session,
     },
     results,
     cosmeticNotes: notes.map(note => ({

@@ -68,6 +68,6 @@ export async function openFinishedCheckup(recordOptions = {}) {
   const record = createTestRecord(recordOptions);
   const simulator = createSimulator('iphone-pro', seedStorage([record]));
   const runtime = await renderApp(simulator);
-  await pressButton(/Full checkup ·/);
+  await pressButton(/Last full checkup/);
   return { record, simulator, runtime };
 }

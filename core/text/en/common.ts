@@ -8,6 +8,7 @@ export const commonTexts = {
     hardware: 'Hardware',
     sensors: 'Sensors',
     connectivity: 'Connectivity',
+    other: 'Other tests',
   },
   outcomes: {
     pending: 'Not tested yet',
@@ -18,25 +19,47 @@ export const commonTexts = {
   },
   passedOnRetest: 'Passed on retest',
   defaultSummaries: {
-    pending: 'The checkup stopped before this test',
+    pending: 'Not run yet',
     pass: 'Works as it should',
     fail: 'Did not work',
-    skipped: 'Not checked',
+    skipped: 'Skipped by the person testing',
     unsupported: 'Not on this device, or not available to apps',
   },
-  methods: { auto: 'Measured automatically', manual: 'Judged by the person testing' },
+  unconfirmed: {
+    pass: { auto: 'Passed after “{{reading}}”', manual: 'Passed by a person after “{{reading}}”' },
+    skipped: 'Skipped after “{{reading}}”',
+    absent: 'The person testing said that it has none, after “{{reading}}”',
+  },
+  kinds: {
+    measured: {
+      name: 'Measured',
+      count: '{{count}} measured',
+      meaning: 'The result rests on readings from the part itself.',
+    },
+    status: {
+      name: 'Status only',
+      count: '{{count}} status only',
+      meaning:
+        'The result rests on what the system says about the part. The part itself was not measured.',
+    },
+    judged: {
+      name: 'Judged by a person',
+      count: '{{count}} judged by a person',
+      meaning: 'The result is the answer of the person testing.',
+    },
+  },
   statuses: { in_progress: 'In progress', incomplete: 'Incomplete', complete: 'Complete' },
   booleans: { true: 'Yes', false: 'No' },
   grade: {
     letter: 'Grade {{grade}}',
     none: 'No grade',
-    outOf: '/ 100',
     missing: 'Not enough results',
     missingReason: 'A grade needs a result for at least half of the tests.',
     capped: 'Grade limited to C because an essential part failed: {{tests}}.',
     tested: '{{answered}} of {{applicable}} tested',
     score: 'Score {{score}}',
     unverified: 'Grade not verified',
+    unverifiedReason: 'This grade is not verified: it includes a test from a newer Probewise.',
     nothingTested: 'Nothing tested',
     problems_zero: 'No problems found',
     problems_one: '1 problem found',
@@ -74,24 +97,46 @@ export const commonTexts = {
     score: 'The score is the share of tests that passed. Each counts 1 to 3 times, by importance.',
     threshold: '{{grade}} from {{minScore}}',
     thresholds: 'The grade is {{thresholds}}, and F below that.',
-    cap: 'A fault in touch, display, charging, a microphone or the main camera limits it to C.',
+    cap: 'A failure in any of these tests limits it to C: {{tests}}.',
     exclusions: 'Skipped tests, parts that the device never had and cosmetic notes don’t count.',
   },
-  problems: 'Problems',
+  findings: { failed: 'Problems', unconfirmed: 'Unconfirmed', untested: 'Not tested' },
+  allTests: 'All tests',
+  testCount_one: '1 test',
+  testCount_other: '{{count}} tests',
   sessionId: 'ID {{id}}',
+  faceUnlock: {
+    ios: {
+      unlockFailed:
+        'The Face ID camera maps a face, but unlocking failed. That points to the face that is set up, the infrared light or a replaced part, not to the depth projector. Set up Face ID again and retest.',
+      mappingFailed:
+        'Face ID unlocks, but its camera failed the depth test. Both use the same sensor, so that points to dirt, a screen protector or a partial fault. Wipe the top of the screen and retest.',
+    },
+    android: {
+      unlockFailed:
+        'The face-mapping camera works, but unlocking failed. That points to the fingerprint reader, or to the face or finger that is set up, not to this camera.',
+      mappingFailed:
+        'Unlocking works, but the face-mapping camera failed. Unlocking can use a fingerprint or the ordinary camera, so that points to the depth camera itself.',
+    },
+  },
   report: {
     title: 'Probewise hardware report',
-    affects: 'What it affects:',
-    methods: { auto: 'Automatic', manual: 'Judged by a person' },
-  },
-  notChecked: {
-    title: 'Not checked',
-    essential: 'Essential tests without a result',
-    other: 'Other tests without a result',
-    outOfScope: 'Outside this checkup',
-    outOfScopeSingle: 'Every other part of the device',
-    unreadable: 'No app can read these',
-    unreadableItems: 'Battery wear, activation lock and carrier lock. Check them in Settings.',
+    started: 'Started',
+    changed: 'Last changed',
+    affects: 'What it affects: {{implication}}',
+    limit: '(Expected: {{limit}})',
+    noNotes: 'No cosmetic condition was noted.',
+    notReadable:
+      'No app can read battery wear, account and carrier locks, device management or parts history: check them on the device.',
+    measurements: 'Appendix: measurements',
+    fullNotes: 'Appendix: cosmetic notes in full',
+    legend: {
+      pass: 'passed',
+      fail: 'failed',
+      unconfirmed: 'unconfirmed',
+      skipped: 'not tested',
+      unsupported: 'not available',
+    },
   },
   cosmetic: {
     title: 'Cosmetic notes',
@@ -138,7 +183,7 @@ export const commonTexts = {
       advice: 'The maker’s specifications say whether this model has it.',
     },
     finished_early: {
-      summary: 'The checkup was finished before this test',
+      summary: 'The checkup was finished early',
       advice: 'Run it when you have a moment.',
     },
   } satisfies Record<keyof typeof COMMON_REASONS, ReasonTexts>,

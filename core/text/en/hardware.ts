@@ -51,7 +51,7 @@ export const hardwareTexts = {
     storage: {
       name: 'Storage',
       description: 'Writes a small file and reads it back',
-      passed: '{{freeGb}} GB free of {{advertisedGb}} GB',
+      passed: '{{freeGb}} GB free of {{advertisedGb, capacity}}',
       limitation: 'The system keeps part of the advertised capacity for itself.',
     },
     battery_level: {
@@ -100,7 +100,7 @@ export const hardwareTexts = {
     },
   },
   measurements: {
-    advertisedGb: { label: 'Advertised capacity', value: '{{value}} GB' },
+    advertisedGb: { label: 'Advertised capacity', value: '{{value, capacity}}' },
     usableGb: { label: 'Usable capacity', value: '{{value}} GB' },
     freeGb: { label: 'Free space', value: '{{value}} GB' },
     isFileIntact: { label: 'Test file read back intact' },

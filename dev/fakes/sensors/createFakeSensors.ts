@@ -56,7 +56,7 @@ export function createFakeSensors(phone: SimulatedPhone) {
     },
     ultraWideband: {
       isAvailable: () => Promise.resolve(phone.components.has('ultra_wideband')),
-      openSession: () => {
+      loadSession: () => {
         if (!state.isUltraWidebandOn) return Promise.resolve('unavailable');
         return Promise.resolve(phone.isWorking('ultra_wideband') ? 'opened' : 'failed');
       },

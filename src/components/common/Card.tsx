@@ -3,10 +3,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '@/theme';
 
 export function Card({ style, ...props }: ViewProps) {
-  return <View style={[styles.card, style]} {...props} />;
+  return <View style={[cardStyles.card, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({
+export const cardStyles = StyleSheet.create({
   card: {
     gap: spacing.sm,
     padding: spacing.md,

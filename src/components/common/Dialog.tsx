@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { BlockTapsContext } from './TapGuard';
 
 interface DialogProps {
   title: string;
@@ -14,8 +15,10 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
+/** Visible for as long as it is mounted. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
+  const blockTaps = use(BlockTapsContext);
+  useLayoutEffect(() => () => blockTaps(), [blockTaps]);
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
     paddingTop: insets.top + spacing.md,

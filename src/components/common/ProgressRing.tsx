@@ -15,11 +15,16 @@ interface ProgressRingProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ size, fraction, color = 'accent', children }: ProgressRingProps) {
+export function getRingGeometry(size: number) {
   const strokeWidth = Math.min(10, Math.max(3, size / 12));
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  return { circle, circumference };
+}
+
+export function ProgressRing({ size, fraction, color = 'accent', children }: ProgressRingProps) {
+  const { circle, circumference } = getRingGeometry(size);
   const animatedFraction = useAnimatedFraction(fraction);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedFraction.get()),

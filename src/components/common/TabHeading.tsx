@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 
 interface TabHeadingProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   count?: number;
 }
 
@@ -21,7 +21,7 @@ export function TabHeading({ title, subtitle, count = 0 }: TabHeadingProps) {
           </View>
         )}
       </View>
-      <AppText color="textSecondary">{subtitle}</AppText>
+      {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { CosmeticNote } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -10,11 +11,12 @@ import { getConditionStyle } from './conditionStyles';
 
 interface CosmeticNoteListProps {
   notes: readonly CosmeticNote[];
+  onEdit: () => void;
 }
 
-export function CosmeticNoteList({ notes }: CosmeticNoteListProps) {
+export function CosmeticNoteList({ notes, onEdit }: CosmeticNoteListProps) {
   const { t } = useTranslation('result');
-  if (notes.length === 0) return null;
+  const { t: tApp } = useTranslation();
   return (
     <Section title={t('cosmetic.title')}>
       <ListCard>
@@ -29,6 +31,12 @@ export function CosmeticNoteList({ notes }: CosmeticNoteListProps) {
             />
           );
         })}
+        <Button
+          variant="link"
+          icon="create-outline"
+          label={tApp(notes.length === 0 ? 'cosmetic.add' : 'cosmetic.edit')}
+          onPress={onEdit}
+        />
       </ListCard>
     </Section>
   );

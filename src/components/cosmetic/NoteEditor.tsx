@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, textStyles } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Section } from '../common/Section';
 import { SegmentedPills } from '../common/SegmentedPills';
@@ -43,6 +44,13 @@ export function NoteEditor({ area, draft, onChange, onFocusChange }: NoteEditorP
           getLabel={condition => tResult(`cosmetic.conditions.${condition}`)}
           onSelect={condition => onChange({ ...draft, condition })}
         />
+        {draft.condition !== null && (
+          <Button
+            variant="link"
+            label={t('cosmetic.clear')}
+            onPress={() => onChange({ ...draft, condition: null })}
+          />
+        )}
         {isConditionMissing(draft) && <FieldError message={t('cosmetic.conditionMissing')} />}
       </Section>
       <Section title={textLabel}>

@@ -1,4 +1,4 @@
-import type { SessionSummary } from '@probewise/core';
+import { formatSessionId, type SessionSummary } from '@probewise/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -11,7 +11,6 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
-import { formatSessionDate } from '../results/formatSessionDate';
 import { SessionOverview } from '../results/SessionOverview';
 
 const ACTION_WIDTH = 104;
@@ -47,16 +46,20 @@ function DeleteAction({ label, translation, onPress }: DeleteActionProps) {
 
 interface HistoryRowProps {
   summary: SessionSummary;
-  onOpen: (screenName: 'Results' | 'Runner', sessionId: string) => void;
+  onSelect: (screenName: 'Results' | 'Runner', sessionId: string) => void;
   onDelete: (sessionId: string) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ summary, onOpen, onDelete }: HistoryRowProps) {
+export const HistoryRow = memo(function HistoryRow({
+  summary,
+  onSelect,
+  onDelete,
+}: HistoryRowProps) {
   const { t } = useTranslation();
   const [isSwiped, setIsSwiped] = useState(false);
-  const openResults = () => onOpen('Results', summary.id);
+  const showResults = () => onSelect('Results', summary.id);
   const requestDeletion = () => onDelete(summary.id);
-  const deleteLabel = t('history.deleteLabel', { date: formatSessionDate(t, summary.createdAt) });
+  const deleteLabel = t('history.deleteLabel', { id: formatSessionId(summary.id) });
   return (
     <Swipeable
       overshootRight={false}
@@ -76,12 +79,13 @@ export const HistoryRow = memo(function HistoryRow({ summary, onOpen, onDelete }
       <ListCard>
         <SessionOverview
           summary={summary}
+          hasId
           disabled={isSwiped}
           accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? requestDeletion() : openResults()
+            nativeEvent.actionName === 'delete' ? requestDeletion() : showResults()
           }
-          onPress={openResults}
+          onPress={showResults}
           onLongPress={requestDeletion}
         />
         {summary.status !== 'complete' && (
@@ -90,7 +94,7 @@ export const HistoryRow = memo(function HistoryRow({ summary, onOpen, onDelete }
             icon="play"
             label={t('results.resume')}
             isDisabled={isSwiped}
-            onPress={() => onOpen('Runner', summary.id)}
+            onPress={() => onSelect('Runner', summary.id)}
           />
         )}
       </ListCard>

@@ -1,4 +1,4 @@
-import { countOutcomes, type Category, type KnownResult } from '@probewise/core';
+import { getResultStatus, type CategoryGroup, type ResultStatus } from '@probewise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,33 +9,26 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
 import { CATEGORY_ICONS } from './icons';
-import { ResultRow, type ResultActions } from './ResultRow';
+import { ResultRow, type ResultRowContext } from './ResultRow';
 
-const COUNT_ORDER = ['pass', 'fail', 'skipped', 'pending', 'unsupported'] as const;
-const ROW_ORDER = ['fail', 'skipped', 'pending', 'pass', 'unsupported'] as const;
-
-interface CategoryResultsProps extends ResultActions {
-  category: Category;
-  results: readonly KnownResult[];
-  isInitiallyExpanded: boolean;
-}
+const COUNT_ORDER = ['pass', 'fail', 'unconfirmed', 'skipped', 'pending', 'unsupported'] as const;
+const ROW_ORDER = ['fail', 'unconfirmed', 'skipped', 'pending', 'pass', 'unsupported'] as const;
 
 export function CategoryResults({
   category,
   results,
-  isInitiallyExpanded,
-  ...actions
-}: CategoryResultsProps) {
+  ...context
+}: CategoryGroup & ResultRowContext) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const counts = countOutcomes(results);
-  const countsText = COUNT_ORDER.filter(outcome => counts[outcome] > 0)
-    .map(outcome => t(`results.counts.${outcome}`, { count: counts[outcome] }))
+  const [isExpanded, setIsExpanded] = useState(false);
+  const filterResults = (status: ResultStatus) =>
+    results.filter(result => getResultStatus(result) === status);
+  const countsText = COUNT_ORDER.map(status => ({ status, count: filterResults(status).length }))
+    .filter(({ count }) => count > 0)
+    .map(({ status, count }) => t(`results.counts.${status}`, { count }))
     .join(' · ');
-  const sortedResults = ROW_ORDER.flatMap(outcome =>
-    results.filter(result => result.outcome === outcome)
-  );
+  const sortedResults = ROW_ORDER.flatMap(filterResults);
 
   return (
     <View>
@@ -43,7 +36,10 @@ export function CategoryResults({
         title={tResult(`categories.${category}`)}
         subtitle={countsText}
         leading={
-          <IconTile name={CATEGORY_ICONS[category]} color={counts.fail > 0 ? 'danger' : 'accent'} />
+          <IconTile
+            name={CATEGORY_ICONS[category]}
+            color={filterResults('fail').length > 0 ? 'danger' : 'accent'}
+          />
         }
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         isExpanded={isExpanded}
@@ -52,7 +48,7 @@ export function CategoryResults({
       {isExpanded && (
         <View style={styles.rows}>
           {sortedResults.map(result => (
-            <ResultRow key={result.id} result={result} {...actions} />
+            <ResultRow key={result.testKey} result={result} {...context} />
           ))}
         </View>
       )}

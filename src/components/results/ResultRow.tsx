@@ -1,9 +1,13 @@
 import {
-  describeOutcome,
-  summarizeResult,
+  describeResultLine,
+  getFindingKind,
+  getResultStatus,
+  getTestName,
+  isDeclaredAbsent,
+  isTestKey,
+  type DeviceSystem,
+  type ScopedResult,
   type TestKey,
-  type KnownResult,
-  type ResultContent,
 } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
@@ -13,41 +17,63 @@ import { ListRow } from '../common/ListRow';
 
 import { OUTCOME_ICONS } from './icons';
 
-export interface ResultActions {
-  onOpen: (testKey: TestKey) => void;
-  onRetest: (testKey: TestKey) => void;
-}
-
-interface ResultRowProps extends ResultActions {
-  result: KnownResult;
+/** What every row of one session's results needs. */
+export interface ResultRowContext {
+  device: DeviceSystem;
+  onShowDetail: (testKey: string) => void;
+  onRetest: (testKeys: readonly TestKey[]) => void;
 }
 
 /** A part that only the user declared absent can be tested after all. */
-export function canRetest({ outcome, method }: ResultContent): boolean {
-  return outcome !== 'unsupported' || method === 'manual';
+export function canRetest(result: ScopedResult): result is ScopedResult & { testKey: TestKey } {
+  return (
+    isTestKey(result.testKey) && (result.outcome !== 'unsupported' || isDeclaredAbsent(result))
+  );
 }
 
-export function ResultRow({ result, onOpen, onRetest }: ResultRowProps) {
+export function getRetestLabelKey(result: ScopedResult) {
+  const hasNoResult = getFindingKind(result) === 'untested' || result.outcome === 'unsupported';
+  return hasNoResult ? 'runTest' : 'retest';
+}
+
+interface RetestButtonProps {
+  testName: string;
+  result: ScopedResult;
+  onPress: () => void;
+}
+
+export function RetestButton({ testName, result, onPress }: RetestButtonProps) {
   const { t } = useTranslation();
-  const { t: tResult } = useTranslation('result');
-  const { testKey, outcome } = result;
-  const test = tResult(`tests.${testKey}.name`);
-  const outcomeText = describeOutcome(tResult, result);
-  const hasSummary = outcome === 'pass' || outcome === 'fail' || result.reason != null;
-  const action = outcome === 'pending' ? 'runTest' : 'retest';
+  const labelKey = getRetestLabelKey(result);
+  return (
+    <Button
+      variant="pill"
+      label={t(`results.${labelKey}`)}
+      accessibilityLabel={t(`results.${labelKey}Label`, { test: testName })}
+      onPress={onPress}
+    />
+  );
+}
+
+interface ResultRowProps extends ResultRowContext {
+  result: ScopedResult;
+}
+
+export function ResultRow({ result, device, onShowDetail, onRetest }: ResultRowProps) {
+  const { t } = useTranslation('result');
+  const testName = getTestName(t, result.testKey, device);
   return (
     <ListRow
-      title={test}
-      subtitle={hasSummary ? `${outcomeText} · ${summarizeResult(tResult, result)}` : outcomeText}
-      leading={<IconTile {...OUTCOME_ICONS[outcome]} />}
-      onPress={() => onOpen(testKey)}
+      title={testName}
+      subtitle={describeResultLine(t, result)}
+      leading={<IconTile {...OUTCOME_ICONS[getResultStatus(result)]} />}
+      onPress={() => onShowDetail(result.testKey)}
       accessory={
         canRetest(result) ? (
-          <Button
-            variant="pill"
-            label={t(`results.${action}`)}
-            accessibilityLabel={t(`results.${action}Label`, { test })}
-            onPress={() => onRetest(testKey)}
+          <RetestButton
+            testName={testName}
+            result={result}
+            onPress={() => onRetest([result.testKey])}
           />
         ) : undefined
       }

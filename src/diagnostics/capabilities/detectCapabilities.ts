@@ -1,4 +1,9 @@
-import { COMPONENT_KEYS, type ComponentKey, type DeviceProfile } from '@probewise/core';
+import {
+  COMPONENT_KEYS,
+  convertToLabel,
+  type ComponentKey,
+  type DeviceProfile,
+} from '@probewise/core';
 
 import { findAppleModel } from '@/config/appleModels';
 import type { DeviceInfo } from '@/services/device/deviceService';
@@ -42,8 +47,9 @@ export async function detectDeviceProfile(services: Services): Promise<DevicePro
   );
   return {
     id: services.createUuid(),
-    model: getModelName(services.device.info),
-    osVersion: services.device.info.osVersion,
+    model: convertToLabel(getModelName(services.device.info)),
+    osVersion: convertToLabel(services.device.info.osVersion),
+    isTablet: services.device.info.isTablet,
     totalStorageBytes: services.disk.getSpace()?.totalBytes ?? 0,
     capabilities: Object.fromEntries(capabilities),
     detectedAt: new Date().toISOString(),

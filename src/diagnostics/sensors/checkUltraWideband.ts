@@ -8,8 +8,8 @@ export async function checkUltraWideband(
   services: Services,
   signal: AbortSignal
 ): Promise<Verdict> {
-  const { openSession } = services.ultraWideband;
-  const outcome = await readWithRetries(openSession, value => value !== 'failed', signal);
+  const { loadSession } = services.ultraWideband;
+  const outcome = await readWithRetries(loadSession, value => value !== 'failed', signal);
   if (signal.aborted) return { status: 'inconclusive' };
   if (outcome === 'unavailable') {
     return blockOnSettingOrFault(services, { reason: 'uwb_off', page: 'main' });

@@ -21,7 +21,7 @@ export const common = {
     invalid: 'Some saved data is damaged and couldn’t be opened. Everything else is safe.',
     newer: 'Some data was saved by a newer Probewise. Update the app to open it.',
   },
-  openProblems: {
+  loadProblems: {
     failed: 'This checkup couldn’t be read. It is untouched, so please try again.',
     invalid: 'This checkup is damaged and can’t be opened.',
     newer: 'This checkup was saved by a newer Probewise. Update the app to open it.',

@@ -6,8 +6,10 @@ export const history = {
   emptyMessage: 'Each checkup is kept here as proof of this device’s condition.',
   emptyAction: 'Run your first checkup',
   delete: 'Delete',
-  deleteLabel: 'Delete checkup from {{date}}',
-  deleteTitle: 'Delete this checkup?',
+  damaged: 'Damaged checkup',
+  damagedHint: 'ID {{id}} can’t be opened.',
+  deleteLabel: 'Delete checkup {{id}}',
+  deleteTitle: 'Delete checkup {{id}}?',
   deleteMessage:
     'Its results, its notes and any sending that is still waiting will be deleted. This can’t be undone.',
   deleted: 'Checkup deleted',

@@ -49,8 +49,10 @@ export function CosmeticNotesScreen({ route, navigation }: ScreenProps<'Cosmetic
       });
       return;
     }
-    await dispatch(saveCosmeticNotes(sessionId, listNoteContents(drafts)));
-    Toast.show({ text1: t('cosmetic.saved') });
+    if (hasChanges) {
+      const isStored = await dispatch(saveCosmeticNotes(sessionId, listNoteContents(drafts)));
+      if (isStored) Toast.show({ text1: t('cosmetic.saved') });
+    }
     setIsSaved(true);
   });
 

@@ -5,11 +5,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { MessageView } from '@/components/common/MessageView';
 import { ReadProblemBanner } from '@/components/common/ReadProblemBanner';
 import { Screen, screenStyles } from '@/components/common/Screen';
 import { TabHeading } from '@/components/common/TabHeading';
+import { DamagedSessionRow } from '@/components/history/DamagedSessionRow';
+import { DeleteSessionDialog } from '@/components/history/DeleteSessionDialog';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -17,15 +18,16 @@ import { selectSummaries } from '@/store/selectors/sessionSelectors';
 import { deleteSession } from '@/store/thunks/deletion';
 import { spacing } from '@/theme';
 
-import { useCheckupStart, useSessionOpening } from '../useSessionNavigation';
+import { useCheckupStart, useSessionLoading } from '../useSessionNavigation';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const summaries = useAppSelector(selectSummaries);
+  const damagedIds = useAppSelector(state => state.status.damagedSessionIds);
   const [deletionCandidateId, setDeletionCandidateId] = useState<string | null>(null);
   const checkupStart = useCheckupStart();
-  const sessionOpening = useSessionOpening();
+  const sessionLoading = useSessionLoading();
   const deletion = useAction(async (sessionId: string) => {
     setDeletionCandidateId(null);
     await dispatch(deleteSession(sessionId));
@@ -47,6 +49,9 @@ export function HistoryScreen() {
               count={summaries.length}
             />
             <ReadProblemBanner />
+            {damagedIds.map(id => (
+              <DamagedSessionRow key={id} sessionId={id} onDelete={setDeletionCandidateId} />
+            ))}
           </View>
         }
         ListEmptyComponent={
@@ -66,16 +71,15 @@ export function HistoryScreen() {
         renderItem={({ item: summary }) => (
           <HistoryRow
             summary={summary}
-            onOpen={sessionOpening.startAction}
+            onSelect={sessionLoading.startAction}
             onDelete={setDeletionCandidateId}
           />
         )}
       />
       {deletionCandidateId !== null && (
-        <ConfirmDialog
-          title={t('history.deleteTitle')}
-          message={t('history.deleteMessage')}
-          confirmLabel={t('history.delete')}
+        <DeleteSessionDialog
+          sessionId={deletionCandidateId}
+          summary={summaries.find(({ id }) => id === deletionCandidateId)}
           onConfirm={() => deletion.startAction(deletionCandidateId)}
           onCancel={() => setDeletionCandidateId(null)}
         />

@@ -1,4 +1,4 @@
-import { listTestKeys, listTestNames } from '@probewise/core';
+import { getTestName, listTestKeys, listTestNames } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
+import { useServices } from '@/contexts/RuntimeContext';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectApplicableTests } from '@/store/selectors/deviceSelectors';
 
@@ -18,6 +19,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
   const { category } = route.params;
+  const { info } = useServices().device;
   const checkupStart = useCheckupStart();
   const testKeys = listTestKeys(category);
   const applicableKeys = useAppSelector(selectApplicableTests)
@@ -38,7 +40,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
           {applicableKeys.map(testKey => (
             <ListRow
               key={testKey}
-              title={tResult(`tests.${testKey}.name`)}
+              title={getTestName(tResult, testKey, info)}
               subtitle={tResult(`tests.${testKey}.description`)}
               trailingIcon="play-outline"
               onPress={() => checkupStart.startAction([testKey])}
@@ -48,7 +50,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
       </Section>
       {unsupportedKeys.length > 0 && (
         <Section title={t('home.unavailable')}>
-          <AppText color="textSecondary">{listTestNames(tResult, unsupportedKeys)}</AppText>
+          <AppText color="textSecondary">{listTestNames(tResult, unsupportedKeys, info)}</AppText>
         </Section>
       )}
     </Screen>

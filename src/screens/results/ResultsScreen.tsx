@@ -1,20 +1,33 @@
-import { describeGradeNotice, formatSessionId, summarizeSession } from '@probewise/core';
+import {
+  describeFaceUnlock,
+  describeGradeNotice,
+  formatSessionId,
+  listFindings,
+  type FindingKind,
+} from '@probewise/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { ListCard } from '@/components/common/ListCard';
+import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Section } from '@/components/common/Section';
 import { WrappingRow } from '@/components/common/WrappingRow';
 import { CosmeticNoteList } from '@/components/cosmetic/CosmeticNoteList';
-import { ExportButton } from '@/components/results/ExportButton';
-import { formatSessionDate } from '@/components/results/formatSessionDate';
-import { GradeCard } from '@/components/results/GradeCard';
-import type { ResultActions } from '@/components/results/ResultRow';
-import { SessionResults } from '@/components/results/SessionResults';
-import { UncheckedSection } from '@/components/results/UncheckedSection';
+import { AllResults } from '@/components/results/AllResults';
+import { FindingRow } from '@/components/results/FindingRow';
+import { GradeRulesDialog } from '@/components/results/GradeRulesDialog';
+import { HeadlineCard } from '@/components/results/HeadlineCard';
+import type { ResultRowContext } from '@/components/results/ResultRow';
+import { ExportDataButton, ShareReportButton } from '@/components/results/ShareButtons';
 import { StationBanner } from '@/components/shop/StationBanner';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useStation } from '@/hooks/useStation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
@@ -27,40 +40,63 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const { sessionId } = route.params;
   const record = useAppSelector(state => selectRecord(state, sessionId));
   const hasStation = useStation() !== null;
+  const formatDate = useDateFormatter();
+  const [areRulesVisible, setAreRulesVisible] = useState(false);
   if (record === undefined) return null;
 
   const { session, deviceProfile } = record;
-  const summary = summarizeSession(record);
+  const findings = listFindings(record);
   const gradeNotice = describeGradeNotice(tResult, record);
-  const actions: ResultActions = {
-    onOpen: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
-    onRetest: testKey => navigation.navigate('Runner', { sessionId, retestKeys: [testKey] }),
+  const faceUnlockNotice = describeFaceUnlock(tResult, record);
+  const showRules = () => setAreRulesVisible(true);
+  const rowContext: ResultRowContext = {
+    device: deviceProfile,
+    onShowDetail: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
+    onRetest: retestKeys => navigation.navigate('Runner', { sessionId, retestKeys }),
   };
+  const renderFindingRows = (kind: FindingKind) =>
+    findings
+      .filter(finding => finding.kind === kind)
+      .map(finding => <FindingRow key={finding.number} finding={finding} {...rowContext} />);
+  const renderFindingSection = (kind: FindingKind) =>
+    findings.some(finding => finding.kind === kind) && (
+      <Section title={tResult(`findings.${kind}`)}>
+        <ListCard>{renderFindingRows(kind)}</ListCard>
+      </Section>
+    );
 
   return (
     <Screen
-      header={<ScreenHeader title={t('results.title')} action={<ExportButton record={record} />} />}
+      header={
+        <ScreenHeader
+          title={t('results.title')}
+          action={
+            <IconButton
+              icon="help-circle-outline"
+              label={t('results.gradeRules')}
+              onPress={showRules}
+            />
+          }
+        />
+      }
       contentKey={String(hasStation)}
       footer={
         <WrappingRow>
           <Button
             variant="secondary"
-            label={tResult('cosmetic.title')}
-            onPress={() => navigation.navigate('CosmeticNotes', { sessionId })}
-          />
-          <Button
             label={t('shop.title')}
             onPress={() => navigation.navigate('SendToShop', { sessionId })}
           />
+          <ShareReportButton record={record} />
         </WrappingRow>
       }
     >
       <StationBanner record={record} />
-      <GradeCard summary={summary} />
+      <HeadlineCard record={record} findings={findings} onGradePress={showRules} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {[
           deviceProfile.model,
-          formatSessionDate(t, session.createdAt),
+          formatDate(session.createdAt),
           tResult('sessionId', { id: formatSessionId(sessionId) }),
         ].join(' · ')}
       </AppText>
@@ -72,9 +108,31 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
           onPress={() => navigation.navigate('Runner', { sessionId })}
         />
       )}
-      <SessionResults record={record} {...actions} />
-      <CosmeticNoteList notes={record.cosmeticNotes} />
-      <UncheckedSection record={record} />
+      {renderFindingSection('failed')}
+      {faceUnlockNotice !== null && <Banner message={faceUnlockNotice} />}
+      {renderFindingSection('unconfirmed')}
+      <Section title={tResult('findings.untested')}>
+        <ListCard>
+          {renderFindingRows('untested')}
+          <ListRow
+            title={t('buyerGuide.title')}
+            subtitle={t('buyerGuide.hint')}
+            leading={<Icon name="lock-closed-outline" size={24} color="textSecondary" />}
+            onPress={() => navigation.navigate('BuyerGuide')}
+          />
+        </ListCard>
+      </Section>
+      <CosmeticNoteList
+        notes={record.cosmeticNotes}
+        onEdit={() => navigation.navigate('CosmeticNotes', { sessionId })}
+      />
+      <AllResults
+        record={record}
+        findingKeys={findings.flatMap(({ testKeys }) => (testKeys.length === 1 ? testKeys : []))}
+        {...rowContext}
+      />
+      <ExportDataButton record={record} />
+      {areRulesVisible && <GradeRulesDialog onClose={() => setAreRulesVisible(false)} />}
     </Screen>
   );
 }

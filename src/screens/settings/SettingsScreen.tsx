@@ -1,10 +1,7 @@
-import { describeGradeRules } from '@probewise/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCard } from '@/components/common/ListCard';
@@ -12,22 +9,32 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { TabHeading } from '@/components/common/TabHeading';
+import { GradeRulesDialog } from '@/components/results/GradeRulesDialog';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
+import { useErrorRecords } from '@/hooks/useErrorRecords';
+import { useShareAction } from '@/hooks/useShareAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { crashReportingChanged } from '@/store/slices/settingsSlice';
 import { deleteAllData } from '@/store/thunks/deletion';
 
 import { useRootNavigation } from '../routes';
 
+import { PrivacyPolicy } from './PrivacyPolicy';
+
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { t: tResult } = useTranslation('result');
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
-  const { appVersion } = useServices();
+  const { appVersion, device, documents } = useServices();
   const isCrashReporting = useAppSelector(state => state.settings.crashReporting);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [areRulesVisible, setAreRulesVisible] = useState(false);
+  const errorRecords = useErrorRecords();
+  const errorSharing = useShareAction(async () => {
+    const report = { appVersion, device: device.info, errorRecords };
+    await documents.shareJson('Probewise-errors.json', JSON.stringify(report, null, 2));
+  });
   const deletion = useAction(async () => {
     setIsConfirming(false);
     await dispatch(deleteAllData());
@@ -47,6 +54,15 @@ export function SettingsScreen() {
             isChecked={isCrashReporting}
             onPress={() => dispatch(crashReportingChanged(!isCrashReporting))}
           />
+          {errorRecords.length > 0 && (
+            <ListRow
+              title={t('settings.shareErrors')}
+              subtitle={t('settings.errorCount', { count: errorRecords.length })}
+              leading={<IconTile name="document-text-outline" />}
+              trailingIcon="share-outline"
+              onPress={errorSharing.startAction}
+            />
+          )}
           <ListRow
             title={t('settings.deleteAll')}
             subtitle={t('settings.deleteAllHint')}
@@ -55,22 +71,14 @@ export function SettingsScreen() {
           />
         </ListCard>
       </Section>
-      <Section title={t('settings.gradeRules')}>
-        <Card>
-          {describeGradeRules(tResult).map(rule => (
-            <AppText key={rule} color="textSecondary">
-              {rule}
-            </AppText>
-          ))}
-        </Card>
-      </Section>
-      <Section title={t('settings.faceData')}>
-        <Card>
-          <AppText color="textSecondary">{t('settings.faceDataText')}</AppText>
-        </Card>
-      </Section>
       <Section title={t('settings.about')}>
         <ListCard>
+          <ListRow
+            title={t('results.gradeRules')}
+            leading={<IconTile name="ribbon-outline" />}
+            onPress={() => setAreRulesVisible(true)}
+          />
+          <PrivacyPolicy />
           <ListRow
             title={t('common.appName')}
             subtitle={t('settings.version', { version: appVersion })}
@@ -78,6 +86,7 @@ export function SettingsScreen() {
           />
         </ListCard>
       </Section>
+      {areRulesVisible && <GradeRulesDialog onClose={() => setAreRulesVisible(false)} />}
       {isConfirming && (
         <ConfirmDialog
           title={t('settings.deleteAllTitle')}

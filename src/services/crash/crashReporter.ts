@@ -1,11 +1,23 @@
+import { z } from 'zod';
+
 import { convertToError } from '@/utils/async';
 
 import type { KeyValueStorage } from '../system/systemServices';
+
+const storedRecordSchema = z.object({
+  context: z.string(),
+  message: z.string(),
+  stack: z.string().optional(),
+});
+
+export type ErrorRecord = z.infer<typeof storedRecordSchema> & { recordedAt: string };
 
 export interface CrashReporter {
   /** The reporter starts disabled, until the stored setting is known. */
   setEnabled: (isEnabled: boolean) => void;
   reportError: (error: unknown, context: string) => void;
+  /** Oldest first. */
+  listRecords: () => Promise<ErrorRecord[]>;
 }
 
 const KEY_PREFIX = 'crash:';
@@ -16,6 +28,15 @@ const MAX_TEXT_LENGTH = 4000;
 export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporter {
   let isEnabled = false;
 
+  async function listKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX)).sort();
+  }
+
+  async function readRecord(key: string): Promise<ErrorRecord> {
+    const record = storedRecordSchema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
+    return { recordedAt: key.slice(KEY_PREFIX.length), ...record };
+  }
+
   async function saveRecord(error: Error, context: string): Promise<void> {
     const record = {
       context,
@@ -23,7 +44,7 @@ export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporte
       stack: error.stack?.slice(0, MAX_TEXT_LENGTH),
     };
     await storage.setItem(`${KEY_PREFIX}${new Date().toISOString()}`, JSON.stringify(record));
-    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX)).sort();
+    const keys = await listKeys();
     if (keys.length > MAX_RECORD_COUNT) await storage.multiRemove(keys.slice(0, -MAX_RECORD_COUNT));
   }
 
@@ -35,6 +56,10 @@ export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporte
       if (!isEnabled) return;
       // A failure to record an error has nowhere left to be reported.
       saveRecord(convertToError(error), context).catch(() => undefined);
+    },
+    listRecords: async () => {
+      const reads = await Promise.allSettled((await listKeys()).map(readRecord));
+      return reads.filter(read => read.status === 'fulfilled').map(({ value }) => value);
     },
   };
 }

@@ -6,7 +6,7 @@ import { selectSummaries } from '../selectors/sessionSelectors';
 import { crashReportingChanged } from '../slices/settingsSlice';
 import { saveCosmeticNotes } from '../thunks/cosmeticNotes';
 import { deleteSession } from '../thunks/deletion';
-import { openSession, saveRecord } from '../thunks/sessionStorage';
+import { loadSession, saveRecord } from '../thunks/sessionStorage';
 
 let storage, store, sessionId;
 
@@ -37,7 +37,7 @@ afterEach(() => jest.clearAllTimers());
 
 it('does not list a session again that was deleted while it was being read', async () => {
   delayReplies('getItem', 10_000);
-  store.dispatch(openSession(sessionId));
+  store.dispatch(loadSession(sessionId));
 
   await store.dispatch(deleteSession(sessionId));
   await jest.advanceTimersByTimeAsync(10_000);
@@ -46,7 +46,7 @@ it('does not list a session again that was deleted while it was being read', asy
 });
 
 it('does not store a session again that is saved just after its entry was removed', async () => {
-  await store.dispatch(openSession(sessionId));
+  await store.dispatch(loadSession(sessionId));
   delayReplies('multiRemove', 1000);
   delayReplies('setItem', 1000);
   store.dispatch(deleteSession(sessionId));

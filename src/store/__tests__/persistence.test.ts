@@ -10,7 +10,7 @@ import { applyResultUpdate } from '../sessionRecord';
 import { crashReportingChanged } from '../slices/settingsSlice';
 import { createSession } from '../thunks/checkup';
 import { deleteAllData, deleteSession } from '../thunks/deletion';
-import { openSession, saveRecord, updateRecord } from '../thunks/sessionStorage';
+import { loadSession, saveRecord, updateRecord } from '../thunks/sessionStorage';
 import { queueTransfer } from '../thunks/transferQueue';
 
 const SLICE_KEYS = ['settings', 'history', 'activeSession', 'transfers'].map(
@@ -120,7 +120,7 @@ it('reads back any session unchanged', async () => {
     const record = createTestRecord(options);
     await (await launchStore(storage)).dispatch(saveRecord(record));
 
-    const result = await (await launchStore(storage)).dispatch(openSession(record.session.id));
+    const result = await (await launchStore(storage)).dispatch(loadSession(record.session.id));
 
     expect(result.data).toEqual(record);
   });
@@ -199,7 +199,7 @@ it.each([
   storage.values.set(`session:${sessionIds[1]}`, value);
   const store = await launchStore(storage);
 
-  const results = await Promise.all(sessionIds.map(id => store.dispatch(openSession(id))));
+  const results = await Promise.all(sessionIds.map(id => store.dispatch(loadSession(id))));
 
   expect(results.map(({ status }) => status)).toEqual(['ok', expectedStatus]);
   expect(storage.values.get(`session:${sessionIds[1]}`)).toBe(value);

@@ -70,6 +70,14 @@ export class RecordStorage {
     return (await this.storage.getAllKeys()).filter(key => key.startsWith(prefix));
   }
 
+  /** Removes each copy of an invalid value that has `text` in its key or its content. */
+  async removeBackups(text: string): Promise<void> {
+    for (const key of await this.listKeys(BACKUP_KEY_PREFIX)) {
+      const value = (await this.storage.getItem(key)) ?? '';
+      if (key.includes(text) || value.includes(text)) await this.storage.multiRemove([key]);
+    }
+  }
+
   async removeEntries(keys: readonly string[]): Promise<void> {
     await this.storage.multiRemove(keys);
     for (const key of keys) {

@@ -1,8 +1,8 @@
-import { summarizeSession, type SessionRecord } from '@probewise/core';
+import { isFullCheckup, summarizeSession, type SessionRecord } from '@probewise/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../rootReducer';
-import { mergeSummaries } from '../slices/historySlice';
+import { upsertSummary } from '../slices/historySlice';
 
 export function selectRecord(state: RootState, sessionId: string): SessionRecord | undefined {
   return state.sessions.entities[sessionId];
@@ -17,5 +17,14 @@ export function selectActiveRecord(state: RootState): SessionRecord | undefined 
 export const selectSummaries = createSelector(
   [(state: RootState) => state.history.summaries, selectActiveRecord],
   (summaries, activeRecord) =>
-    mergeSummaries(summaries, activeRecord === undefined ? [] : [summarizeSession(activeRecord)])
+    activeRecord === undefined
+      ? summaries
+      : upsertSummary(summaries, summarizeSession(activeRecord))
+);
+
+/** The last full checkup, then the last session if that is a smaller run. */
+export const selectRecentSummaries = createSelector([selectSummaries], summaries =>
+  [...new Set([summaries.find(isFullCheckup), summaries[0]])].filter(
+    summary => summary !== undefined
+  )
 );

@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { allDataDeleted, sessionDeleted } from './sharedActions';
+import { allDataDeleted, damagedSessionFound, sessionDeleted } from './sharedActions';
 
 export const activeSessionSchema = z.object({ sessionId: z.guid().nullable() });
 
@@ -19,10 +19,10 @@ export const activeSessionSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionDeleted, (state, action) =>
+      .addCase(allDataDeleted, () => initialState)
+      .addMatcher(isAnyOf(sessionDeleted, damagedSessionFound), (state, action) =>
         state.sessionId === action.payload ? initialState : state
-      )
-      .addCase(allDataDeleted, () => initialState),
+      ),
 });
 
 export const { sessionActivated } = activeSessionSlice.actions;

@@ -1,8 +1,8 @@
 import { sessionSummarySchema, type SessionSummary } from '@probewise/core';
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { allDataDeleted, sessionDeleted } from './sharedActions';
+import { allDataDeleted, damagedSessionFound, sessionDeleted } from './sharedActions';
 
 /** Rises when `summarizeSession` changes. Version 1.0.0 stored no `indexVersion`. */
 const INDEX_VERSION = 2;
@@ -19,7 +19,10 @@ export const historySchema = indexSchema.or(
   z.strictObject({ summaries: z.array(z.unknown()) }).transform(() => initialState)
 );
 
-/** An index of the stored sessions, newest first. It can be rebuilt from their entries. */
+/**
+ * An index of the stored sessions, which can be rebuilt from their entries. The last one created is
+ * first, whatever its `createdAt`, because the clock may have been wrong.
+ */
 export const historySlice = createSlice({
   name: 'history',
   initialState,
@@ -31,23 +34,21 @@ export const historySlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionDeleted, (state, action) => ({
-        ...initialState,
-        summaries: current(state).summaries.filter(({ id }) => id !== action.payload),
-      }))
-      .addCase(allDataDeleted, () => initialState),
+      .addCase(allDataDeleted, () => initialState)
+      .addMatcher(isAnyOf(sessionDeleted, damagedSessionFound), (state, action) => {
+        const index = current(state).summaries.findIndex(({ id }) => id === action.payload);
+        if (index !== -1) state.summaries.splice(index, 1);
+      }),
 });
 
 export const { summariesReplaced } = historySlice.actions;
 
-/** Returns `summaries` with `updates` added or replaced by id, newest first. */
-export function mergeSummaries(
+/** Replaces the summary with the same id, or adds it as the newest. */
+export function upsertSummary(
   summaries: readonly SessionSummary[],
-  updates: readonly SessionSummary[]
+  update: SessionSummary
 ): SessionSummary[] {
-  const updatedIds = new Set(updates.map(({ id }) => id));
-  return [...updates, ...summaries.filter(({ id }) => !updatedIds.has(id))].sort(
-    (first, second) =>
-      Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt)
-  );
+  return summaries.some(({ id }) => id === update.id)
+    ? summaries.map(summary => (summary.id === update.id ? update : summary))
+    : [update, ...summaries];
 }

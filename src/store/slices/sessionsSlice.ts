@@ -5,7 +5,7 @@ import { allDataDeleted, sessionDeleted } from './sharedActions';
 
 const adapter = createEntityAdapter({ selectId: (record: SessionRecord) => record.session.id });
 
-/** The sessions opened since launch. Each is stored as an entry of its own. */
+/** The sessions loaded since launch. Each is stored as an entry of its own. */
 export const sessionsSlice = createSlice({
   name: 'sessions',
   initialState: adapter.getInitialState(),

@@ -3,12 +3,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReadProblem } from '../persistence/RecordStorage';
 
-import { allDataDeleted } from './sharedActions';
+import { allDataDeleted, damagedSessionFound, sessionDeleted } from './sharedActions';
 
 interface StatusState {
   isLoaded: boolean;
   deviceProfile: DeviceProfile | null;
   readProblem: ReadProblem | null;
+  damagedSessionIds: string[];
   isWriteFailing: boolean;
   /** True once a change exists only in memory, because its stored value could not be read. */
   hasRefusedWrite: boolean;
@@ -18,6 +19,7 @@ const initialState: StatusState = {
   isLoaded: false,
   deviceProfile: null,
   readProblem: null,
+  damagedSessionIds: [],
   isWriteFailing: false,
   hasRefusedWrite: false,
 };
@@ -44,10 +46,18 @@ export const statusSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(allDataDeleted, state => {
-      state.readProblem = null;
-      state.hasRefusedWrite = false;
-    }),
+    builder
+      .addCase(damagedSessionFound, (state, action) => {
+        state.damagedSessionIds.push(action.payload);
+      })
+      .addCase(sessionDeleted, (state, action) => {
+        state.damagedSessionIds = state.damagedSessionIds.filter(id => id !== action.payload);
+      })
+      .addCase(allDataDeleted, state => {
+        state.damagedSessionIds = [];
+        state.readProblem = null;
+        state.hasRefusedWrite = false;
+      }),
 });
 
 export const {

@@ -1,12 +1,35 @@
 import { summarizeSession, type SessionSummary } from '@probewise/core';
 
-import type { ReadResult } from '../persistence/RecordStorage';
 import { SESSION_KEY_PREFIX } from '../persistence/storageKeys';
-import { mergeSummaries, summariesReplaced } from '../slices/historySlice';
+import { summariesReplaced } from '../slices/historySlice';
+import { damagedSessionFound } from '../slices/sharedActions';
 import { readProblemChanged } from '../slices/statusSlice';
 
 import type { AppThunk } from './appThunk';
-import { openSession, readRecord } from './sessionStorage';
+import { loadSession, readRecord } from './sessionStorage';
+
+/** Newest first. A `createdAt` in the future came from a wrong clock, and sorts last. */
+function sortByDate(summaries: readonly SessionSummary[]): SessionSummary[] {
+  const now = new Date().toISOString();
+  const sorted = [...summaries].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  );
+  return [
+    ...sorted.filter(({ createdAt }) => createdAt <= now),
+    ...sorted.filter(({ createdAt }) => createdAt > now),
+  ];
+}
+
+/** A damaged active session is reported once, because it is no longer active afterwards. */
+function loadActiveSession(): AppThunk {
+  return async (dispatch, getState) => {
+    const { sessionId } = getState().activeSession;
+    if (sessionId === null) return;
+    const { status } = await dispatch(loadSession(sessionId));
+    if (status === 'invalid') dispatch(damagedSessionFound(sessionId));
+    if (status !== 'ok' && status !== 'missing') dispatch(readProblemChanged(status));
+  };
+}
 
 /**
  * Makes History agree with the stored sessions. They differ when the process ended between two
@@ -14,29 +37,30 @@ import { openSession, readRecord } from './sessionStorage';
  */
 export function reconcileHistory(): AppThunk {
   return async (dispatch, getState, { storage }) => {
-    const reportProblem = ({ status }: ReadResult<unknown>) => {
-      if (status !== 'ok' && status !== 'missing') dispatch(readProblemChanged(status));
-    };
-
-    const activeId = getState().activeSession.sessionId;
-    if (activeId !== null) reportProblem(await dispatch(openSession(activeId)));
+    await dispatch(loadActiveSession());
 
     const keys = await storage.listKeys(SESSION_KEY_PREFIX);
     const storedIds = new Set(keys.map(key => key.slice(SESSION_KEY_PREFIX.length)));
-    const { summaries } = getState().history;
-    const indexedIds = new Set(summaries.map(({ id }) => id));
+    const {
+      history: { summaries },
+      status: { damagedSessionIds },
+    } = getState();
+    const listedIds = new Set([...summaries.map(({ id }) => id), ...damagedSessionIds]);
 
     const foundSummaries: SessionSummary[] = [];
     for (const sessionId of storedIds) {
-      if (indexedIds.has(sessionId)) continue;
+      if (listedIds.has(sessionId)) continue;
       const result = await readRecord(storage, sessionId);
       if (result.status === 'ok') foundSummaries.push(summarizeSession(result.data));
-      reportProblem(result);
+      else if (result.status === 'invalid') dispatch(damagedSessionFound(sessionId));
+      else if (result.status !== 'missing') dispatch(readProblemChanged(result.status));
     }
 
     const keptSummaries = summaries.filter(({ id }) => storedIds.has(id));
-    if (foundSummaries.length > 0 || keptSummaries.length < summaries.length) {
-      dispatch(summariesReplaced(mergeSummaries(keptSummaries, foundSummaries)));
+    if (foundSummaries.length > 0) {
+      dispatch(summariesReplaced(sortByDate([...foundSummaries, ...keptSummaries])));
+    } else if (keptSummaries.length < summaries.length) {
+      dispatch(summariesReplaced(keptSummaries));
     }
   };
 }

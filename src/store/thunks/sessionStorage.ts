@@ -5,7 +5,7 @@ import { getSessionKey } from '../persistence/storageKeys';
 import { selectActiveRecord, selectRecord } from '../selectors/sessionSelectors';
 import { setOpenStatus, updateRevision } from '../sessionRecord';
 import { sessionActivated } from '../slices/activeSessionSlice';
-import { mergeSummaries, summariesReplaced } from '../slices/historySlice';
+import { summariesReplaced, upsertSummary } from '../slices/historySlice';
 import { recordStored } from '../slices/sessionsSlice';
 
 import type { AppThunk } from './appThunk';
@@ -27,15 +27,15 @@ function refreshSummary(record: SessionRecord): AppThunk<void> {
     const summary = summarizeSession(record);
     const storedSummary = summaries.find(({ id }) => id === summary.id);
     if (JSON.stringify(storedSummary) === JSON.stringify(summary)) return;
-    dispatch(summariesReplaced(mergeSummaries(summaries, [summary])));
+    dispatch(summariesReplaced(upsertSummary(summaries, summary)));
   };
 }
 
 /** Reads a session into the store, unless it is there already. */
-export function openSession(sessionId: string): AppThunk<Promise<ReadResult<SessionRecord>>> {
+export function loadSession(sessionId: string): AppThunk<Promise<ReadResult<SessionRecord>>> {
   return async (dispatch, getState, { storage }) => {
-    const openRecord = selectRecord(getState(), sessionId);
-    if (openRecord !== undefined) return { status: 'ok', data: openRecord };
+    const loadedRecord = selectRecord(getState(), sessionId);
+    if (loadedRecord !== undefined) return { status: 'ok', data: loadedRecord };
 
     const isListed = () => getState().history.summaries.some(({ id }) => id === sessionId);
     const wasListed = isListed();
@@ -43,7 +43,7 @@ export function openSession(sessionId: string): AppThunk<Promise<ReadResult<Sess
     const wasDeletedDuringRead = wasListed && !isListed();
     if (wasDeletedDuringRead) return { status: 'missing' };
 
-    // A concurrent call may have opened the session, which may have changed since.
+    // A concurrent call may have loaded the session, which may have changed since.
     if (result.status === 'ok' && selectRecord(getState(), sessionId) === undefined) {
       dispatch(recordStored(result.data));
       dispatch(refreshSummary(result.data));
