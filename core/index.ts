@@ -22,6 +22,7 @@ export * from './report/html';
 export * from './report/renderReport';
 export * from './report/reportStyles';
 export * from './report/resultStatus';
+export * from './shop/listChanges';
 export * from './shop/pairingCode';
 export * from './shop/shopProtocol';
 export * from './station/frames';

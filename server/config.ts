@@ -19,7 +19,7 @@ const environmentSchema = z.object({
         )
       )
     )
-    .optional(),
+    .default(['127.0.0.0/8', '::1']),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

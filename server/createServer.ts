@@ -6,25 +6,20 @@ import { addApiRoutes } from './api/apiRoutes';
 import type { ServerConfig } from './config';
 import { addConsole } from './console/addConsole';
 import { connectDatabase } from './database/connection';
-import { migrateDatabase } from './database/migrations';
-import { createFailureLimiter } from './failureLimiter';
+import { migrateDatabase } from './database/migrateDatabase';
 import { createErrorHandler } from './httpErrors';
 import { RequestLogController } from './RequestLogController';
 
-/** Customers on a shop's Wi-Fi share one address, so codes get more attempts than passwords. */
-const MAX_WRONG_CODES = 20;
-const MAX_WRONG_PASSWORDS = 10;
-
 /** Migrates the database and builds the server, without listening. */
 export async function createServer(config: ServerConfig) {
+  await migrateDatabase(config.DATABASE_URL);
   const connection = connectDatabase(config.DATABASE_URL);
-  const { pool, database } = connection;
-  await migrateDatabase(database);
+  const { database } = connection;
 
   const server = fastify({
     bodyLimit: MAX_MESSAGE_BYTES,
     requestTimeout: 30_000,
-    trustProxy: config.TRUST_PROXY ?? false,
+    trustProxy: config.TRUST_PROXY,
     logger: {
       level: config.LOG_LEVEL,
       serializers: {
@@ -38,13 +33,12 @@ export async function createServer(config: ServerConfig) {
     createErrorHandler(database, (reply, { message }) => reply.send({ message }))
   );
 
-  addApiRoutes(server, connection, createFailureLimiter(pool, 'code', MAX_WRONG_CODES));
-  const passwordLimiter = createFailureLimiter(pool, 'password', MAX_WRONG_PASSWORDS);
-  await server.register(scope => addConsole(scope, database, passwordLimiter));
+  addApiRoutes(server, connection);
+  await server.register(scope => addConsole(scope, connection));
   return { server, database };
 }
 
-/** Serves until SIGINT or SIGTERM, then finishes the open requests and exits. */
+/** Serves until SIGINT or SIGTERM, then finishes the pending requests and exits. */
 export async function serveUntilSignal(server: FastifyInstance, config: ServerConfig) {
   closeWithGrace(async ({ err, signal }) => {
     server.log[err === undefined ? 'info' : 'error'](

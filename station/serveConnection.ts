@@ -2,21 +2,15 @@ import { setTimeout as waitForDuration } from 'node:timers/promises';
 
 import {
   createResultTranslator,
-  describeCoverage,
-  describeProblemCount,
-  describeScope,
   encodeAck,
   encodeError,
   encodeHello,
-  formatSessionId,
   FrameDecoder,
-  listTestNames,
   parseSessionMessage,
   STATION_TIMEOUT_MS,
-  summarizeSession,
-  type Payload,
 } from '@probewise/core';
 
+import { describeCheckup } from './describeCheckup';
 import { describeError, type StationLog } from './stationLog';
 import { storeCheckup } from './storeCheckup';
 import type { PhoneConnection } from './transports/transport';
@@ -30,23 +24,6 @@ export interface StationOptions {
 
 const t = createResultTranslator();
 
-function describeCheckup(payload: Payload, reportPath: string): string {
-  const summary = summarizeSession(payload);
-  const failedKeys = payload.results
-    .filter(({ outcome }) => outcome === 'fail')
-    .map(({ testKey }) => testKey);
-  const grade =
-    summary.grade == null ? t('grade.missing') : t('grade.letter', { grade: summary.grade });
-  const problemCount = describeProblemCount(t, summary);
-  return [
-    formatSessionId(summary.id),
-    payload.deviceProfile.model,
-    `${grade} (${describeScope(t, summary)}, ${describeCoverage(t, summary)})`,
-    failedKeys.length === 0 ? problemCount : `${problemCount}: ${listTestNames(t, failedKeys)}`,
-    reportPath,
-  ].join(' | ');
-}
-
 /** Resolves to the frame that answers `body`. */
 async function receiveCheckup(
   portName: string,
@@ -55,7 +32,7 @@ async function receiveCheckup(
 ) {
   try {
     const payload = parseSessionMessage(body);
-    log.printCheckup(describeCheckup(payload, await storeCheckup(t, outputDirectory, payload)));
+    log.printCheckup(describeCheckup(t, payload, await storeCheckup(t, outputDirectory, payload)));
     return encodeAck(payload.session.id);
   } catch (error) {
     log.printStatus(`${portName}: checkup not stored: ${describeError(error)}`);

@@ -15,6 +15,10 @@ export const sendSessionRequestSchema = validateCodeRequestSchema.extend({
   payload: payloadSchema,
 });
 
+/** The header of an `invalid` reply that gives its cause. */
+export const CODE_STATE_HEADER = 'probewise-code-state';
+export const codeRefusalSchema = z.enum(['unknown', 'expired', 'used', 'revoked']);
+
 const invalidReplySchema = z.object({ status: z.literal('invalid') });
 
 export const validateCodeReplySchema = z.discriminatedUnion('status', [
@@ -27,6 +31,7 @@ export const sendSessionReplySchema = z.discriminatedUnion('status', [
   invalidReplySchema,
 ]);
 
+export type CodeRefusal = z.infer<typeof codeRefusalSchema>;
 export type ValidateCodeReply = z.infer<typeof validateCodeReplySchema>;
 export type SendSessionReply = z.infer<typeof sendSessionReplySchema>;
 

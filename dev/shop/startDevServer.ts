@@ -1,4 +1,5 @@
 import fastifyCors from '@fastify/cors';
+import { CODE_STATE_HEADER } from '@probewise/core';
 import { addYears } from 'date-fns/addYears';
 
 import { readConfig } from '../../server/config';
@@ -30,7 +31,7 @@ export async function startDevServer(): Promise<string> {
   // The browser preview has another origin. Phones need no CORS.
   await server.register(fastifyCors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
-    exposedHeaders: 'Retry-After',
+    exposedHeaders: ['Retry-After', CODE_STATE_HEADER],
   });
   await addDevShop(database);
 

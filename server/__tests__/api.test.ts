@@ -1,14 +1,13 @@
 import { runAdminQuery } from '../../dev/shop/databases';
 import { createTestPayload } from '../../test/support/records';
+import { revisePayload } from '../../test/support/revisions';
 import { createTestServer } from '../../test/support/testServer';
 import { revokeCode } from '../database/pairingCodes';
-
-const PROXY_ADDRESS = '127.0.0.9';
 
 let context, pairingCode;
 
 beforeEach(async () => {
-  context = await createTestServer({ TRUST_PROXY: PROXY_ADDRESS });
+  context = await createTestServer();
   pairingCode = await context.addCode();
 });
 afterEach(() => context.closeServer());
@@ -56,6 +55,37 @@ describe('codes', () => {
     await Promise.all(Array.from({ length: 8 }, () => sendPayload(createTestPayload())));
 
     expect(await context.countSubmissions()).toBe(1);
+  });
+
+  it('takes only 20 of many concurrent versions with a single-use code', async () => {
+    const payload = createTestPayload();
+
+    await Promise.all(
+      Array.from({ length: 30 }, (_, revision) =>
+        sendPayload({ ...payload, session: { ...payload.session, revision } })
+      )
+    );
+
+    expect(await context.countSubmissions()).toBe(20);
+  });
+
+  it('answers the retry of the 20th version', async () => {
+    let payload = createTestPayload();
+    for (let index = 0; index < 20; index += 1) {
+      payload = revisePayload(payload);
+      await sendPayload(payload);
+    }
+
+    expect((await sendPayload(payload)).json().status).toBe('sent');
+  });
+
+  it('refuses another device profile under the session of a single-use code', async () => {
+    const payload = createTestPayload();
+    await sendPayload(payload);
+
+    payload.deviceProfile.model = 'Pixel 8';
+
+    expect((await sendPayload(payload)).headers['probewise-code-state']).toBe('used');
   });
 
   it('accepts several sessions with a reusable code', async () => {
@@ -128,75 +158,6 @@ describe('bad requests', () => {
 
     expect(response.statusCode).toBe(expectedStatus);
     expect(response.json().message).toMatch(expectedMessage);
-  });
-});
-
-describe('rate limit', () => {
-  const forwardFrom = (address, remoteAddress = PROXY_ADDRESS) => ({
-    remoteAddress,
-    headers: { 'x-forwarded-for': address },
-  });
-
-  async function guessCodes(getOptions = _index => ({})) {
-    for (let index = 0; index < 20; index += 1) await validateCode('ZZZZZZZZ', getOptions(index));
-  }
-
-  it('refuses even a valid code after 20 wrong ones', async () => {
-    await guessCodes();
-
-    const response = await sendPayload(createTestPayload());
-
-    expect(response.statusCode).toBe(429);
-    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
-  });
-
-  it('leaves a code unused when its client is over the limit', async () => {
-    await guessCodes();
-
-    await sendPayload(createTestPayload());
-
-    expect((await validateCode(pairingCode.code, forwardFrom('127.0.1.2'))).json().status).toBe(
-      'valid'
-    );
-  });
-
-  it('accepts a session once the window has ended', async () => {
-    await guessCodes();
-
-    await context.database.updateTable('rate_limits').set({ expire: Date.now() }).execute();
-
-    expect((await sendPayload(createTestPayload())).json().status).toBe('sent');
-  });
-
-  it('counts each client behind the trusted proxy separately', async () => {
-    await guessCodes(() => forwardFrom('127.0.1.1'));
-
-    expect((await validateCode(pairingCode.code, forwardFrom('127.0.1.2'))).statusCode).toBe(200);
-  });
-
-  it('ignores a forwarded address from any other peer', async () => {
-    await guessCodes(index => forwardFrom(`127.0.1.${index}`, '127.0.0.1'));
-
-    expect((await validateCode(pairingCode.code)).statusCode).toBe(429);
-  });
-
-  it.each(['127.0.1.1', '[2001:db8::1]'])(
-    'ignores the port that a proxy adds to %s',
-    async host => {
-      await guessCodes(index => forwardFrom(`${host}:${50_000 + index}`));
-
-      expect((await validateCode(pairingCode.code, forwardFrom(`${host}:60000`))).statusCode).toBe(
-        429
-      );
-    }
-  );
-
-  it('counts an IPv6 /64 network as one client', async () => {
-    await guessCodes(index => forwardFrom(`2001:db8::${index}`));
-
-    expect((await validateCode(pairingCode.code, forwardFrom('2001:db8::99'))).statusCode).toBe(
-      429
-    );
   });
 });
 

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
+import { Client } from 'pg';
+
 import { createTemporaryDatabase } from '../../dev/shop/databases';
 import { readConfig } from '../config';
 import { createServer } from '../createServer';
@@ -22,6 +24,7 @@ beforeEach(async () => {
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${proxy.address().port}`;
   ({ server } = await createServer(readConfig({ DATABASE_URL: url.href, LOG_LEVEL: 'silent' })));
+  await server.inject('/health');
 });
 afterEach(async () => {
   await server.close();
@@ -50,3 +53,21 @@ it.each([
     expect(responses.map(({ statusCode }) => statusCode)).toEqual([503, 303]);
   }
 );
+
+it('uses at most the pool’s 10 connections while a table stays locked past the timeouts', async () => {
+  const lockHolder = new Client(temporaryDatabase.url);
+  await lockHolder.connect();
+  await lockHolder.query('begin; lock table pairing_codes');
+  const validateCode = () =>
+    server.inject({ method: 'POST', url: '/codes/validate', body: { code: 'ABC23XYZ' } });
+
+  const responses = [];
+  for (let round = 0; round < 3; round += 1)
+    responses.push(...(await Promise.all(Array.from({ length: 10 }, validateCode))));
+  const { rowCount } = await lockHolder.query(`select from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
+  await lockHolder.end();
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(30).fill(503));
+  expect(rowCount).toBeLessThanOrEqual(10);
+});

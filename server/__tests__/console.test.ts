@@ -12,11 +12,8 @@ async function signInAs(shop) {
   return shopClient;
 }
 
-async function receiveCheckup(payload = createTestPayload(), codeOptions = {}) {
-  const { code } = await context.addCode(codeOptions);
-  const { submissionId } = (await context.postJson('/sessions', { code, payload })).json();
-  return `/checkups/${submissionId}`;
-}
+const receiveCheckup = (payload = createTestPayload(), codeOptions = {}) =>
+  context.receiveCheckup(payload, codeOptions);
 
 const readCodeStatus = async ({ code }) =>
   (await context.postJson('/codes/validate', { code })).json().status;
@@ -31,7 +28,19 @@ describe('signing in', () => {
   it('is required to read a checkup', async () => {
     const response = await context.server.inject(await receiveCheckup());
 
-    expect(response.headers.location).toBe('/sign-in');
+    expect(response.headers.location).toMatch(/^\/sign-in\?next=%2Fcheckups/);
+  });
+
+  it.each([
+    ['/codes?before=7', '/codes?before=7'],
+    ['//localhost:1/', '/'],
+    ['/\\localhost:1/', '/'],
+    ['/\t/localhost:1/', '/'],
+    ['http://localhost:1/', '/'],
+  ])('continues from the link %j to %s', async (next, expectedLocation) => {
+    const response = await client.postForm('/sign-in', { ...context.shop.credentials, next });
+
+    expect(response.headers.location).toBe(expectedLocation);
   });
 
   it('accepts a login in any letter case with white space around it', async () => {
@@ -42,20 +51,6 @@ describe('signing in', () => {
     });
 
     expect((await otherClient.getPage('/')).statusCode).toBe(200);
-  });
-
-  it('checks only 10 of many concurrent wrong passwords', async () => {
-    const guessPassword = () =>
-      client.postForm('/sign-in', { ...context.shop.credentials, password: 'wrong' });
-
-    const responses = await Promise.all(Array.from({ length: 13 }, guessPassword));
-
-    expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([
-      ...Array(10).fill(401),
-      429,
-      429,
-      429,
-    ]);
   });
 
   it.each([
@@ -90,6 +85,34 @@ describe('codes', () => {
     const { body } = await client.postForm('/codes/new', { ticket: 'T-7', validDays: '0' });
 
     expect(body).toMatch(/value="T-7"[^]*from 1 to 365/);
+  });
+
+  it.each([
+    ['one code for a double click', 'T-7', 1],
+    ['another code when the same form is sent with another ticket', 'T-8', 2],
+  ])('issues %s', async (_name, secondTicket, expectedCount) => {
+    const [, formId] = /name="formId" value="([^"]+)"/.exec(
+      (await client.getPage('/codes/new')).body
+    );
+
+    await Promise.all(
+      ['T-7', secondTicket].map(ticket => client.postForm('/codes/new', { formId, ticket }))
+    );
+
+    expect(await context.database.selectFrom('pairing_codes').select('id').execute()).toHaveLength(
+      expectedCount
+    );
+  });
+
+  it('links a used code to its checkup', async () => {
+    const { id, code } = await context.addCode();
+    const { submissionId } = (
+      await context.postJson('/sessions', { code, payload: createTestPayload() })
+    ).json();
+
+    expect((await client.getPage(`/codes/${id}`)).body).toContain(
+      `href="/checkups/${submissionId}"`
+    );
   });
 
   it('revokes a code', async () => {

@@ -73,7 +73,7 @@ it('stores one session when a reply is lost and the request is retried', async (
 it('shares the count of wrong codes between processes', async () => {
   const servers = await Promise.all([startServer(), startServer()]);
 
-  for (let index = 0; index < 20; index += 1)
+  for (let index = 0; index < 200; index += 1)
     await servers[index % 2].gateway.validateCode('ZZZZZZZZ');
 
   expect(await servers[0].gateway.validateCode('ZZZZZZZZ')).toEqual({
@@ -94,18 +94,18 @@ it('logs JSON lines without codes or notes', async () => {
   expect(logLines.join()).not.toMatch(new RegExp(`${code}|Private remark`));
 });
 
-it('finishes an open keep-alive request after SIGTERM and exits with 0', async () => {
+it('finishes a pending keep-alive request after SIGTERM and exits with 0', async () => {
   const { origin, logLines, stopProcess } = await startServer();
-  const openRequest = request(`${origin}/codes/validate`, {
+  const pendingRequest = request(`${origin}/codes/validate`, {
     method: 'POST',
     agent: new Agent({ keepAlive: true }),
     headers: { 'content-type': 'application/json', expect: '100-continue' },
   });
-  await once(openRequest, 'continue');
+  await once(pendingRequest, 'continue');
 
   const exitCode = stopProcess();
   while (!logLines.join().includes('shutting down')) await setTimeout(10);
-  const [response] = await once(openRequest.end('{"code":"ZZZZZZZZ"}'), 'response');
+  const [response] = await once(pendingRequest.end('{"code":"ZZZZZZZZ"}'), 'response');
 
   expect([response.statusCode, await exitCode]).toEqual([200, 0]);
 });

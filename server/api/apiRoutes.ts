@@ -1,53 +1,66 @@
 import {
+  CODE_STATE_HEADER,
   sendSessionRequestSchema,
   validateCodeRequestSchema,
+  type CodeRefusal,
   type SendSessionReply,
   type ValidateCodeReply,
 } from '@probewise/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 
+import { getClientAddress } from '../clientAddress';
 import { isDatabaseReachable, type DatabaseConnection } from '../database/connection';
-import { findCode, getCodeState, type PairingCode } from '../database/pairingCodes';
-import { findReceipt, storeSubmission } from '../database/submissions';
-import type { FailureLimiter } from '../failureLimiter';
+import { findCode, getCodeState } from '../database/pairingCodes';
+import { findSubmissionId, storeSubmission } from '../database/submissions';
+import { createFailureLimiter } from '../failureLimiter';
+
+/** Customers on a shop's Wi-Fi share one address, and there are 10^12 codes to guess from. */
+const MAX_WRONG_CODES = 200;
 
 const compiledSendSessionSchema = z.compile(sendSessionRequestSchema, { strict: true });
 
-export function addApiRoutes(
-  server: FastifyInstance,
-  connection: DatabaseConnection,
-  codeLimiter: FailureLimiter
-): void {
-  const { database } = connection;
+/**
+ * Both routes consult the limit after they look a code up. Checked before, a burst of guesses would
+ * all pass it while none had been counted yet.
+ */
+export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnection): void {
+  const { database, pool } = connection;
+  const codeLimiter = createFailureLimiter(pool, 'code', MAX_WRONG_CODES);
 
-  async function refuseCode(reply: FastifyReply, pairingCode: PairingCode | undefined) {
-    await codeLimiter.addFailure(reply.request);
-    const cause = pairingCode === undefined ? 'unknown' : getCodeState(pairingCode);
-    reply.header('Probewise-Code-State', cause).log.info({ cause }, 'code refused');
+  async function refuseCode(reply: FastifyReply, address: string, cause: CodeRefusal) {
+    await codeLimiter.addFailure(address);
+    reply.header(CODE_STATE_HEADER, cause).log.info({ cause }, 'code refused');
     return { status: 'invalid' } as const;
   }
 
   server.post('/codes/validate', async (request, reply): Promise<ValidateCodeReply> => {
-    const body = validateCodeRequestSchema.parse(request.body);
-    await codeLimiter.assertBelowLimit(request);
-    const pairingCode = await findCode(database, body.code);
-    if (pairingCode === undefined || getCodeState(pairingCode) !== 'active') {
-      return refuseCode(reply, pairingCode);
-    }
+    const { code } = validateCodeRequestSchema.parse(request.body);
+    const address = getClientAddress(request);
+    const pairingCode = await findCode(pool, code);
+    if (pairingCode === undefined) return refuseCode(reply, address, 'unknown');
+    const state = getCodeState(pairingCode);
+    if (state !== 'active') return refuseCode(reply, address, state);
+
+    await codeLimiter.assertBelowLimit(address);
     return { status: 'valid', shopName: pairingCode.shopName };
   });
 
   server.post('/sessions', async (request, reply): Promise<SendSessionReply> => {
     const { code, payload } = compiledSendSessionSchema.parse(request.body);
-    const isBelowLimit = codeLimiter.buildBelowLimitCondition(request);
-    const receipt = await storeSubmission(connection, code, payload, isBelowLimit);
-    if (receipt !== undefined) return { status: 'sent', ...receipt };
+    const address = getClientAddress(request);
+    const pairingCode = await findCode(pool, code);
+    if (pairingCode === undefined) return refuseCode(reply, address, 'unknown');
+    await codeLimiter.assertBelowLimit(address);
 
-    await codeLimiter.assertBelowLimit(request);
-    const earlierReceipt = await findReceipt(database, code, payload);
-    if (earlierReceipt !== undefined) return { status: 'sent', ...earlierReceipt };
-    return refuseCode(reply, await findCode(database, code));
+    const state = getCodeState(pairingCode);
+    const hasEnded = state === 'expired' || state === 'revoked';
+    // A code that has ended still answers the retry of a request that it stored.
+    const submissionId = hasEnded
+      ? await findSubmissionId(database, code, payload)
+      : await storeSubmission(connection, pairingCode, payload);
+    if (submissionId === undefined) return refuseCode(reply, address, hasEnded ? state : 'used');
+    return { status: 'sent', submissionId, shopName: pairingCode.shopName };
   });
 
   server.get('/health', async (_request, reply) => {

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { readConfig } from '../config';
 import { connectDatabase } from '../database/connection';
-import { migrateDatabase } from '../database/migrations';
+import { migrateDatabase } from '../database/migrateDatabase';
 import { createShop, resetPassword } from '../database/shops';
 
 import { exitWithError } from './exitWithError';
@@ -22,8 +22,9 @@ async function main([action, login = '', ...nameWords]: string[]): Promise<void>
   const isCreation = action === 'create' && isValidText(name);
   if (!isValidText(login) || !(isCreation || action === 'reset-password')) throw new Error(USAGE);
 
-  const { database } = connectDatabase(readConfig(process.env).DATABASE_URL);
-  await migrateDatabase(database);
+  const { DATABASE_URL } = readConfig(process.env);
+  await migrateDatabase(DATABASE_URL);
+  const { database } = connectDatabase(DATABASE_URL);
   const password = randomBytes(12).toString('base64url');
   const shop = isCreation
     ? await createShop(database, { name, login, password })

@@ -8,8 +8,7 @@ import fastifyStatic from '@fastify/static';
 import { REPORT_STYLES } from '@probewise/core';
 import type { FastifyInstance } from 'fastify';
 
-import type { Database } from '../database/connection';
-import type { FailureLimiter } from '../failureLimiter';
+import type { DatabaseConnection } from '../database/connection';
 import { createErrorHandler } from '../httpErrors';
 
 import { addCheckupRoutes } from './checkupRoutes';
@@ -27,17 +26,16 @@ const STATIC_DIRECTORIES = [
 
 export async function addConsole(
   server: FastifyInstance,
-  database: Database,
-  passwordLimiter: FailureLimiter
+  connection: DatabaseConnection
 ): Promise<void> {
-  const cookieOptions = { path: '/', httpOnly: true, sameSite: 'lax', secure: 'auto' } as const;
+  const { database } = connection;
   await server.register(fastifyHelmet, {
     // The reverse proxy owns HTTPS; the upgrade would break the console on plain loopback.
     contentSecurityPolicy: { directives: { styleSrc: ["'self'"], upgradeInsecureRequests: null } },
   });
   await server.register(fastifyFormBody);
-  await server.register(fastifyCookie, { parseOptions: cookieOptions });
-  await server.register(fastifyCsrf, { cookieOpts: cookieOptions });
+  await server.register(fastifyCookie);
+  await server.register(fastifyCsrf);
   await server.register(fastifyStatic, {
     root: STATIC_DIRECTORIES,
     prefix: '/static/',
@@ -52,7 +50,7 @@ export async function addConsole(
   server.setNotFoundHandler(throwNotFound);
 
   server.get('/static/report.css', (_request, reply) => reply.type('text/css').send(REPORT_STYLES));
-  addSignInRoutes(server, database, passwordLimiter);
+  addSignInRoutes(server, connection);
   await server.register((signedInScope, _options, done) => {
     requireSignIn(signedInScope, database);
     addCheckupRoutes(signedInScope, database);

@@ -1,49 +1,65 @@
 import { formatSessionId } from '@probewise/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { deleteCheckup, findCheckup, listCheckups, type Checkup } from '../database/checkups';
 import type { Database } from '../database/connection';
-import { deleteSubmission, findSubmission, listSubmissions } from '../database/submissions';
 
-import { renderCheckup, renderCheckupList, renderDeletion } from './pages/checkups';
+import { renderCheckup, renderDeletion } from './pages/checkup';
+import { renderCheckupList } from './pages/checkupList';
 import { sendPage } from './replies';
-import { getShopId, readIdParameter, readPageCursor, throwNotFound } from './requests';
+import {
+  getShopId,
+  readIdParameter,
+  readPageCursor,
+  readSearchQuery,
+  throwNotFound,
+} from './requests';
+
+const MAX_FILE_TICKET_LENGTH = 60;
+
+/** `3F2A-9C41-R-2041-v2`. It is also the page's title, which names a report that is saved as a PDF. */
+function getCheckupName({ version, tickets }: Checkup): string {
+  const ticketParts = tickets.join(' ').slice(0, MAX_FILE_TICKET_LENGTH).match(/\w+/g) ?? [];
+  return [formatSessionId(version.payload.session.id), ...ticketParts, `v${version.number}`].join(
+    '-'
+  );
+}
 
 export function addCheckupRoutes(server: FastifyInstance, database: Database): void {
-  async function loadSubmission(request: FastifyRequest) {
-    const submission = await findSubmission(database, getShopId(request), readIdParameter(request));
-    return submission ?? throwNotFound();
+  async function loadCheckup(request: FastifyRequest) {
+    const checkup = await findCheckup(database, getShopId(request), readIdParameter(request));
+    return checkup ?? throwNotFound();
   }
 
   server.get('/', async (request, reply) => {
-    const page = await listSubmissions(database, getShopId(request), readPageCursor(request));
-    return sendPage(reply, 'Checkups', () => renderCheckupList(page));
+    const cursor = readPageCursor(request);
+    const query = readSearchQuery(request);
+    const page = await listCheckups(database, getShopId(request), { cursor, query });
+    return sendPage(reply, 'Checkups', () => renderCheckupList(page, query));
   });
 
   server.get('/checkups/:id', async (request, reply) => {
-    const submission = await loadSubmission(request);
-    return sendPage(reply, `Checkup ${formatSessionId(submission.payload.session.id)}`, () =>
-      renderCheckup(submission)
-    );
+    const checkup = await loadCheckup(request);
+    return sendPage(reply, `Checkup ${getCheckupName(checkup)}`, () => renderCheckup(checkup));
   });
 
   server.get('/checkups/:id/json', async (request, reply) => {
-    const { payload } = await loadSubmission(request);
-    const fileName = `Probewise-${formatSessionId(payload.session.id)}.json`;
+    const checkup = await loadCheckup(request);
     return reply
       .headers({
-        'Content-Disposition': `attachment; filename="${fileName}"`,
+        'Content-Disposition': `attachment; filename="Probewise-${getCheckupName(checkup)}.json"`,
         'Cache-Control': 'no-store',
       })
-      .send(payload);
+      .send(checkup.version.payload);
   });
 
   server.get('/checkups/:id/delete', async (request, reply) => {
-    const submission = await loadSubmission(request);
-    return sendPage(reply, 'Delete checkup', csrfField => renderDeletion(csrfField, submission));
+    const checkup = await loadCheckup(request);
+    return sendPage(reply, 'Delete checkup', csrfField => renderDeletion(csrfField, checkup));
   });
 
   server.post('/checkups/:id/delete', async (request, reply) => {
-    await deleteSubmission(database, getShopId(request), readIdParameter(request));
+    await deleteCheckup(database, getShopId(request), readIdParameter(request));
     return reply.redirect('/', 303);
   });
 }

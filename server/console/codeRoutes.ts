@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
+import { findLatestVersionId } from '../database/checkups';
 import type { Database } from '../database/connection';
 import {
   DEFAULT_VALID_DAYS,
@@ -20,6 +23,7 @@ const VALID_DAYS_ERROR = `Enter a whole number of days from 1 to ${MAX_VALID_DAY
 
 /** The form as it was typed, to show again beside an error. */
 const codeFormSchema = z.object({
+  formId: z.guid().default(randomUUID),
   ticket: z.string().default(''),
   validDays: z.string().default(String(DEFAULT_VALID_DAYS)),
   isReusable: z.stringbool().default(false),
@@ -60,15 +64,18 @@ export function addCodeRoutes(server: FastifyInstance, database: Database): void
         renderCodeForm(csrfField, form, fieldErrors)
       );
     }
-    const { id } = await issueCode(database, getShopId(request), options.data);
+    const { id } = await issueCode(database, getShopId(request), options.data, form.formId);
     return reply.redirect(`/codes/${id}`, 303);
   });
 
   server.get('/codes/:id', async (request, reply) => {
+    const shopId = getShopId(request);
     const pairingCode =
-      (await findShopCode(database, getShopId(request), readIdParameter(request))) ??
-      throwNotFound();
-    return sendPage(reply, 'Code', csrfField => renderCode(csrfField, pairingCode));
+      (await findShopCode(database, shopId, readIdParameter(request))) ?? throwNotFound();
+    const sessionId = pairingCode.session_id;
+    const versionId =
+      sessionId === null ? undefined : await findLatestVersionId(database, shopId, sessionId);
+    return sendPage(reply, 'Code', csrfField => renderCode(csrfField, pairingCode, versionId));
   });
 
   server.post('/codes/:id/revoke', async (request, reply) => {

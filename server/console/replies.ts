@@ -4,13 +4,15 @@ import type { FastifyReply } from 'fastify';
 import type { HttpError } from '../httpErrors';
 
 import { renderLayout, renderMessage, type PageRenderer } from './pages/layout';
+import { getCookieOptions } from './requests';
 
 export function sendPage(
   reply: FastifyReply,
   title: string,
   renderContent: PageRenderer
 ): FastifyReply {
-  const csrfField = buildHtml`<input type="hidden" name="_csrf" value="${reply.generateCsrf()}">`;
+  const csrfToken = reply.generateCsrf(getCookieOptions(reply.request));
+  const csrfField = buildHtml`<input type="hidden" name="_csrf" value="${csrfToken}">`;
   const { shop, url } = reply.request;
   const page = renderLayout({
     title,

@@ -12,6 +12,8 @@ declare module 'fastify' {
   }
 }
 
+export const MAX_QUERY_LENGTH = 100;
+
 const idParametersSchema = z.object({ id: z.guid() });
 const pageQuerySchema = z.object({
   before: z
@@ -19,6 +21,8 @@ const pageQuerySchema = z.object({
     .regex(/^\d{1,18}$/)
     .optional(),
 });
+
+const searchQuerySchema = z.object({ q: z.string().trim().max(MAX_QUERY_LENGTH).default('') });
 
 export function throwNotFound(): never {
   throw new HttpError(404, 'This page doesn’t exist, or it has been deleted.');
@@ -37,4 +41,14 @@ export function readIdParameter(request: FastifyRequest): string {
 export function readPageCursor(request: FastifyRequest): string {
   const query = pageQuerySchema.safeParse(request.query).data ?? throwNotFound();
   return query.before ?? FIRST_PAGE_CURSOR;
+}
+
+export function readSearchQuery(request: FastifyRequest): string {
+  return searchQuerySchema.parse(request.query).q;
+}
+
+/** Any peer is believed about HTTPS, because a false claim only keeps its own cookie from it. */
+export function getCookieOptions({ headers }: FastifyRequest) {
+  const secure = /https/i.test(String(headers['x-forwarded-proto']));
+  return { path: '/', httpOnly: true, sameSite: 'lax', secure } as const;
 }

@@ -9,12 +9,18 @@ export type Database = Kysely<DatabaseSchema>;
 
 export interface DatabaseConnection {
   database: Database;
-  /** The pool under `database`, for named statements, which Kysely cannot send. */
+  /** The pool under `database`, for prepared statements, which Kysely cannot send. */
   pool: Pool;
 }
 
 /** Short enough to answer 503 within the app's own 15 s timeout. */
 const TIMEOUT_MS = 5000;
+
+/**
+ * PostgreSQL cancels a slow statement before its socket times out. A backend that waits for a lock
+ * does not notice a closed socket, and would keep its connection beside the pool's replacement.
+ */
+const STATEMENT_TIMEOUT_MS = TIMEOUT_MS - 1000;
 
 /**
  * The socket closes after `TIMEOUT_MS` of silence, so that the pool replaces it. pg's
@@ -32,6 +38,8 @@ export function connectDatabase(connectionString: string): DatabaseConnection {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, despite its type.
+    onConnect: client => client.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
     stream: createSocket,
   });
   // A lost connection fails its query and is replaced. Its unheard `error` event would end the process.

@@ -1,8 +1,9 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@probewise/core';
 import { addDays } from 'date-fns/addDays';
 import type { Selectable } from 'kysely';
+import type { Pool } from 'pg';
 
 import type { Database } from './connection';
 import { createPage, PAGE_SIZE } from './paging';
@@ -32,12 +33,15 @@ function generateCode(): string {
   return Array.from({ length: PAIRING_CODE_LENGTH }, pickCharacter).join('');
 }
 
+/** Issues one code per `formId` and `options`, however often the form is submitted. */
 export async function issueCode(
   database: Database,
   shopId: string,
-  options: CodeOptions
+  options: CodeOptions,
+  formId: string = randomUUID()
 ): Promise<PairingCode> {
-  const pairingCode = await database
+  const requestKey = JSON.stringify([formId, options]);
+  await database
     .insertInto('pairing_codes')
     .values({
       code: generateCode(),
@@ -45,21 +49,25 @@ export async function issueCode(
       ticket: options.ticket,
       is_reusable: options.isReusable,
       expires_at: addDays(new Date(), options.validDays),
+      request_key: requestKey,
     })
-    .onConflict(conflict => conflict.column('code').doNothing())
-    .returningAll()
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const pairingCode = await selectShopCodes(database, shopId)
+    .where('request_key', '=', requestKey)
     .executeTakeFirst();
-  return pairingCode ?? issueCode(database, shopId, options);
+  // There is no row when the generated code was taken.
+  return pairingCode ?? issueCode(database, shopId, options, formId);
 }
 
-export function findCode(database: Database, code: string) {
-  return database
-    .selectFrom('pairing_codes')
-    .innerJoin('shops', 'shops.id', 'shop_id')
-    .selectAll('pairing_codes')
-    .select('shops.name as shopName')
-    .where('code', '=', code)
-    .executeTakeFirst();
+export async function findCode(pool: Pool, code: string) {
+  const { rows } = await pool.query<PairingCode & { shopName: string }>({
+    name: 'find_code',
+    text: `select pairing_codes.*, shops.name as "shopName"
+      from pairing_codes join shops on shops.id = shop_id where code = $1`,
+    values: [code],
+  });
+  return rows[0];
 }
 
 function selectShopCodes(database: Database, shopId: string) {

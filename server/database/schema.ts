@@ -25,19 +25,24 @@ export interface PairingCodesTable {
   revoked_at: Date | null;
   /** The session that a single-use code serves, once one has been sent with it. */
   session_id: string | null;
+  /** Identifies the form submission that issued the code, so that repeating it issues no other. */
+  request_key: string | null;
 }
 
+/** One row per code and payload. */
 interface SubmissionsTable {
   id: Generated<string>;
+  /** The order of arrival. */
   sequence_number: Generated<string>;
   shop_id: string;
   code: string;
   ticket: string;
+  session_id: string;
+  revision: number | null;
+  search_text: string;
   payload_hash: Buffer;
   /** JSON as text, because `jsonb` refuses the NUL and the lone surrogates that a note can hold. */
   payload: string;
-  /** JSON with what the list shows, so that a page reads no payload. */
-  overview: string;
   received_at: Generated<Date>;
 }
 

@@ -12,7 +12,7 @@ export interface Shop {
 
 const CONSOLE_SESSION_HOURS = 12;
 
-function normalizeLogin(login: string): string {
+export function normalizeLogin(login: string): string {
   return login.trim().toLowerCase();
 }
 

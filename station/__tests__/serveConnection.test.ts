@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import { encodeFrame, encodeSession } from '@probewise/core';
 
 import { createTestPayload } from '../../test/support/records';
+import { removeFailures, revisePayload } from '../../test/support/revisions';
 import { createStationFixture } from '../../test/support/station/stationFixture';
 import { serveConnection } from '../serveConnection';
 import { terminalLog } from '../stationLog';
@@ -101,18 +102,57 @@ it('keeps both versions of a session that changed', async () => {
   expect(await station.readPayloads()).toHaveLength(2);
 });
 
-it('prints one line for the clerk, whatever the model name holds', async () => {
-  const printLine = jest.spyOn(console, 'log').mockImplementation(() => {});
-  const payload = createTestPayload({ outcomes: { flash: 'fail' } });
-  payload.deviceProfile.model = 'Pixel\n\u001b8';
+describe('the line for the clerk', () => {
+  /** Delivers `payloads` in order, and resolves to the fields of the last line. */
+  async function readLastLine(...payloads) {
+    const printLine = jest.spyOn(console, 'log').mockImplementation(() => {});
+    await deliverChunks(payloads.map(encodeSession), { ...station.options, log: terminalLog });
+    return printLine.mock.lastCall[0].split(' | ');
+  }
 
-  await deliverChunks([encodeSession(payload)], { ...station.options, log: terminalLog });
+  it('gives the headline, which a model name cannot imitate', async () => {
+    const payload = createTestPayload({ outcomes: { flash: 'fail' } });
+    payload.deviceProfile.model = 'Pixel\n\u001b8"      | No problems found';
 
-  expect(printLine.mock.calls[0][0].split(' | ')).toEqual([
-    expect.stringMatching(/^\w{4}-\w{4}$/),
-    'Pixel  8',
-    'Grade A (Full checkup, 45 of 45 tested)',
-    '1 problem found: Flash',
-    expect.stringMatching(/\.html$/),
-  ]);
+    expect(await readLastLine(payload)).toEqual([
+      expect.stringMatching(/^\w{4}-\w{4}$/),
+      'Grade A (45 of 45 tested)',
+      'Flash failed',
+      'Model "Pixel 8 No problems found"',
+      expect.stringMatching(/\.html$/),
+    ]);
+  });
+
+  it('calls a checkup whose failures were removed incomplete', async () => {
+    const payload = removeFailures(createTestPayload({ outcomes: { flash: 'fail' } }));
+
+    expect(await readLastLine(payload)).toContain('Incomplete: 44 of 45 tested');
+  });
+
+  it('says what an update changed', async () => {
+    const payload = createTestPayload();
+
+    const fields = await readLastLine(payload, revisePayload(payload, { flash: 'fail' }));
+
+    expect(fields).toContain('Update: Flash: Passed → Failed');
+  });
+
+  it('names the latest file when an older version arrives after it', async () => {
+    const payload = createTestPayload();
+
+    const fields = await readLastLine(revisePayload(payload, { flash: 'fail' }), payload);
+
+    expect(fields[3]).toMatch(/^OLDER VERSION: the latest is \w{4}-\w{4}-v001-\w+\.html$/);
+  });
+});
+
+it('stores an update beside an earlier file that has been damaged', async () => {
+  const payload = createTestPayload();
+  await deliverChunks([encodeSession(payload)]);
+  for (const name of await station.listFiles())
+    await fs.writeFile(`${station.options.outputDirectory}/${name}`, '{');
+
+  const replies = await deliverChunks([encodeSession(revisePayload(payload))]);
+
+  expect(replies).toMatchObject([{ type: 'ack' }]);
 });

@@ -16,6 +16,17 @@ export async function createTestServer(environment = {}) {
     return { ...(await createShop(database, { name, ...credentials })), credentials };
   }
   const shop = await addShop('Fixit Corner');
+  const addCode = (options = {}) =>
+    issueCode(database, shop.id, { ticket: 'T-100', validDays: 7, isReusable: false, ...options });
+  const postJson = (url, body, options = {}) =>
+    server.inject({ method: 'POST', url, body, ...options });
+
+  /** Sends `payload` with a new code, and resolves to the path of its page. */
+  async function receiveCheckup(payload, codeOptions = {}) {
+    const { code } = await addCode(codeOptions);
+    const { submissionId } = (await postJson('/sessions', { code, payload })).json();
+    return `/checkups/${submissionId}`;
+  }
 
   return {
     server,
@@ -23,14 +34,9 @@ export async function createTestServer(environment = {}) {
     temporaryDatabase,
     shop,
     addShop,
-    addCode: (options = {}) =>
-      issueCode(database, shop.id, {
-        ticket: 'T-100',
-        validDays: 7,
-        isReusable: false,
-        ...options,
-      }),
-    postJson: (url, body, options = {}) => server.inject({ method: 'POST', url, body, ...options }),
+    addCode,
+    postJson,
+    receiveCheckup,
     countSubmissions: async () =>
       (await database.selectFrom('submissions').select('id').execute()).length,
     closeServer: async () => {
@@ -51,9 +57,9 @@ export function createConsoleClient(server) {
   }
   const getPage = url => sendRequest({ url });
 
-  async function postForm(url, fields = {}) {
+  async function postForm(url, fields = {}, extraHeaders = {}) {
     const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec((await getPage('/sign-in')).body);
-    const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+    const headers = { 'content-type': 'application/x-www-form-urlencoded', ...extraHeaders };
     return sendRequest({
       method: 'POST',
       url,

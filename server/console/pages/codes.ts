@@ -17,6 +17,7 @@ import {
 } from './layout';
 
 interface CodeForm {
+  formId: string;
   ticket: string;
   validDays: string;
   isReusable: boolean;
@@ -66,6 +67,7 @@ export function renderCodeForm(
   errors: Partial<Record<keyof CodeForm, string[]>>
 ): Markup {
   return buildHtml`<form class="card form" method="post" action="/codes/new">${csrfField}
+    <input type="hidden" name="formId" value="${form.formId}">
     <h1>New code</h1>
     <label>Your ticket reference (optional)
       <input name="ticket" value="${form.ticket}" autocomplete="off" autofocus>
@@ -79,18 +81,38 @@ export function renderCodeForm(
   </form>`;
 }
 
-export function renderCode(csrfField: Markup, pairingCode: PairingCode): Markup {
-  const { id, code, ticket, expires_at } = pairingCode;
+function renderRevocation(csrfField: Markup, { id, code }: PairingCode): Markup {
+  return buildHtml`<button class="button secondary" popovertarget="revocation">Revoke</button>
+    <div id="revocation" popover role="alertdialog" aria-labelledby="revocation-title">
+      <form class="message" method="post" action="/codes/${id}/revoke">${csrfField}
+        <h2 id="revocation-title">Revoke ${formatCode(code)}?</h2>
+        <p class="muted">Nothing more can be sent with it. Checkups that have arrived stay. This can’t be undone.</p>
+        <div class="actions">
+          <button class="button secondary" type="button" popovertarget="revocation" autofocus>Keep it</button>
+          <button class="button danger">Revoke code</button>
+        </div>
+      </form>
+    </div>`;
+}
+
+/** `versionId` is the latest version of the checkup that the code received, unless it was deleted. */
+export function renderCode(
+  csrfField: Markup,
+  pairingCode: PairingCode,
+  versionId: string | undefined
+): Markup {
+  const { code, ticket, expires_at } = pairingCode;
   const state = getCodeState(pairingCode);
   const canRevoke = state === 'active' || state === 'used';
+  const checkupLink =
+    versionId === undefined
+      ? buildHtml`<a class="button" href="/">See checkups</a>`
+      : buildHtml`<a class="button" href="/checkups/${versionId}">Open its checkup</a>`;
   return buildHtml`<section class="card message">
     <h1>${describeTicket(ticket)}</h1>
     <output class="code large ${state}" aria-label="Pairing code">${formatCode(code)}</output>
     ${state === 'active' && buildHtml`<p>In Probewise, open the results, tap <b>Send to shop</b> and enter this code.</p>`}
     <p class="muted">${STATE_LABELS[state]} · ${describeUse(pairingCode)} · Until ${renderTime(expires_at)}</p>
-    <form class="actions" method="post" action="/codes/${id}/revoke">${csrfField}
-      ${canRevoke && buildHtml`<button class="button secondary">Revoke</button>`}
-      <a class="button" href="/">See checkups</a>
-    </form>
+    <div class="actions">${canRevoke && renderRevocation(csrfField, pairingCode)}${checkupLink}</div>
   </section>`;
 }

@@ -33,6 +33,7 @@ export function renderLayout(options: LayoutOptions): Markup {
 <link rel="icon" href="/static/console.png">
 <link rel="stylesheet" href="/static/report.css">
 <link rel="stylesheet" href="/static/console.css">
+<link rel="stylesheet" href="/static/console.records.css">
 <script src="/static/console.js" defer></script>
 <header class="masthead">
   <span class="brand"><img src="/static/console.png" alt="" width="36" height="36">Probewise</span>
@@ -50,11 +51,14 @@ export function renderListHeading(title: string): Markup {
   return buildHtml`<div class="toolbar"><h1>${title}</h1><a class="button" href="/codes/new">New code</a></div>`;
 }
 
-export function renderPageLink(nextCursor: string | null): Markup | false {
-  return (
-    nextCursor !== null &&
-    buildHtml`<a class="button secondary" href="?before=${nextCursor}">Older</a>`
-  );
+/** `filters` are the query parameters that the next page keeps. */
+export function renderPageLink(
+  nextCursor: string | null,
+  filters: Record<string, string> = {}
+): Markup | null {
+  if (nextCursor === null) return null;
+  const parameters = new URLSearchParams({ before: nextCursor, ...filters });
+  return buildHtml`<a class="button secondary" href="?${String(parameters)}">Older</a>`;
 }
 
 /** The page's script rewrites the text in the clerk's own time zone. */

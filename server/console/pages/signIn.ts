@@ -1,7 +1,8 @@
 import { buildHtml, type Markup } from '@probewise/core';
 
-export function renderSignIn(csrfField: Markup, refusedLogin?: string): Markup {
+export function renderSignIn(csrfField: Markup, nextPath: string, refusedLogin?: string): Markup {
   return buildHtml`<form class="card form" method="post" action="/sign-in">${csrfField}
+    <input type="hidden" name="next" value="${nextPath}">
     <h1>Sign in</h1>
     <p class="muted">Issue codes and read the checkups that your customers send.</p>
     <label>Login

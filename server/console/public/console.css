@@ -191,73 +191,18 @@ input {
   accent-color: var(--accent);
 }
 
-.list {
-  margin: 0;
-  padding: 0;
-  overflow: hidden;
-  list-style: none;
-}
-.list li + li {
-  border-top: 1px solid var(--border);
-}
-.row {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 8px 16px;
-  padding: 14px 16px;
-  outline-offset: -4px;
-}
-.row:hover {
-  background: rgb(8 10 32 / 28%);
-}
-.row > :not(.grade) {
-  flex: 1 1 200px;
-}
-.grade {
-  display: grid;
-  place-items: center;
-  width: 48px;
-  height: 48px;
-  border: 4px solid var(--border);
-  border-radius: 50%;
-}
-.grade,
-.code {
-  font:
-    600 22px 'IBM Plex Sans',
-    sans-serif;
-}
-.grade-A,
-.grade-B {
-  border-color: var(--accent);
-}
-.grade-C,
-.grade-D {
-  border-color: var(--warning);
-}
-.grade-E,
-.grade-F {
-  border-color: var(--danger);
-}
-.code {
-  color: var(--muted);
-  letter-spacing: 0.08em;
-}
-.code.large {
-  font-size: clamp(36px, 11vw, 96px);
-}
-.code.active {
-  color: var(--accent);
-}
-.code.expired,
-.code.revoked {
-  text-decoration: line-through;
-}
-.sheet {
-  padding: clamp(12px, 4vw, 36px);
+[popover] {
+  width: min(100% - 32px, 440px);
+  border: 1px solid var(--border);
   border-radius: 16px;
-  background: #fff;
+  color: inherit;
+  background: #1b1f4b;
+}
+[popover] .message {
+  padding: 24px 16px;
+}
+::backdrop {
+  background: rgb(8 10 32 / 62%);
 }
 
 @media (max-width: 560px) {
@@ -276,6 +221,7 @@ input {
 @media print {
   :root {
     --muted: #555b75;
+    --warning: #835c00;
   }
   body {
     color: #171a33;
@@ -286,7 +232,7 @@ input {
     display: none;
   }
   main,
-  .sheet {
+  main .sheet {
     display: block;
     padding: 8px 0 0;
   }

@@ -1,6 +1,4 @@
-import { Migrator, sql, type Migration } from 'kysely';
-
-import type { Database } from './connection';
+import { sql, type Migration } from 'kysely';
 
 const INITIAL_SCHEMA = sql`
   create table shops (
@@ -51,19 +49,8 @@ const INITIAL_SCHEMA = sql`
   );
 `;
 
-/** A released migration is never edited; a change is a new entry. */
-const MIGRATIONS: Record<string, Migration> = {
-  '0001_initial_schema': {
-    up: async database => {
-      await INITIAL_SCHEMA.execute(database);
-    },
+export const initialSchema: Migration = {
+  up: async database => {
+    await INITIAL_SCHEMA.execute(database);
   },
 };
-
-/** Kysely takes a lock, so several server processes can start at once. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
-  if (error !== undefined)
-    throw new Error('The database at DATABASE_URL could not be migrated', { cause: error });
-}
