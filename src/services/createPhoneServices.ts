@@ -18,15 +18,14 @@ import { createSystemServices } from './system/createSystemServices';
 
 export function createPhoneServices(): Services {
   const systemServices = createSystemServices();
-  const hardwareServices = createHardwareServices();
-  const cableStream = createCableStream(systemServices.lifecycle, hardwareServices.battery);
+  const cableStream = createCableStream(systemServices.lifecycle);
   const shopUrl = readShopUrl();
   return {
     ...systemServices,
     ...createAudioServices(),
     ...createCameraServices(),
     ...createDepthServices(),
-    ...hardwareServices,
+    ...createHardwareServices(),
     ...createSensorsServices(),
     ...createConnectivityServices(),
     device: createDeviceService(),

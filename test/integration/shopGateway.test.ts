@@ -37,6 +37,22 @@ it('passes on the Retry-After of a 429', async () => {
   });
 });
 
+it.each([
+  ['expired', 'expired'],
+  ['used', 'used'],
+  ['revoked', 'revoked'],
+  ['from-a-later-release', undefined],
+])('reads the code state %s as the cause %s', async (codeState, expectedCause) => {
+  const gateway = await startGateway((_request, reply) =>
+    reply.header('Probewise-Code-State', codeState).send({ status: 'invalid' })
+  );
+
+  expect(await gateway.validateCode('ABC23XYZ')).toEqual({
+    status: 'invalid',
+    cause: expectedCause,
+  });
+});
+
 it('gives up on a silent server after 15 s', async () => {
   const controller = new AbortController();
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(controller.signal);

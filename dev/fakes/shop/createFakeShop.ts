@@ -2,6 +2,7 @@ import { normalizePairingCode, type Payload } from '@probewise/core';
 
 import {
   REQUEST_TIMEOUT_MS,
+  type CodeRefusalReply,
   type GatewayProblem,
   type ShopGateway,
 } from '@/services/shop/shopGateway';
@@ -12,7 +13,9 @@ const SHOP_NAME = 'Stand-in Repairs';
 export function createFakeShop(isOnline: () => Promise<boolean>) {
   const state = {
     /** When set, every request gets this reply. */
-    forcedReply: null as GatewayProblem | { status: 'invalid' } | null,
+    forcedReply: null as GatewayProblem | CodeRefusalReply | null,
+    /** When true, a session is stored but its reply never arrives. */
+    isLosingReplies: false,
     latencyMs: 400,
     requests: [] as ('validateCode' | 'sendSession')[],
     receivedPayloads: [] as Payload[],
@@ -36,6 +39,7 @@ export function createFakeShop(isOnline: () => Promise<boolean>) {
       const refusal = await findRefusal('sendSession', code);
       if (refusal !== null) return refusal;
       state.receivedPayloads.push(payload);
+      if (state.isLosingReplies) return { status: 'retryable' };
       return { status: 'sent', submissionId: payload.session.id, shopName: SHOP_NAME };
     },
   };

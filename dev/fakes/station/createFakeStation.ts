@@ -32,6 +32,7 @@ export function createFakeStation() {
   }
 
   const link = createStationLink({
+    requestListening: () => () => undefined,
     subscribeToData: data.subscribe,
     subscribeToClose: closures.subscribe,
     dropConnection: () => setAttached(state.isAttached),

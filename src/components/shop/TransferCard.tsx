@@ -1,75 +1,83 @@
-import { formatSessionId, type ShopTransfer } from '@probewise/core';
+import type { SessionRecord, ShopTransfer } from '@probewise/core';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { AppTranslator } from '@/i18n';
-import { cancelTransfer, MAX_TRANSFER_ATTEMPTS, retryTransfer } from '@/store/thunks/transferQueue';
+import { cancelTransfer, queueTransfer, removeTransfer } from '@/store/thunks/transferQueue';
 
 import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 
-const STATUS_ICONS = {
-  queued: { icon: 'time', color: 'warning' },
-  sending: { icon: 'arrow-up-circle', color: 'accent' },
-  sent: { icon: 'checkmark-circle', color: 'accent' },
-  failed: { icon: 'close-circle', color: 'danger' },
-} as const;
+import {
+  describeTransfer,
+  getTransferState,
+  getTransferTitle,
+  STATE_ICONS,
+} from './describeTransfer';
 
-function describeTransfer(t: AppTranslator, transfer: ShopTransfer) {
-  const { status, attempts, shopName, sessionId, lastError = 'unreachable' } = transfer;
-  switch (status) {
-    case 'queued':
-      return {
-        title: t('shop.transfer.queued'),
-        message:
-          attempts === 0
-            ? t('shop.transfer.waitingForNetwork')
-            : t('shop.transfer.waitingToRetry', { attempts, maxAttempts: MAX_TRANSFER_ATTEMPTS }),
-      };
-    case 'sending':
-      return { title: t('shop.transfer.sending'), message: t('shop.transfer.sendingHint') };
-    case 'sent':
-      return {
-        title: t('shop.transfer.sent', { shopName: shopName ?? '' }),
-        message: t('shop.transfer.sentHint', { id: formatSessionId(sessionId) }),
-      };
-    case 'failed':
-      return {
-        title: t(
-          lastError === 'invalid_code' ? 'shop.transfer.invalidCode' : 'shop.transfer.failed'
-        ),
-        message: t(`shop.transfer.errors.${lastError}`),
-      };
-  }
+const CLOCK_INTERVAL_MS = 1000;
+
+/** A time that is at most `CLOCK_INTERVAL_MS` ahead, so that a countdown never overstates its wait. */
+function useCountdownTimeMs(isRunning: boolean): number {
+  const [timeMs, setTimeMs] = useState(Date.now);
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(() => setTimeMs(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+  return timeMs + CLOCK_INTERVAL_MS;
 }
 
 interface TransferCardProps {
   transfer: ShopTransfer;
+  record: SessionRecord;
 }
 
-export function TransferCard({ transfer }: TransferCardProps) {
+/** One transfer's state. Sending again always sends `record` as it is now. */
+export function TransferCard({ transfer, record }: TransferCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { id, status, code, lastError } = transfer;
-  const { title, message } = describeTransfer(t, transfer);
+  const { status, code, isOutdated = false } = transfer;
+  const state = getTransferState(transfer);
+  const nowMs = useCountdownTimeMs(status === 'queued' || status === 'sending');
+  const sending = useAction((sameCode: string) => dispatch(queueTransfer(record, sameCode)));
+
   const route =
     code === undefined ? t('shop.transfer.byCable') : t('shop.transfer.byCode', { code });
-  const canRetry = status === 'failed' && code !== undefined && lastError !== 'invalid_code';
+  const lines = [route, describeTransfer(t, transfer, nowMs)];
+  if (state === 'outdated' && code === undefined) lines.push(t('shop.transfer.plugInToUpdate'));
+
+  const canUpdate = state === 'outdated' || (state === 'queued' && isOutdated);
+  const canRetry = state === 'failed' || state === 'cancelled';
+  // A failed transfer with a validated code stays, because only it can use that code again.
+  const canDismiss = state === 'invalidCode' || (state === 'failed' && code === undefined);
   return (
-    <ActionPanel {...STATUS_ICONS[status]} title={title} message={`${route}\n${message}`}>
-      {status === 'queued' && (
+    <ActionPanel
+      {...STATE_ICONS[state]}
+      title={getTransferTitle(t, transfer)}
+      message={lines.join('\n')}
+    >
+      {code !== undefined && (canUpdate || canRetry) && (
+        <Button
+          variant={canUpdate ? 'primary' : 'secondary'}
+          icon={canUpdate ? 'arrow-up' : 'refresh'}
+          label={t(canUpdate ? 'shop.transfer.update' : 'common.tryAgain')}
+          onPress={() => sending.startAction(code)}
+        />
+      )}
+      {state === 'queued' && (
         <Button
           variant="secondary"
           label={t('shop.transfer.cancel')}
           onPress={() => void dispatch(cancelTransfer(transfer))}
         />
       )}
-      {canRetry && (
+      {canDismiss && (
         <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.tryAgain')}
-          onPress={() => void dispatch(retryTransfer(id))}
+          variant="link"
+          label={t('shop.transfer.dismiss')}
+          onPress={() => void dispatch(removeTransfer(transfer))}
         />
       )}
     </ActionPanel>

@@ -42,26 +42,45 @@ export const shop = {
       'It is for another version of Probewise. Update the app, or ask the shop for a code.',
   },
   transfer: {
-    queued: 'Queued',
-    sending: 'Sending',
-    sent: 'Sent to {{shopName}}',
-    failed: 'Failed to send',
-    invalidCode: 'Code not recognised',
+    titles: {
+      queued: 'Queued',
+      sending: 'Sending',
+      sent: 'Sent to {{shopName}}',
+      outdated: 'Changed since you sent it',
+      cancelled: 'Sending cancelled',
+      invalidCode: 'Code not recognised',
+      failed: 'Failed to send',
+    },
     waitingForNetwork: 'It will be sent once you’re online with Probewise open.',
     waitingToRetry:
       'The shop didn’t answer. Trying again soon ({{attempts}} of {{maxAttempts}} attempts used).',
+    waitingForServer_one: 'The shop’s server asked for a pause. Trying again in 1 minute.',
+    waitingForServer_other:
+      'The shop’s server asked for a pause. Trying again in {{count}} minutes.',
     sendingHint: 'This takes a moment.',
     sentHint: 'The shop finds it under {{id}}.',
+    outdatedHint: '{{shopName}} has an earlier version of this checkup.',
+    queuedOutdatedHint: 'Your latest changes aren’t in it.',
+    plugInToUpdate: 'You can send the update at its station.',
+    nothingSent: 'Nothing was sent.',
+    mayHaveArrived: 'An earlier attempt got no answer, so the shop may already have this checkup.',
     byCode: 'Code {{code}}',
     byCable: 'By cable',
+    update: 'Send the update',
     cancel: 'Cancel sending',
+    dismiss: 'Dismiss',
+    codeRefusals: {
+      unknown: 'Check the code, or ask the shop for a new one.',
+      expired: 'This code has expired. Ask the shop for a new one.',
+      used: 'This code has already been used. Ask the shop for a new one.',
+      revoked: 'The shop has revoked this code. Ask for a new one.',
+    },
     errors: {
-      invalid_code: 'Nothing was sent. Check the code, or ask the shop for a new one.',
+      cancelled: 'Nothing more will be sent.',
       unreachable: 'The shop couldn’t be reached. Check your connection and try again.',
       rejected:
         'The shop’s server didn’t accept this checkup. Update Probewise, or export the report.',
-      payload_unreadable:
-        'The copy that you agreed to send couldn’t be read. Enter the code again.',
+      payload_unreadable: 'The copy that you agreed to send couldn’t be read.',
       station_disconnected:
         'The cable came out before the station confirmed. Plug it in and send again.',
       station_timeout: 'The station didn’t answer. Reconnect the cable and send again.',

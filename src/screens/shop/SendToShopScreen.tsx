@@ -17,13 +17,13 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
 import { CodeInput } from '@/components/shop/CodeInput';
 import { ConsentSummary } from '@/components/shop/ConsentSummary';
-import { StationBanner } from '@/components/shop/StationBanner';
 import { TransferCard } from '@/components/shop/TransferCard';
+import { TransferPanel } from '@/components/shop/TransferPanel';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
-import { selectCodeTransfers } from '@/store/selectors/transferSelectors';
+import { selectSessionTransfers } from '@/store/selectors/transferSelectors';
 import { queueTransfer } from '@/store/thunks/transferQueue';
 
 import type { ScreenProps } from '../routes';
@@ -34,7 +34,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   const { sessionId } = route.params;
   const hasServer = useServices().shopGateway !== null;
   const record = useAppSelector(state => selectRecord(state, sessionId));
-  const transfers = useAppSelector(state => selectCodeTransfers(state, sessionId));
+  const transfers = useAppSelector(state => selectSessionTransfers(state, sessionId));
   const [code, setCode] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<PairingCodeProblem | null>(null);
@@ -58,12 +58,15 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   });
   if (record === undefined) return null;
 
-  const isSending = sending.isRunning || transfers.some(({ status }) => status === 'sending');
+  const [currentTransfer, ...earlierTransfers] = transfers;
+  // These still go to their shops, so they stay in view and can be cancelled.
+  const otherQueuedTransfers = earlierTransfers.filter(({ status }) => status === 'queued');
+  const isSending = sending.isRunning || currentTransfer?.status === 'sending';
   const submittedTransfer =
     code === submittedCode ? transfers.find(transfer => transfer.code === code) : undefined;
-  const isHandedOver = submittedTransfer !== undefined && submittedTransfer.status !== 'failed';
+  const isSubmitted = submittedTransfer !== undefined && submittedTransfer.status !== 'failed';
   const mainButton =
-    isHandedOver && !isSending ? (
+    isSubmitted && !isSending ? (
       <Button label={t('shop.done')} onPress={() => navigation.goBack()} />
     ) : (
       <Button
@@ -77,13 +80,13 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
       header={<ScreenHeader title={t('shop.title')} />}
       footer={hasServer ? mainButton : null}
       pinnedOffset={isTyping ? fieldOffset : undefined}
-      contentKey={transfers[0]?.id}
+      contentKey={currentTransfer?.id}
     >
-      <StationBanner record={record} />
-      {transfers.map(transfer => (
-        <TransferCard key={transfer.id} transfer={transfer} />
+      <TransferPanel record={record} />
+      {otherQueuedTransfers.map(transfer => (
+        <TransferCard key={transfer.id} transfer={transfer} record={record} />
       ))}
-      {hasServer && !isHandedOver && (
+      {hasServer && !isSubmitted && (
         <Section
           title={t('shop.codeLabel')}
           onLayout={({ nativeEvent }) => setFieldOffset(nativeEvent.layout.y)}

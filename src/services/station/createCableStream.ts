@@ -4,30 +4,42 @@ import { Platform } from 'react-native';
 import { convertSubscription } from '@/utils/convertSubscription';
 
 import { StationLink } from '../../../modules/station-link';
-import type { BatteryService } from '../hardware/hardwareServices';
 import type { Lifecycle } from '../system/systemServices';
 
 import type { ByteStream } from './stationLink';
 
-const POWER_POLL_INTERVAL_MS = 1000;
-
-/** Other apps can reach a loopback port too, so it is open only while a cable may be in. */
-function listenWhilePowered(lifecycle: Lifecycle, battery: BatteryService): void {
-  async function updateListener(): Promise<void> {
-    const { chargeState } = await battery.getPowerStatus();
-    const isPowered = chargeState !== 'unplugged' && chargeState !== 'unknown';
-    if (isPowered && lifecycle.isForeground()) StationLink.startListening(IPHONE_STATION_PORT);
+/**
+ * Other apps can reach an iPhone's loopback port too, so it listens only on request and in the
+ * foreground. The charging state cannot decide this: a charge hold may read as unplugged.
+ */
+function listenOnRequest(lifecycle: Lifecycle): ByteStream['requestListening'] {
+  let requestCount = 0;
+  function updateListener(): void {
+    if (requestCount > 0 && lifecycle.isForeground())
+      StationLink.startListening(IPHONE_STATION_PORT);
     else StationLink.stopListening();
   }
-  lifecycle.subscribeToForeground(() => void updateListener());
-  setInterval(() => void updateListener(), POWER_POLL_INTERVAL_MS);
+  lifecycle.subscribeToForeground(updateListener);
+
+  return () => {
+    requestCount += 1;
+    updateListener();
+    return () => {
+      requestCount -= 1;
+      updateListener();
+    };
+  };
 }
 
-export function createCableStream(lifecycle: Lifecycle, battery: BatteryService): ByteStream {
-  if (Platform.OS === 'ios') listenWhilePowered(lifecycle, battery);
-  else StationLink.startListening(IPHONE_STATION_PORT);
+/** Android gives the accessory to this app alone, and launches the app when a station attaches. */
+function listenAlways(): ByteStream['requestListening'] {
+  StationLink.startListening(IPHONE_STATION_PORT);
+  return () => () => undefined;
+}
 
+export function createCableStream(lifecycle: Lifecycle): ByteStream {
   return {
+    requestListening: Platform.OS === 'ios' ? listenOnRequest(lifecycle) : listenAlways(),
     subscribeToData: listener =>
       convertSubscription(StationLink.addListener('onData', ({ bytes }) => listener(bytes))),
     subscribeToClose: listener => convertSubscription(StationLink.addListener('onClose', listener)),

@@ -26,7 +26,7 @@ export function createStationLink(stream: ByteStream): StationLink {
   let station: Station | null = null;
   let pendingSend: PendingSend | null = null;
 
-  function forgetStation(): void {
+  function handleDisconnection(): void {
     pendingSend?.resolve('station_disconnected');
     decoder = new FrameDecoder();
     station = null;
@@ -34,7 +34,7 @@ export function createStationLink(stream: ByteStream): StationLink {
   }
 
   function resetConnection(): void {
-    forgetStation();
+    handleDisconnection();
     stream.dropConnection();
   }
 
@@ -52,7 +52,7 @@ export function createStationLink(stream: ByteStream): StationLink {
     }
   }
 
-  stream.subscribeToClose(forgetStation);
+  stream.subscribeToClose(handleDisconnection);
   stream.subscribeToData(chunk => {
     try {
       for (const body of decoder.decodeChunk(chunk)) handleMessage(parseStationMessage(body));
@@ -66,12 +66,15 @@ export function createStationLink(stream: ByteStream): StationLink {
 
   async function sendPayload(payload: Payload): Promise<StationSendResult> {
     if (!isConnected()) return 'station_disconnected';
+    // The user may leave the screen whose request keeps the connection alive.
+    const releaseListening = stream.requestListening();
     const reply = new Promise<StationSendResult>(resolve => {
       pendingSend = { sessionId: payload.session.id, resolve };
       stream.writeBytes(encodeSession(payload)).catch(() => resolve('station_disconnected'));
     });
     const result = await raceWithTimeout(reply, STATION_TIMEOUT_MS);
     pendingSend = null;
+    releaseListening();
     // On the same connection, a late acknowledgement could be taken for that of the retry.
     if (result === null) resetConnection();
     return result ?? 'station_timeout';
@@ -80,6 +83,7 @@ export function createStationLink(stream: ByteStream): StationLink {
   return {
     isConnected,
     getStation: () => station,
+    requestListening: stream.requestListening,
     onAttach: attachments.subscribe,
     onDetach: detachments.subscribe,
     send: payload => enqueueSend(() => sendPayload(payload)),

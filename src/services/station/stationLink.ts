@@ -1,6 +1,6 @@
 import type { Payload } from '@probewise/core';
 
-import type { Subscribe } from '@/utils/emitter';
+import type { Subscribe, Unsubscribe } from '@/utils/emitter';
 
 export type Station = { isCompatible: true; shopName: string } | { isCompatible: false };
 
@@ -11,6 +11,8 @@ export interface StationLink {
   isConnected: () => boolean;
   /** The station that has said hello. A charger or an ordinary computer never does. */
   getStation: () => Station | null;
+  /** An iPhone accepts a station only until every such request has been released. */
+  requestListening: () => Unsubscribe;
   onAttach: Subscribe<Station>;
   onDetach: Subscribe<void>;
   /** Resolves to `sent` only on the station's acknowledgement. */
@@ -19,6 +21,7 @@ export interface StationLink {
 
 /** The cable, as raw bytes. */
 export interface ByteStream {
+  requestListening: () => Unsubscribe;
   subscribeToData: Subscribe<Uint8Array>;
   subscribeToClose: Subscribe<void>;
   writeBytes: (bytes: Uint8Array) => Promise<void>;

@@ -6,7 +6,7 @@ import { createTestRecord } from '../../../test/support/records';
 import { saveCosmeticNotes } from '../thunks/cosmeticNotes';
 import { deleteSession } from '../thunks/deletion';
 import { saveRecord } from '../thunks/sessionStorage';
-import { cancelTransfer, queueTransfer, retryTransfer } from '../thunks/transferQueue';
+import { cancelTransfer, queueTransfer } from '../thunks/transferQueue';
 
 const HOUR_MS = 3_600_000;
 
@@ -131,6 +131,41 @@ it('retries on return to the foreground', async () => {
   expect(listTransfers()).toMatchObject([{ status: 'sent', attempts: 2 }]);
 });
 
+describe('a wait that the server asks for', () => {
+  beforeEach(async () => {
+    simulator.shop.state.forcedReply = { status: 'retryable', retryAfterSec: 120 };
+    await sendAndWait(1000);
+  });
+
+  it('is respected on each return to the foreground', async () => {
+    for (let index = 0; index < 4; index += 1) {
+      simulator.phone.setForeground(true);
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+
+    expect(listTransfers()).toMatchObject([{ status: 'queued', attempts: 1 }]);
+  });
+
+  it('outlasts a restart, and then ends with the next attempt', async () => {
+    await restartRuntime();
+    expect(simulator.shop.state.requests).toEqual([]);
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(listTransfers()).toMatchObject([{ status: 'sent', attempts: 2 }]);
+  });
+});
+
+it('does not validate a code again that was cancelled after a lost reply', async () => {
+  simulator.shop.state.isLosingReplies = true;
+  await sendAndWait(1000);
+  await store.dispatch(cancelTransfer(listTransfers()[0]));
+
+  await sendAndWait(1000);
+
+  expect(simulator.shop.state.requests).toEqual(['validateCode', 'sendSession', 'sendSession']);
+});
+
 it('does not retry a rejected request', async () => {
   simulator.shop.state.forcedReply = { status: 'rejected' };
 
@@ -144,8 +179,7 @@ it('sends a failed transfer when the user retries', async () => {
   await sendAndWait(HOUR_MS);
 
   simulator.shop.state.forcedReply = null;
-  store.dispatch(retryTransfer(listTransfers()[0].id));
-  await jest.advanceTimersByTimeAsync(2000);
+  await sendAndWait(2000);
 
   expect(listTransfers()).toMatchObject([{ status: 'sent' }]);
 });

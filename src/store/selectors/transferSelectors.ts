@@ -16,12 +16,10 @@ export const selectSessionTransfers = createSelector(
   (transfers, sessionId) => transfers.filter(transfer => transfer.sessionId === sessionId)
 );
 
-/** A session's transfers by code, with only the newest of those that share a code and a status. */
-export const selectCodeTransfers = createSelector([selectSessionTransfers], transfers =>
-  transfers.filter(
-    transfer =>
-      transfer.channel === 'code' &&
-      transfer ===
-        transfers.find(({ code, status }) => code === transfer.code && status === transfer.status)
-  )
-);
+/** The transfer that the user started last, by code or by cable. It gives the session's state. */
+export function selectCurrentTransfer(
+  state: RootState,
+  sessionId: string
+): ShopTransfer | undefined {
+  return selectSessionTransfers(state, sessionId)[0];
+}

@@ -1,14 +1,15 @@
 import { shopTransferSchema, type ShopTransfer } from '@probewise/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { recordStored } from './sessionsSlice';
 import { allDataDeleted, sessionDeleted } from './sharedActions';
 
 export const transfersSchema = z.object({ items: z.array(shopTransferSchema) });
 
 const initialState: z.infer<typeof transfersSchema> = { items: [] };
 
-/** Newest first. Each payload is an entry of its own, until it has been sent. */
+/** Newest first. Each payload is an entry of its own, while its transfer is queued. */
 export const transfersSlice = createSlice({
   name: 'transfers',
   initialState,
@@ -26,6 +27,15 @@ export const transfersSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(recordStored, (state, { payload: { session } }) => {
+        // Searching the plain state spares a proxy for every transfer on every saved result.
+        current(state).items.forEach((transfer, index) => {
+          const hasChanged =
+            transfer.sessionId === session.id && transfer.revision !== session.revision;
+          if (hasChanged && transfer.isOutdated !== true)
+            state.items[index] = { ...transfer, isOutdated: true };
+        });
+      })
       .addCase(sessionDeleted, (state, action) => {
         state.items = state.items.filter(({ sessionId }) => sessionId !== action.payload);
       })

@@ -9,13 +9,21 @@ import type { AppThunk } from './appThunk';
 export function sendToStation(record: SessionRecord, shopName: string): AppThunk {
   return async (dispatch, getState, { services }) => {
     const id = services.createUuid();
-    const sessionId = record.session.id;
+    const { id: sessionId, revision } = record.session;
     for (const earlier of selectSessionTransfers(getState(), sessionId)) {
-      if (earlier.channel === 'usb' && earlier.shopName === shopName)
+      if (earlier.channel === 'usb' && earlier.status === 'failed')
         dispatch(transferRemoved(earlier.id));
     }
     dispatch(
-      transferAdded({ id, sessionId, channel: 'usb', status: 'sending', attempts: 1, shopName })
+      transferAdded({
+        id,
+        sessionId,
+        revision,
+        channel: 'usb',
+        status: 'sending',
+        attempts: 1,
+        shopName,
+      })
     );
 
     const result = await services.stationLink.send(createPayload(record));

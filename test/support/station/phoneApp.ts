@@ -14,6 +14,7 @@ export function createPhoneApp() {
         .on('close', closures.emit);
     },
     link: createStationLink({
+      requestListening: () => () => {},
       subscribeToData: data.subscribe,
       subscribeToClose: closures.subscribe,
       writeBytes: async bytes => app.stream.write(bytes),
