@@ -19,7 +19,7 @@ import { getResultStatus, STATUS_SYMBOLS } from './resultStatus';
  * iOS prints no running header, so the appendix is cut into pages here and each gets the ID. The
  * counts fit the smallest printed area: 665 × 890 CSS pixels, US Letter on iOS.
  */
-const LINES_PER_PAGE = 58;
+const LINES_PER_PAGE = 64;
 const CHARACTERS_PER_LINE = 44;
 
 interface AppendixRow {

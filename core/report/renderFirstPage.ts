@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 
 import { listFindings, type Finding } from '../model/findings';
 import { getLastChangeTime, type CosmeticNote, type SessionRecord } from '../model/session';
-import { FINDING_KINDS, groupByCategory } from '../model/sessionScope';
-import { formatSessionId, summarizeSession } from '../model/sessionSummary';
+import { groupByCategory, type FindingKind } from '../model/sessionScope';
+import { formatSessionId, isFullCheckup, summarizeSession } from '../model/sessionSummary';
 import { estimateAdvertisedGb, formatCapacity } from '../model/storageCapacity';
 import { describeFaceUnlock, describeFinding } from '../text/describeFindings';
 import { describeHeadline } from '../text/describeHeadline';
@@ -20,7 +20,7 @@ import { renderDiagram, renderRing } from './renderDrawings';
 import { getResultStatus, STATUS_SYMBOLS } from './resultStatus';
 
 /** Two printed lines, so that four notes fit on page one. */
-const MAX_EXCERPT_LENGTH = 160;
+const MAX_EXCERPT_LENGTH = 140;
 
 const LEGEND_STATUSES = ['pass', 'fail', 'unconfirmed', 'skipped', 'unsupported'] as const;
 
@@ -29,6 +29,12 @@ export function createExcerpt(text: string): string {
   const characters = Array.from(text.replace(/\s*\n\s*/g, ' '));
   const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
   return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
+}
+
+/** The class that sets the printed text size for `lineCount` lines of findings and notes. */
+function getDensity(lineCount: number): string {
+  if (lineCount <= 5) return 'density-low';
+  return lineCount <= 12 ? 'density-medium' : 'density-high';
 }
 
 function renderTime(timestamp: string): Markup {
@@ -109,24 +115,28 @@ export function renderFirstPage(t: ResultTranslator, record: SessionRecord): Mar
   const notices = [describeGradeNotice(t, record), describeFaceUnlock(t, record)].map(
     notice => notice !== null && buildHtml`<p class="notice">${notice}</p>`
   );
-  const findingSections = FINDING_KINDS.map(kind =>
-    renderSection(
-      t(`findings.${kind}`),
-      findings
-        .filter(finding => finding.kind === kind)
-        .map(finding => renderFinding(t, record, finding))
-    )
-  );
+  const renderRows = (kind: FindingKind) =>
+    findings
+      .filter(finding => finding.kind === kind)
+      .map(finding => renderFinding(t, record, finding));
+  const outOfScopeRows = isFullCheckup(summarizeSession(record))
+    ? []
+    : [
+        buildHtml`<tr><th>${t('outOfScope.title')}</th><td>${t('outOfScope.description')}</td></tr>`,
+      ];
   const noteRows = record.cosmeticNotes.map(note =>
     renderNote(t, { ...note, text: createExcerpt(note.text) })
   );
   const emptyNoteRow = buildHtml`<tr><td class="detail">${t('report.noNotes')}</td></tr>`;
+  const density = getDensity(findings.length + 2 * noteRows.length);
 
-  return buildHtml`<section>
+  return buildHtml`<section class="${density}">
     ${renderDevice(t, record)}
     ${renderVerdict(t, record, findings)}
     ${notices}
-    ${findingSections}
+    ${renderSection(t('findings.failed'), renderRows('failed'))}
+    ${renderSection(t('findings.unconfirmed'), renderRows('unconfirmed'))}
+    ${renderSection(t('findings.untested'), [...renderRows('untested'), ...outOfScopeRows])}
     ${renderSection(t('cosmetic.title'), noteRows.length > 0 ? noteRows : [emptyNoteRow])}
     <div class="closing">
       ${renderTicks(t, record)}

@@ -21,6 +21,7 @@ export function renderReportDocument(t: ResultTranslator, record: SessionRecord)
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${t('report.title')} ${id}</title>
 <style>${new Markup(REPORT_STYLES)}
+@media print { body { margin: 0; } }
 @page { @bottom-right { content: "${id} · " counter(page) " / " counter(pages); font: 9px sans-serif; } }
 </style>
 ${renderReport(t, record)}

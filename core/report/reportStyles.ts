@@ -6,7 +6,7 @@ export const REPORT_STYLES = `
   --pass: #0a7350; --skipped: #835c00; --fail: #b3261e;
   --mint: #4fe8b2; --gold: #ffd147; --coral: #ffb3ad;
   max-width: 780px; margin: 0 auto; color: var(--ink); background: #fff;
-  font: 13px/1.35 -apple-system, Roboto, system-ui, sans-serif;
+  font: 13px/1.35 -apple-system, Roboto, Arial, sans-serif;
   overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 .report h1, .report h2, .report h3, .report p { margin: 0; }
@@ -46,8 +46,8 @@ export const REPORT_STYLES = `
 .report table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 1em; }
 .report tr, .report .closing, .report .tick { break-inside: avoid; }
 .report th, .report td { padding: 0.2em 10px 0.2em 0; border-top: 1px solid var(--line); text-align: start; vertical-align: top; }
-.report th { width: 27%; font-weight: 600; }
-.report th.numbered { box-sizing: border-box; width: 28.5%; padding-left: 1.85em; }
+.report th { box-sizing: border-box; width: 33%; font-weight: 600; }
+.report th.numbered { padding-left: 1.85em; }
 .report .ticks { columns: 11em 4; column-gap: 10px; padding-top: 3px; border-top: 1px solid var(--line); font-size: 0.92em; }
 .report .ticks h3 { padding-top: 0.3em; break-after: avoid; }
 .report .tick { display: flex; }
@@ -61,13 +61,19 @@ export const REPORT_STYLES = `
 .report .note { overflow: hidden; white-space: pre-wrap; unicode-bidi: plaintext; }
 .report .appendix { margin-top: 2em; break-before: page; }
 .report .appendix table { font-size: 0.92em; }
-.report .appendix th { width: 24%; }
+.report .appendix th { width: 25%; }
+.report .appendix th + td { width: 33%; }
 .report .appendix th, .report .appendix td { padding-block: 0.45em; }
-@media print { .report { font-size: 11px; } .report .appendix { margin-top: 0; } }
+@media print {
+  .report .density-low { font-size: 13px; }
+  .report .density-medium { font-size: 11px; }
+  .report .density-high { font-size: 10px; line-height: 1.25; }
+  .report .appendix { margin-top: 0; font-size: 11px; }
+}
 @media screen and (max-width: 560px) {
   .report .dates { text-align: start; }
-  .report th, .report th.numbered { width: 40%; }
-  .report .appendix th, .report .appendix td { display: block; width: auto; }
+  .report th { width: 40%; }
+  .report .appendix th, .report .appendix th ~ td { display: block; width: auto; }
   .report .appendix td { padding-top: 0; border: 0; }
 }
 `;

@@ -50,23 +50,26 @@ function describeCleanResults(t: ResultTranslator, summary: SessionSummary): str
 }
 
 function getTone({ finding, grade, counts }: SessionSummary): HeadlineTone {
-  if (finding === undefined) return grade == null || counts.pending > 0 ? 'neutral' : 'good';
-  return finding.kind === 'failed' && grade !== 'A' && grade !== 'B' ? 'bad' : 'warning';
+  if (finding?.kind === 'failed') return grade === 'A' || grade === 'B' ? 'warning' : 'bad';
+  if (finding !== undefined || counts.pending > 0) return 'warning';
+  return grade == null ? 'neutral' : 'good';
 }
 
 function getCheckupVerdict(t: ResultTranslator, summary: SessionSummary): Verdict {
   const { grade, counts } = summary;
   const tone = getTone(summary);
   const finding = describeMainFinding(t, summary);
+  // The first two titles already say that tests have no result.
+  const detail = summary.finding?.kind === 'untested' ? null : finding;
   if (grade == null) {
-    return { ring: { style: 'empty' }, tone, title: t('grade.missing'), detail: finding };
+    return { ring: { style: 'empty' }, tone, title: t('grade.missing'), detail };
   }
   if (counts.pending > 0) {
     const title = t('headline.incomplete', {
       answered: countAnswered(counts),
       applicable: countApplicable(counts),
     });
-    return { ring: { style: 'broken', grade }, tone, title, detail: finding };
+    return { ring: { style: 'broken', grade }, tone, title, detail };
   }
   const title = finding ?? describeCleanResults(t, summary);
   return { ring: { style: 'solid', grade }, tone, title, detail: null };

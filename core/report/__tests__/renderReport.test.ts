@@ -108,3 +108,7 @@ it('prints the capacity of a 1 TB phone in TB', () => {
 
   expect(renderReportDocument(t, record)).toContain('iOS 18.2 · 1 TB');
 });
+
+it('says that a single test leaves every other part untested', () => {
+  expect(listPages({ testKeys: ['storage'] })[0]).toMatch(/Not tested<.*Every other part/);
+});

@@ -101,6 +101,8 @@ export const commonTexts = {
     exclusions: 'Skipped tests, parts that the device never had and cosmetic notes don’t count.',
   },
   findings: { failed: 'Problems', unconfirmed: 'Unconfirmed', untested: 'Not tested' },
+  inScope: 'In this checkup',
+  outOfScope: { title: 'Every other part', description: 'Outside this checkup' },
   allTests: 'All tests',
   testCount_one: '1 test',
   testCount_other: '{{count}} tests',

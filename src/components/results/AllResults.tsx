@@ -1,4 +1,4 @@
-import { groupByCategory, type SessionRecord } from '@probewise/core';
+import { groupByCategory, type Finding, type SessionRecord } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../common/ListCard';
@@ -9,12 +9,11 @@ import { ResultRow, type ResultRowContext } from './ResultRow';
 
 interface AllResultsProps extends ResultRowContext {
   record: SessionRecord;
-  /** The tests that already have a row among the findings. */
-  findingKeys: readonly string[];
+  findings: readonly Finding[];
 }
 
 /** Every result by category. A session of one category lists only what the findings leave out. */
-export function AllResults({ record, findingKeys, ...context }: AllResultsProps) {
+export function AllResults({ record, findings, ...context }: AllResultsProps) {
   const { t } = useTranslation('result');
   const groups = groupByCategory(record);
   if (groups.length > 1) {
@@ -29,12 +28,15 @@ export function AllResults({ record, findingKeys, ...context }: AllResultsProps)
     );
   }
 
+  const findingKeys = findings
+    .filter(({ testKeys }) => testKeys.length === 1)
+    .map(({ result }) => result.testKey);
   const otherResults = groups
     .flatMap(({ results }) => results)
     .filter(({ testKey }) => !findingKeys.includes(testKey));
   if (otherResults.length === 0) return null;
   return (
-    <Section title={t(findingKeys.length === 0 ? 'allTests' : 'categories.other')}>
+    <Section title={t(findingKeys.length === 0 ? 'inScope' : 'categories.other')}>
       <ListCard>
         {otherResults.map(result => (
           <ResultRow key={result.testKey} result={result} {...context} />

@@ -32,7 +32,7 @@ interface HeadlineRingProps {
 function RingSymbol({ headline: { ring, tone }, size }: HeadlineRingProps) {
   const icon = { size: size * 0.46, color: TONE_COLORS[tone] };
   if (ring.style === 'outcome') return <Icon name={OUTCOME_SYMBOLS[ring.outcome]} {...icon} />;
-  if (ring.style === 'partial') return <Icon name="pie-chart-outline" {...icon} />;
+  if (ring.style === 'partial') return <Icon name="extension-puzzle-outline" {...icon} />;
   const letterSize = { fontSize: size * 0.44, lineHeight: size * 0.56 };
   return (
     <AppText variant="figure" allowFontScaling={false} style={letterSize}>

@@ -2,7 +2,9 @@ import {
   describeFaceUnlock,
   describeGradeNotice,
   formatSessionId,
+  isFullCheckup,
   listFindings,
+  summarizeSession,
   type FindingKind,
 } from '@probewise/core';
 import { useState } from 'react';
@@ -46,6 +48,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
 
   const { session, deviceProfile } = record;
   const findings = listFindings(record);
+  const isFullScope = isFullCheckup(summarizeSession(record));
   const gradeNotice = describeGradeNotice(tResult, record);
   const faceUnlockNotice = describeFaceUnlock(tResult, record);
   const showRules = () => setAreRulesVisible(true);
@@ -64,6 +67,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         <ListCard>{renderFindingRows(kind)}</ListCard>
       </Section>
     );
+  const allResults = <AllResults record={record} findings={findings} {...rowContext} />;
 
   return (
     <Screen
@@ -111,9 +115,17 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
       {renderFindingSection('failed')}
       {faceUnlockNotice !== null && <Banner message={faceUnlockNotice} />}
       {renderFindingSection('unconfirmed')}
+      {!isFullScope && allResults}
       <Section title={tResult('findings.untested')}>
         <ListCard>
           {renderFindingRows('untested')}
+          {!isFullScope && (
+            <ListRow
+              title={tResult('outOfScope.title')}
+              subtitle={tResult('outOfScope.description')}
+              leading={<Icon name="eye-off-outline" size={24} color="textSecondary" />}
+            />
+          )}
           <ListRow
             title={t('buyerGuide.title')}
             subtitle={t('buyerGuide.hint')}
@@ -126,11 +138,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         notes={record.cosmeticNotes}
         onEdit={() => navigation.navigate('CosmeticNotes', { sessionId })}
       />
-      <AllResults
-        record={record}
-        findingKeys={findings.flatMap(({ testKeys }) => (testKeys.length === 1 ? testKeys : []))}
-        {...rowContext}
-      />
+      {isFullScope && allResults}
       <ExportDataButton record={record} />
       {areRulesVisible && <GradeRulesDialog onClose={() => setAreRulesVisible(false)} />}
     </Screen>
