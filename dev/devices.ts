@@ -146,14 +146,15 @@ export const DEVICE_SPECS = {
 export type DeviceId = keyof typeof DEVICE_SPECS;
 export const DEVICE_IDS = Object.keys(DEVICE_SPECS) as DeviceId[];
 
-/** Accepts any letter case, and spaces or underscores for the dash. */
-export function findDeviceId(text: string): DeviceId | undefined {
-  const normalizedText = text
-    .trim()
-    .toLowerCase()
-    .replace(/[\s_-]+/g, '-');
-  return DEVICE_IDS.find(deviceId => deviceId === normalizedText);
-}
+/** For each platform, a device with the components that no listed device of that platform has. */
+export const FULLY_EQUIPPED_SPECS: DeviceSpec[] = [
+  {
+    ...IPHONE_PRO,
+    info: { ...IPHONE_PRO.info, modelId: 'iPhone17,1', modelName: 'iPhone 16 Pro' },
+    absentComponents: ['headphones', 'camera_extra'],
+  },
+  { ...DEVICE_SPECS['android-tof'], absentComponents: ['button_mute', 'button_camera'] },
+];
 
 export function listComponents(spec: DeviceSpec): ComponentKey[] {
   return COMPONENT_KEYS.filter(component => !spec.absentComponents.includes(component));

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent, reloadAppAsync } from 'expo';
 import { Platform } from 'react-native';
 
-import { PERMISSION_KINDS } from '@/services/permissions/permissionService';
+import { createLocalCrashReporter } from '@/services/crash/crashReporter';
 import { createShopGateway } from '@/services/shop/createShopGateway';
 import { createAppRuntime } from '@/store/appRuntime';
 
 import { App } from '../App';
 
-import { findDeviceId } from './devices';
+import { parseChoice } from './commands/parseChoice';
+import { DEVICE_IDS } from './devices';
 import { openDocument } from './preview/openDocument';
 import { prefillPhoneNumber } from './preview/prefillPhoneNumber';
 import { PreviewPanel } from './preview/PreviewPanel';
@@ -17,15 +18,11 @@ import { attachSimulatedUser } from './user/simulatedUser';
 
 const isBrowser = Platform.OS === 'web';
 const query = new URLSearchParams(isBrowser ? window.location.search : '');
-const deviceId = findDeviceId(query.get('device') ?? '') ?? 'iphone-pro';
+const deviceId = parseChoice('device', query.get('device') ?? 'iphone-pro', DEVICE_IDS);
 
 const simulator = createSimulator(deviceId, AsyncStorage);
-// As on a fresh install, the permissions that this platform has are still to be asked for.
-const absentPermissions =
-  simulator.phone.spec.info.platform === 'ios' ? ['nearbyDevices'] : ['motion', 'bluetooth'];
-for (const kind of PERMISSION_KINDS) {
-  if (!absentPermissions.includes(kind)) simulator.phone.permissions[kind] = 'undetermined';
-}
+simulator.phone.resetPermissions();
+simulator.services.crashReporter = createLocalCrashReporter(AsyncStorage, console.error);
 
 const shopUrl = query.get('shopUrl') ?? process.env.EXPO_PUBLIC_DEV_SHOP_URL ?? '';
 if (shopUrl !== '') simulator.services.shopGateway = createShopGateway(shopUrl);

@@ -1,11 +1,13 @@
 import { TEST_KEYS, type TestKey } from '@probewise/core';
 
+import type { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
 import type { Services } from '@/services/services';
 import { createAppRuntime, type AppRuntime } from '@/store/appRuntime';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
 import { createSession, runSession } from '@/store/thunks/checkup';
 
 import type { Simulator } from './simulator';
+import type { UserRole } from './user/createUserContext';
 import { attachSimulatedUser } from './user/simulatedUser';
 import { runOnVirtualClock } from './virtualClock';
 
@@ -21,11 +23,30 @@ export function launchRuntime(services: Services): Promise<AppRuntime> {
   });
 }
 
+/** The returned durations grow as the run goes on. */
+function trackStageDurations(channel: RunnerChannel): Record<string, number> {
+  const durationsMs: Record<string, number> = {};
+  let stage = 'preparation';
+  let changeTimeMs = Date.now();
+  channel.subscribeToChanges(() => {
+    durationsMs[stage] = (durationsMs[stage] ?? 0) + Date.now() - changeTimeMs;
+    changeTimeMs = Date.now();
+    const state = channel.getState();
+    if (state !== null && state.phase.kind !== 'preparation') stage = state.step.stage;
+  });
+  return durationsMs;
+}
+
 /** Has the simulated user run `testKeys` through the real runner and store, on a virtual clock. */
-export function simulateCheckup(simulator: Simulator, testKeys: readonly TestKey[] = TEST_KEYS) {
+export function simulateCheckup(
+  simulator: Simulator,
+  testKeys: readonly TestKey[] = TEST_KEYS,
+  role: UserRole = 'truthful'
+) {
   return runOnVirtualClock(async () => {
     const { store, runnerChannel } = await launchRuntime(simulator.services);
-    const detachUser = attachSimulatedUser(simulator, runnerChannel, 'everything');
+    const { counts, detachUser } = attachSimulatedUser(simulator, runnerChannel, role);
+    const stageDurationsMs = trackStageDurations(runnerChannel);
     const startTimeMs = Date.now();
     const sessionId = await store.dispatch(createSession(testKeys));
     await store.dispatch(runSession({ sessionId }, new AbortController().signal));
@@ -33,6 +54,6 @@ export function simulateCheckup(simulator: Simulator, testKeys: readonly TestKey
 
     const record = selectRecord(store.getState(), sessionId);
     if (record === undefined) throw new Error(`session ${sessionId} is not in the store`);
-    return { record, durationSec: (Date.now() - startTimeMs) / 1000 };
+    return { record, ...counts, stageDurationsMs, durationSec: (Date.now() - startTimeMs) / 1000 };
   });
 }

@@ -43,6 +43,7 @@ export function createSimulator(
     ...areas.hardware.services,
     ...areas.sensors.services,
     ...areas.connectivity.services,
+    screen: areas.screen.service,
     documents: documents.service,
     shopGateway: shop.gateway,
     stationLink: station.link,

@@ -36,7 +36,7 @@ export const TEST_DEFINITIONS = [
   defineTest('button_volume_up', 'hardware', 'button_volume', 'auto_then_manual', 1),
   defineTest('button_volume_down', 'hardware', 'button_volume', 'auto_then_manual', 1),
   defineTest('button_power', 'hardware', 'button_power', 'auto_then_manual', 2),
-  defineTest('button_mute', 'hardware', 'button_mute', 'manual', 1),
+  defineTest('button_mute', 'hardware', 'button_mute', 'auto_then_manual', 1, 10),
   defineTest('button_camera', 'hardware', 'button_camera', 'manual', 1),
   defineTest('camera_main', 'hardware', 'camera_main', 'auto_then_manual', 3),
   defineTest('camera_ultrawide', 'hardware', 'camera_ultrawide', 'auto_then_manual', 2),
@@ -67,8 +67,8 @@ export const TEST_DEFINITIONS = [
   defineTest('bluetooth', 'connectivity', 'bluetooth', 'auto', 2),
   defineTest('gps', 'connectivity', 'gps', 'auto', 2, 30),
   defineTest('nfc', 'connectivity', 'nfc', 'auto', 1),
-  defineTest('charging_wired', 'connectivity', 'charging_wired', 'auto', 3),
-  defineTest('charging_wireless', 'connectivity', 'charging_wireless', 'auto', 3),
+  defineTest('charging_wired', 'connectivity', 'charging_wired', 'auto_then_manual', 3),
+  defineTest('charging_wireless', 'connectivity', 'charging_wireless', 'auto_then_manual', 3),
 ] as const;
 
 export type TestDefinition = (typeof TEST_DEFINITIONS)[number];

@@ -21,16 +21,19 @@ export function isAnswered({ outcome }: Pick<ResultContent, 'outcome'>): boolean
 export function getResultKind(result: ResultContent): ResultKind | null {
   if (!isAnswered(result)) return null;
   if (result.method === 'manual') return 'judged';
+  if (result.measured?.isAdvertisementHeard === true) return 'measured';
   return STATUS_ONLY_KEYS.includes(result.testKey) ? 'status' : 'measured';
 }
 
 /**
  * Whether a person passed, skipped or denied a part after readings that were against it. An unknown
- * reason counts on a pass, so that a reader never shows a later release's doubt as a clean pass.
+ * reason counts on a manual pass, so that a reader never shows a later release's doubt as a clean pass.
  */
-export function isUnconfirmed({ outcome, reason }: ResultContent): boolean {
+export function isUnconfirmed({ outcome, method, reason }: ResultContent): boolean {
   if (outcome === 'fail' || reason == null) return false;
-  return isKnownReason(reason) ? isAdverseReason(reason) : outcome === 'pass';
+  return isKnownReason(reason)
+    ? isAdverseReason(reason)
+    : outcome === 'pass' && method === 'manual';
 }
 
 /** Whether `unsupported` is the user's statement and not the system's. */

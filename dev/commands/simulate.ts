@@ -1,17 +1,37 @@
+import { parseArgs } from 'node:util';
+
 import { createPayload } from '@probewise/core';
 
-import { DEVICE_IDS, findDeviceId } from '../devices';
+import { DEVICE_IDS } from '../devices';
+import { CONDITIONS, FAULTS } from '../faults/faultTable';
 import { simulateCheckup } from '../simulateCheckup';
 import { createSimulator } from '../simulator';
+import { ANSWERING_ROLES } from '../user/createUserContext';
 
+import { parseChoice } from './parseChoice';
 import { printJsonLine, runCommand } from './runCommand';
 
 runCommand(async commandArguments => {
-  const deviceName = commandArguments.join(' ');
-  const deviceId = findDeviceId(deviceName);
-  if (deviceId === undefined) {
-    throw new Error(`Unknown device "${deviceName}". Expected one of: ${DEVICE_IDS.join(', ')}`);
+  const { values, positionals } = parseArgs({
+    args: commandArguments,
+    allowPositionals: true,
+    options: {
+      fault: { type: 'string', multiple: true, default: [] },
+      condition: { type: 'string', multiple: true, default: [] },
+      user: { type: 'string', default: 'truthful' },
+    },
+  });
+  const simulator = createSimulator(parseChoice('device', positionals.join(' '), DEVICE_IDS));
+  const role = parseChoice('user', values.user, ANSWERING_ROLES);
+  for (const [kind, rows] of [
+    ['fault', FAULTS],
+    ['condition', CONDITIONS],
+  ] as const) {
+    for (const text of values[kind]) {
+      rows[parseChoice(kind, text, Object.keys(rows))]?.setEnabled(simulator, true);
+    }
   }
-  const { record } = await simulateCheckup(createSimulator(deviceId));
+
+  const { record } = await simulateCheckup(simulator, undefined, role);
   printJsonLine(createPayload(record));
 });

@@ -1,7 +1,12 @@
 import type { ComponentKey } from '@probewise/core';
 
-import type { PermissionKind, PermissionStatus } from '@/services/permissions/permissionService';
-import { createEmitter, type Unsubscribe } from '@/utils/emitter';
+import type { Accessory } from '@/diagnostics/runner/accessories';
+import {
+  PERMISSION_KINDS,
+  type PermissionKind,
+  type PermissionStatus,
+} from '@/services/permissions/permissionService';
+import { createEmitter, type Subscribe, type Unsubscribe } from '@/utils/emitter';
 
 import { listComponents, type DeviceSpec } from '../devices';
 import { createRandom } from '../random';
@@ -10,6 +15,13 @@ import { createRandom } from '../random';
 export class SimulatedPhone {
   readonly components: Set<ComponentKey>;
   readonly brokenComponents: Set<ComponentKey>;
+  /** The declared components that a person can see were never fitted. */
+  readonly unfittedComponents = new Set<ComponentKey>();
+  readonly missingAccessories = new Set<Accessory>();
+  /** Android's "Sensors off" tile: every sensor is listed and silent. */
+  areSensorsDisabled = false;
+  /** iOS asks once before an app's first use of Face ID. */
+  isFaceIdDialogDue = false;
   /** A permission without an entry is granted. */
   readonly permissions: Partial<Record<PermissionKind, PermissionStatus>> = {};
   /** The permissions that the user refuses in the system dialog. */
@@ -25,6 +37,15 @@ export class SimulatedPhone {
   constructor(readonly spec: DeviceSpec) {
     this.components = new Set(listComponents(spec));
     this.brokenComponents = new Set(spec.brokenComponents);
+  }
+
+  /** As on a fresh install, every permission that the platform has is still to be asked for. */
+  resetPermissions(): void {
+    const absentKind = this.spec.info.platform === 'ios' ? 'nearbyDevices' : 'motion';
+    for (const kind of PERMISSION_KINDS) {
+      if (kind !== absentKind) this.permissions[kind] = 'undetermined';
+    }
+    this.isFaceIdDialogDue = true;
   }
 
   setForeground(isForeground: boolean): void {
@@ -47,6 +68,24 @@ export class SimulatedPhone {
     return () => {
       this.activities.delete(activity);
       this.activityChanges.emit();
+    };
+  }
+
+  /** Each subscription is an activity. */
+  trackSubscriptions<Value>(caption: string, subscribe: Subscribe<Value>): Subscribe<Value> {
+    return listener => {
+      const cleanups = [this.startActivity(caption), subscribe(listener)];
+      return () => cleanups.forEach(cleanup => cleanup());
+    };
+  }
+
+  /** A service call that switches an activity on and off. */
+  createActivitySwitch(caption: string): (isEnabled: boolean) => Promise<void> {
+    let stopActivity: Unsubscribe | undefined;
+    return isEnabled => {
+      stopActivity?.();
+      if (isEnabled) stopActivity = this.startActivity(caption);
+      return Promise.resolve();
     };
   }
 

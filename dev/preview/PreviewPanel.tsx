@@ -2,22 +2,23 @@ import { useSyncExternalStore } from 'react';
 import { createPortal } from 'react-dom';
 
 import { DEVICE_IDS, DEVICE_SPECS, type DeviceId } from '../devices';
+import { CONDITIONS, FAULTS } from '../faults/faultTable';
 import type { Simulator } from '../simulator';
 
-import { listFaults, listSurroundings, type Condition } from './conditions';
+import { listRowToggles, listSurroundings, type Toggle } from './toggles';
 import './preview.css';
 
-interface ConditionGroupProps {
+interface ToggleGroupProps {
   title: string;
-  conditions: Condition[];
+  toggles: Toggle[];
 }
 
-function ConditionGroup({ title, conditions }: ConditionGroupProps) {
+function ToggleGroup({ title, toggles }: ToggleGroupProps) {
   return (
-    <>
-      <h3>{title}</h3>
+    <details>
+      <summary>{title}</summary>
       <div role="group" aria-label={title}>
-        {conditions.map(({ label, isInitiallyEnabled, setEnabled }) => (
+        {toggles.map(({ label, isInitiallyEnabled, setEnabled }) => (
           <label key={label}>
             <input
               type="checkbox"
@@ -28,7 +29,7 @@ function ConditionGroup({ title, conditions }: ConditionGroupProps) {
           </label>
         ))}
       </div>
-    </>
+    </details>
   );
 }
 
@@ -63,8 +64,9 @@ export function PreviewPanel({ deviceId, simulator }: PreviewPanelProps) {
           ))}
         </select>
       </label>
-      <ConditionGroup title="Surroundings" conditions={listSurroundings(simulator)} />
-      <ConditionGroup title="Broken parts" conditions={listFaults(simulator)} />
+      <ToggleGroup title="Surroundings" toggles={listSurroundings(simulator)} />
+      <ToggleGroup title="Conditions" toggles={listRowToggles(CONDITIONS, simulator)} />
+      <ToggleGroup title="Faults" toggles={listRowToggles(FAULTS, simulator)} />
 
       <h3>What the device is doing</h3>
       <output>{activities === '' ? 'Idle' : activities}</output>

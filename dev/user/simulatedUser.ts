@@ -1,118 +1,101 @@
-import { getTestDefinition, type TestKey } from '@probewise/core';
-
 import type { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
-import type { RunnerCommand, RunnerPhase, RunnerState } from '@/diagnostics/runner/runnerState';
-import { RunAbortedError, throwIfAborted } from '@/diagnostics/runner/stepRun';
-import { observeUntil, waitForDuration } from '@/utils/async';
-import type { Unsubscribe } from '@/utils/emitter';
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
 
 import type { Simulator } from '../simulator';
 
-import { USER_DURATIONS_MS, type UserContext, type UserScript } from './userScript';
+import { answerPhase } from './answerPhase';
+import {
+  createUserContext,
+  ScriptAbortedError,
+  type ScreenContext,
+  type UserCounts,
+  type UserRole,
+} from './createUserContext';
+import { USER_DURATIONS_MS } from './userScript';
 
-/** `gestures` leaves every button to a real person; `everything` presses those too. */
-export type UserRole = 'gestures' | 'everything';
-
-type Context = UserContext<unknown, unknown>;
-
-function createContext(
-  channel: RunnerChannel,
-  role: UserRole,
-  testKeys: readonly TestKey[],
-  signal: AbortSignal
-): Context {
-  const waitFor = async (durationMs: number) => {
-    await waitForDuration(durationMs, signal);
-    throwIfAborted(signal);
-  };
-  return {
-    testKeys,
-    signal,
-    waitFor,
-    getProgress: channel.getProgress,
-    sendGesture: channel.sendInput,
-    waitForProgress: async isReady => {
-      const isProgressReady = () =>
-        channel.getProgress() !== null && isReady(channel.getProgress());
-      if (!isProgressReady())
-        await observeUntil(channel.subscribeToChanges, signal, isProgressReady);
-      throwIfAborted(signal);
-    },
-    tapButton: async input => {
-      if (role === 'gestures') await observeUntil(channel.subscribeToInput, signal, () => true);
-      else await waitFor(USER_DURATIONS_MS.tap).then(() => channel.sendTap(input));
-      throwIfAborted(signal);
-    },
-  };
+/** Identifies the panel or screen that waits for an answer; null when there is none. */
+function getPanelKey({ phase, activeTestKeys }: RunnerState): string | null {
+  if (['starting', 'measuring', 'passed'].includes(phase.kind)) return null;
+  if (phase.kind !== 'prompt') return phase.kind;
+  const { prompt } = phase;
+  return [prompt.status, prompt.reason, ...activeTestKeys].join();
 }
 
-async function chooseCommand(
-  { phone }: Simulator,
-  phase: RunnerPhase,
-  script: UserScript | undefined,
-  context: Context
-): Promise<RunnerCommand> {
-  const isWorking = (testKey: TestKey) =>
-    !phone.brokenComponents.has(getTestDefinition(testKey).component);
-  switch (phase.kind) {
-    case 'permission':
-      return phase.isDenied ? 'skip' : 'continue';
-    case 'prompt': {
-      const isPassed =
-        (await script?.judgePrompt?.(phase.testKey, context)) ?? isWorking(phase.testKey);
-      return isPassed ? 'pass' : 'fail';
-    }
-    case 'blocked':
-      return phase.verdict.failure === undefined || context.testKeys.every(isWorking)
-        ? 'skip'
-        : 'fail';
-    case 'failed':
-      return 'continue';
-    default:
-      return 'skip';
-  }
+/** Identifies the instruction to act on; null while no procedure runs. */
+function getGestureKey({ phase, step, instruction }: RunnerState): string | null {
+  const isRunning =
+    phase.kind === 'prompt' ? phase.prompt.status !== 'permission' : phase.kind === 'measuring';
+  return isRunning ? `${step.id},${instruction}` : null;
 }
 
-/** Has a simulated person follow the runner's screens. */
-export function attachSimulatedUser(
-  simulator: Simulator,
-  channel: RunnerChannel,
-  role: UserRole
-): Unsubscribe {
-  let previousState: RunnerState | null = null;
-  let phaseController = new AbortController();
+/** Has a simulated person follow the runner's screens. `counts` grows as they do. */
+export function attachSimulatedUser(simulator: Simulator, channel: RunnerChannel, role: UserRole) {
+  const counts: UserCounts = { instructionCount: 0, tapCount: 0 };
+  const readKeys = { instruction: '', panel: '' };
   let readingEndTimeMs = 0;
 
-  async function followPhase({ step, phase, activeTestKeys }: RunnerState, signal: AbortSignal) {
-    const script = simulator.userScripts.find(({ stepId }) => stepId === step.id);
-    const context = createContext(channel, role, activeTestKeys, signal);
-    await context.waitFor(Math.max(0, readingEndTimeMs - Date.now()));
-    if (phase.kind === 'measuring') return script?.performStep?.(context);
-
-    const command = await chooseCommand(simulator, phase, script, context);
-    await context.waitFor(USER_DURATIONS_MS.tap);
-    if (role === 'everything') channel.sendCommand(command);
+  function readScreen(state: RunnerState): void {
+    const panel = getPanelKey(state) ?? '';
+    const instruction = panel === '' ? state.instruction : readKeys.instruction;
+    const isNew =
+      instruction !== readKeys.instruction || (panel !== '' && panel !== readKeys.panel);
+    Object.assign(readKeys, { instruction, panel });
+    if (!isNew) return;
+    counts.instructionCount += 1;
+    const { reading, preparationReading } = USER_DURATIONS_MS;
+    readingEndTimeMs = Date.now() + (panel === 'preparation' ? preparationReading : reading);
   }
 
-  const unsubscribe = channel.subscribeToChanges(() => {
-    const state = channel.getState();
-    if (state?.phase === previousState?.phase) return;
-    const isNewStep = state?.step !== previousState?.step;
-    previousState = state;
-    phaseController.abort();
-    phaseController = new AbortController();
-    if (state === null || state.phase.kind === 'passed') return;
+  /** Returns a listener that runs `performActions`, after reading, each time `getKey` changes. */
+  function createActor(
+    getKey: (state: RunnerState) => string | null,
+    performActions: (state: RunnerState, context: ScreenContext) => Promise<void> | undefined
+  ) {
+    let currentKey: string | null = null;
+    let controller = new AbortController();
+    return (state: RunnerState | null) => {
+      const key = state && getKey(state);
+      if (key === currentKey) return;
+      currentKey = key;
+      controller.abort();
+      controller = new AbortController();
+      if (state === null || key === null) return;
 
-    const isQuestion = state.phase.kind !== 'starting' && state.phase.kind !== 'measuring';
-    if (isNewStep || isQuestion) readingEndTimeMs = Date.now() + USER_DURATIONS_MS.reading;
-    if (state.phase.kind === 'starting') return;
-    void followPhase(state, phaseController.signal).catch((error: unknown) => {
-      if (!(error instanceof RunAbortedError)) throw error;
-    });
-  });
+      const context = createUserContext(channel, role, counts, state, controller.signal);
+      context
+        .waitFor(Math.max(0, readingEndTimeMs - Date.now()))
+        .then(() => performActions(state, context))
+        .catch((error: unknown) => {
+          if (!(error instanceof ScriptAbortedError)) throw error;
+        });
+    };
+  }
 
-  return () => {
-    unsubscribe();
-    phaseController.abort();
+  const findScript = ({ step, activeTestKeys }: RunnerState) =>
+    simulator.userScripts.find(
+      ({ stepId, testKeys = activeTestKeys }) =>
+        stepId === step.id && testKeys.some(testKey => activeTestKeys.includes(testKey))
+    );
+  const actors = [
+    createActor(getGestureKey, (state, context) => findScript(state)?.performStep?.(context)),
+    createActor(
+      state =>
+        getPanelKey(state)?.concat(
+          state.phase.kind === 'prompt' ? state.phase.answers.join() : ''
+        ) ?? null,
+      (state, context) => answerPhase(simulator.phone, state.phase, findScript(state), context)
+    ),
+  ];
+  const followState = (state: RunnerState | null) => {
+    if (state === null) readKeys.instruction = '';
+    else readScreen(state);
+    for (const updateActor of actors) updateActor(state);
   };
+
+  const unsubscribe = channel.subscribeToChanges(() => followState(channel.getState()));
+  const detachUser = () => {
+    unsubscribe();
+    followState(null);
+  };
+  return { counts, detachUser };
 }

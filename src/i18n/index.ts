@@ -11,9 +11,10 @@ import { depth } from './en/depth';
 import { hardware } from './en/hardware';
 import { history } from './en/history';
 import { home } from './en/home';
+import { instructions } from './en/instructions';
 import { privacy } from './en/privacy';
 import { results } from './en/results';
-import { runner } from './en/runner';
+import { checkpoint, preparation, runner } from './en/runner';
 import { screen } from './en/screen';
 import { sensors } from './en/sensors';
 import { settings } from './en/settings';
@@ -24,6 +25,7 @@ const ENGLISH_RESOURCES = {
     audio,
     buyerGuide,
     camera,
+    checkpoint,
     common,
     connectivity,
     cosmetic,
@@ -32,6 +34,8 @@ const ENGLISH_RESOURCES = {
     history,
     home,
     privacy,
+    instructions,
+    preparation,
     results,
     runner,
     screen,

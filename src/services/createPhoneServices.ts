@@ -33,6 +33,9 @@ export function createPhoneServices(): Services {
     shopGateway: shopUrl === null ? null : createShopGateway(shopUrl),
     stationLink: createStationLink(cableStream),
     permissions: createPermissionService(),
-    crashReporter: createLocalCrashReporter(systemServices.keyValueStorage),
+    crashReporter: createLocalCrashReporter(
+      systemServices.keyValueStorage,
+      __DEV__ ? console.error : undefined
+    ),
   };
 }

@@ -4,9 +4,11 @@ import {
   getTestDefinition,
   isAnswered,
   isKnownResult,
+  isUnconfirmed,
   listTestKeys,
   type DeviceProfile,
   type Measured,
+  type ResultContent,
   type SessionRecord,
   type TestKey,
   type TestResult,
@@ -71,8 +73,27 @@ function removeNonFiniteFigures(measured: Measured): Measured {
   );
 }
 
+/** Whether `update`, from a later attempt, takes the place of `result`. */
+export function canReplaceResult(result: ResultContent, update: ResultContent): boolean {
+  if (!isAnswered(result)) {
+    const isUninformedSkip = update.outcome === 'skipped' && !isUnconfirmed(update);
+    return !(isUninformedSkip && isUnconfirmed(result));
+  }
+  const isMeasuredFailure = result.outcome === 'fail' && result.method === 'auto';
+  switch (update.outcome) {
+    case 'pass':
+      return update.method === 'auto' || !isMeasuredFailure;
+    case 'skipped':
+      return result.outcome === 'pass' && isUnconfirmed(update);
+    case 'unsupported':
+      return result.outcome === 'fail' && !isMeasuredFailure;
+    default:
+      return true;
+  }
+}
+
 function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
-  if (isAnswered(result) && !isAnswered(update)) return result;
+  if (!canReplaceResult(result, update)) return result;
 
   const { id, sessionId } = result;
   const measured = update.measured && removeNonFiniteFigures(update.measured);
@@ -81,7 +102,6 @@ function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
   return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
 }
 
-/** Only a pass or a failure replaces a pass or a failure. */
 export function applyResultUpdate(record: SessionRecord, update: ResultUpdate): SessionRecord {
   const results = record.results.map(result =>
     result.testKey === update.testKey ? mergeResult(result, update) : result

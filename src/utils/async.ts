@@ -91,3 +91,15 @@ export function raceWithAbort<Result>(
 export function convertToError(thrown: unknown): Error {
   return thrown instanceof Error ? thrown : new Error(String(thrown));
 }
+
+/** Like `observeUntil`, and also resolves to null after `timeoutMs`. */
+export function observeWithTimeout<Value>(
+  subscribe: Subscribe<Value>,
+  signal: AbortSignal,
+  timeoutMs: number,
+  isComplete: (value: Value) => boolean = () => true
+): Promise<Value | null> {
+  return runInScope(signal, scopeSignal =>
+    raceWithTimeout(observeUntil(subscribe, scopeSignal, isComplete), timeoutMs)
+  );
+}

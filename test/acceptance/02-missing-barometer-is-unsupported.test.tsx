@@ -8,7 +8,7 @@ it('shows a missing barometer as not available and leaves it out of the score', 
   const simulator = createSimulator('android-budget');
   // With one failure of weight 1, the score reveals its denominator.
   simulator.phone.brokenComponents.add('vibration');
-  const runtime = await renderApp(simulator, 'everything');
+  const runtime = await renderApp(simulator, 'truthful');
 
   await pressButton('Start full checkup');
   await waitForText('Results');

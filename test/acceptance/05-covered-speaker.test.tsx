@@ -1,5 +1,6 @@
 import { createSimulator } from '../../dev/simulator';
 import {
+  advanceTime,
   getSavedResult,
   pressButton,
   renderApp,
@@ -14,6 +15,7 @@ it('asks the user when the tone of a covered speaker cannot be detected', async 
 
   await startSingleTest('Audio', 'Loudspeaker');
   expect(await waitForText('Did you hear the tone clearly?', 20_000)).toBeOnTheScreen();
+  await advanceTime(3000);
   await pressButton('Yes, clearly');
 
   const result = getSavedResult(runtime, 'loudspeaker');

@@ -7,7 +7,7 @@ it('grades C when every test passes except the touch grid', async () => {
   const simulator = createSimulator('android-budget');
   simulator.phone.brokenComponents.add('touchscreen');
   simulator.screen.state.deadStrip = { top: 0.9, bottom: 1 };
-  const runtime = await renderApp(simulator, 'everything');
+  const runtime = await renderApp(simulator, 'truthful');
 
   await pressButton('Start full checkup');
   await waitForText('Results');

@@ -13,9 +13,10 @@ beforeEach(async () => {
 });
 
 async function crashTouchTest() {
-  await pressButton('Start full checkup');
-  await waitForText('This area doesn’t respond');
-  act(() => runtime.runnerChannel.setProgress('malformed'));
+  await pressButton(/^Screen/);
+  await pressButton(/^Run all/);
+  await waitForText('Rest five fingers on it');
+  act(() => runtime.runnerChannel.updateState({ countedTestKeys: null }));
   await pressButton('Back to Home');
 }
 
@@ -29,7 +30,7 @@ it('returns to Home with the session kept', async () => {
   await crashTouchTest();
 
   expect(screen.getByText('Incomplete')).toBeOnTheScreen();
-  expect(getSavedResult(runtime, 'storage').outcome).toBe('pass');
+  expect(getSavedResult(runtime, 'touch_grid').outcome).toBe('pass');
 });
 
 it('records the error on the device', async () => {

@@ -68,7 +68,7 @@ it('resumes at the question after the app restarts during the call', async () =>
   const { simulator } = await dialNumber('2025550199');
 
   const runtime = await restartApp(simulator);
-  await pressButton(/Phone call only/);
+  await pressButton('History');
   await pressButton(/^Resume/);
   await pressButton('Yes, it did');
 

@@ -26,18 +26,18 @@ it('labels a single test as a partial run', async () => {
 
   await startSingleTest('Hardware', 'Storage');
 
-  expect(await waitForText('Storage only')).toBeOnTheScreen();
+  expect(await waitForText(/^Grade A for Storage only/)).toBeOnTheScreen();
 });
 
 it('recomputes the grade and says so when a retest passes', async () => {
   const { simulator } = await failStorageTest();
-  expect(screen.getByLabelText('Grade F')).toBeOnTheScreen();
+  expect(screen.getByText(/^Grade F/)).toBeOnTheScreen();
 
   simulator.phone.brokenComponents.clear();
   await pressButton('Retest Storage');
 
   expect(await waitForText(/^Passed on retest/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Grade A')).toBeOnTheScreen();
+  expect(screen.getByText(/^Grade A/)).toBeOnTheScreen();
 });
 
 it('opens what was measured from a result row', async () => {

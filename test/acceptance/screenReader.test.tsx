@@ -14,7 +14,7 @@ const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibilityWithO
 
 beforeEach(() => announceMock.mockClear());
 
-it('queues the instruction, the verdict and the grade in order', async () => {
+it('queues the instruction and the result in order', async () => {
   await renderApp(createSimulator('iphone-pro'));
 
   await startSingleTest('Screen', 'Multitouch');
@@ -22,8 +22,7 @@ it('queues the instruction, the verdict and the grade in order', async () => {
   await advanceTime(1000);
 
   expect(announceMock.mock.calls).toEqual([
-    ['Multitouch. Rest all five fingers on the screen.', { queue: true }],
-    ['Passed', { queue: true }],
+    ['Rest five fingers on it. Put them on the screen together.', { queue: true }],
     ['Grade A for Multitouch only. Multitouch passed', { queue: true }],
   ]);
 });
@@ -31,12 +30,13 @@ it('queues the instruction, the verdict and the grade in order', async () => {
 it('speaks a hint after the instruction', async () => {
   await renderApp(createSimulator('iphone-pro'));
 
-  await startSingleTest('Screen', 'Dead pixels');
-  await advanceTime(10_000);
+  await startSingleTest('Connectivity', 'Cable charging');
+  await advanceTime(20_000);
 
   expect(announceMock.mock.calls.map(([text]) => text)).toEqual([
-    expect.stringMatching(/^Dead pixels. Six colours/),
-    'Wipe off any dust first',
+    expect.stringMatching(/^Plug in the cable/),
+    'No power yet',
+    'Power is arriving',
   ]);
 });
 

@@ -29,7 +29,7 @@ export class SessionDriver {
       this.simulator.phone.brokenComponents.add(component);
     const { store, runnerChannel } = await launchRuntime(this.simulator.services);
     Object.assign(this, { store, runnerChannel, initialVolumes: this.readVolumes() });
-    attachSimulatedUser(this.simulator, runnerChannel, 'everything');
+    attachSimulatedUser(this.simulator, runnerChannel, 'truthful');
     this.unsubscribe = runnerChannel.subscribeToChanges(() => {
       for (const { testKey, outcome } of Object.values(runnerChannel.getState()?.results ?? {})) {
         if (outcome === 'pass' || outcome === 'fail') this.shownOutcomes[testKey] = outcome;

@@ -22,10 +22,10 @@ export async function advanceTime(durationMs) {
 /** Renders the whole app on `simulator`. With the role `everything`, its user also presses buttons. */
 export async function renderApp(simulator, userRole = 'gestures') {
   const runtime = createAppRuntime(simulator.services);
-  attachSimulatedUser(simulator, runtime.runnerChannel, userRole);
+  const { detachUser } = attachSimulatedUser(simulator, runtime.runnerChannel, userRole);
   render(<App runtime={runtime} />);
   await advanceTime(POLL_INTERVAL_MS);
-  return runtime;
+  return { ...runtime, detachUser };
 }
 
 /** Ends the app as the system would, and launches it again on the same storage. */

@@ -1,4 +1,4 @@
-import { CHECKUP_STEPS } from '@/diagnostics/areas';
+import { planCheckup } from '@/diagnostics/checkupPlan';
 import { runCheckup } from '@/diagnostics/runner/runCheckup';
 import { RunnerChannel } from '@/diagnostics/runner/RunnerChannel';
 
@@ -6,20 +6,25 @@ import { attachSimulatedUser } from '../../dev/user/simulatedUser';
 
 afterEach(() => jest.useRealTimers());
 
-/** Runs `testKeys` on Jest's fake timers. The simulated user makes gestures; the test presses buttons. */
-export function startRun(simulator, testKeys) {
+/** Runs `plan` on Jest's fake timers. The simulated user makes gestures; the test presses buttons. */
+export function startPlan(simulator, plan, options = {}) {
   jest.useFakeTimers();
   const channel = new RunnerChannel();
   const controller = new AbortController();
   const results = {};
+  const savedOutcomes = [];
   attachSimulatedUser(simulator, channel, 'gestures');
   runCheckup({
-    steps: CHECKUP_STEPS,
-    testKeys,
+    ...options,
+    plan,
+    sessionId: 'session',
     services: simulator.services,
     channel,
     signal: controller.signal,
-    saveResult: async update => void (results[update.testKey] = update),
+    saveResult: async update => {
+      results[update.testKey] = update;
+      savedOutcomes.push(update.outcome);
+    },
   });
 
   const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
@@ -29,11 +34,19 @@ export function startRun(simulator, testKeys) {
   };
   return {
     results,
+    savedOutcomes,
+    channel,
     advanceTime,
+    getState: channel.getState,
+    getPrompt: () => channel.getState().phase.prompt,
     getPhase: () => channel.getState().phase,
     getProgress: channel.getProgress,
     sendCommand: performAction(channel.sendCommand),
     sendInput: performAction(channel.sendInput),
     exitRun: performAction(() => controller.abort()),
   };
+}
+
+export function startRun(simulator, testKeys, options = {}) {
+  return startPlan(simulator, planCheckup(testKeys), options);
 }

@@ -11,6 +11,11 @@ export const AUDIO_REASONS = {
   no_working_speaker: 'neutral',
   no_headphones: 'neutral',
   headphones_not_recognized: 'adverse',
+  room_too_loud: 'neutral',
+  tone_not_detected: 'adverse',
+  no_voice: 'adverse',
+  headphone_mode_stuck: 'adverse',
+  recorder_refused: 'adverse',
 } as const satisfies ReasonEvidence;
 
 export interface AudioMeasurements {

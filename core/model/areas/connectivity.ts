@@ -8,6 +8,12 @@ export const GPS_LIMITS = {
   minSatelliteCount: 4,
 } as const;
 
+export const POWER_LIMITS = {
+  holdSec: 3,
+  /** Charge limits start at 80%, so a connected battery below this level must charge. */
+  minChargeLimitPercent: 75,
+} as const;
+
 export const CONNECTIVITY_REASONS = {
   wifi_not_joined: 'neutral',
   sim_absent: 'neutral',
@@ -23,6 +29,13 @@ export const CONNECTIVITY_REASONS = {
   gps_mocked: 'neutral',
   charger_missing: 'neutral',
   charging_coil_unknown: 'neutral',
+  advertisement_heard: 'neutral',
+  bluetooth_not_started: 'neutral',
+  pad_missing: 'neutral',
+  cable_no_power: 'neutral',
+  pad_no_power: 'neutral',
+  power_intermittent: 'adverse',
+  not_charging: 'adverse',
 } as const satisfies ReasonEvidence;
 
 export interface ConnectivityMeasurements {
@@ -33,4 +46,6 @@ export interface ConnectivityMeasurements {
   gpsAccuracyM: number;
   visibleSatelliteCount: number;
   usedSatelliteCount: number;
+  isAdvertisementHeard: boolean;
+  powerDropCount: number;
 }

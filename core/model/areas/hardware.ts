@@ -8,6 +8,8 @@ export const HARDWARE_REASONS = {
   battery_temperature: 'neutral',
   charge_state_unknown: 'adverse',
   low_power_mode: 'neutral',
+  no_key_event: 'adverse',
+  key_stuck: 'adverse',
 } as const satisfies ReasonEvidence;
 
 /** `paused` is connected to power without charging, as under a charge limit. */

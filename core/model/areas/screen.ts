@@ -1,7 +1,12 @@
 import type { ReasonEvidence } from './evidence';
 
+export const TOUCH_LIMITS = { handsOffSec: 3 } as const;
+
 export const SCREEN_REASONS = {
   system_gesture: 'neutral',
+  touch_unfinished: 'neutral',
+  ghost_touches: 'adverse',
+  app_in_window: 'neutral',
 } as const satisfies ReasonEvidence;
 
 export interface ScreenMeasurements {
@@ -12,4 +17,5 @@ export interface ScreenMeasurements {
   touchedCellMap: string;
   peakTouchCount: number;
   requiredTouchCount: number;
+  ghostTouchCount: number;
 }

@@ -33,6 +33,8 @@ export const SENSOR_REASONS = {
   biometrics_locked_out: 'adverse',
   biometrics_unavailable: 'adverse',
   face_id_denied: 'neutral',
+  sensors_disabled: 'neutral',
+  cover_not_detected: 'adverse',
 } as const satisfies ReasonEvidence;
 
 export interface SensorMeasurements {

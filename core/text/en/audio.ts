@@ -77,13 +77,11 @@ export const audioTexts = {
     speaker_not_selected: {
       summary: 'The device would not use this speaker',
       advice: 'Try again. If it happens again, check whether you can hear it on a call.',
-      failLabel: 'It’s silent',
     },
     microphone_not_selected: {
       summary: 'The device would not use this microphone',
       advice:
         'That can hide a fault. Record a voice memo and a video with each camera, and listen for one that is faint or silent.',
-      failLabel: 'It’s faulty',
     },
     no_working_speaker: {
       summary: 'No working speaker to test it with',
@@ -96,6 +94,27 @@ export const audioTexts = {
     headphones_not_recognized: {
       summary: 'The device did not notice the headphones',
       advice: 'Push the plug all the way in, clear any lint from the port, or try another pair.',
+    },
+    room_too_loud: {
+      summary: 'It is too loud here',
+      advice: 'Move somewhere quieter and try again, or skip for now.',
+    },
+    tone_not_detected: {
+      summary: 'No tone was picked up in a quiet room',
+      advice: 'Take off the case, and clear the speaker’s holes.',
+    },
+    no_voice: {
+      summary: 'It picked up neither the tone nor a voice',
+      advice:
+        'Take off the case and clear the microphone’s hole. Then try again, and speak while it records.',
+    },
+    headphone_mode_stuck: {
+      summary: 'The device senses headphones that are not there',
+      advice: 'Clear any lint from the port and let it dry. If that doesn’t help, it needs repair.',
+    },
+    recorder_refused: {
+      summary: 'The device refuses to record sound',
+      advice: 'Restart the device and retest. If it still refuses, its audio chip needs repair.',
     },
   },
   measurements: {

@@ -69,7 +69,6 @@ export const cameraTexts = {
     lens_unavailable: {
       summary: 'This camera would not open',
       advice: 'Some makers keep a lens for their own Camera app. Check whether it works there.',
-      failLabel: 'It fails there too',
     },
     focus_not_locked: {
       summary: 'The camera never found focus',

@@ -1,5 +1,6 @@
 import {
   GPS_LIMITS,
+  POWER_LIMITS,
   type CONNECTIVITY_REASONS,
   type ConnectivityMeasurements,
 } from '../../model/areas/connectivity';
@@ -14,7 +15,8 @@ export const connectivityTexts = {
       name: 'Wi-Fi',
       description: 'Must be joined to a network',
       passed: 'Joined to a network',
-      limitation: 'Speed, range and internet access were not tested.',
+      limitation:
+        'Speed, range and internet access were not tested, so a weak antenna can go unnoticed.',
       affects: 'Getting online without mobile data.',
     },
     cellular_network: {
@@ -33,30 +35,33 @@ export const connectivityTexts = {
     },
     bluetooth: {
       name: 'Bluetooth',
-      description: 'Must power on',
+      description: 'Must power on, and listens for any nearby device',
       passed: 'On; antenna not tested',
       timedOut: 'Bluetooth never finished starting',
-      limitation: 'The chip powers on. The antenna was not tested.',
+      limitation: 'Pairing and range were not tested, so a weak antenna can go unnoticed.',
       affects: 'Wireless headphones, watches and cars.',
     },
     gps: {
       name: 'GPS',
       description: `Must find an accurate position in ${GPS_TIMEOUT_SEC} seconds`,
       passed: 'Found a position within {{gpsAccuracyM}} m',
+      failedManually: `No accurate position in ${GPS_TIMEOUT_SEC} seconds outdoors`,
+      limitation: 'A weak antenna can still find a position under a clear sky.',
       timedOut: `No accurate position in ${GPS_TIMEOUT_SEC} seconds outdoors`,
       affects: 'Navigation, and tracking runs and rides.',
     },
     nfc: {
       name: 'NFC',
-      description: 'The chip for contactless payment must be on',
-      passed: 'On; antenna not tested',
-      limitation: 'The chip is available and switched on. The antenna was not tested.',
+      description: 'The system must list the chip for contactless payment',
+      passed: 'Listed by the system; antenna not tested',
+      limitation: 'No card or tag was read. Try a contactless payment to be sure.',
       affects: 'Contactless payments, travel cards and tags.',
     },
     charging_wired: {
       name: 'Cable charging',
-      description: 'Power must arrive when you connect a cable',
+      description: 'Power must arrive and hold while you wiggle the plug',
       passed: 'Power arrived through the cable',
+      failedManually: 'No power arrived through the cable',
       timedOut: 'No power arrived through the cable',
       limitation: 'Charging speed and data through the port were not tested.',
       affects: 'Charging with a cable. Lint in the port or a faulty cable looks the same.',
@@ -113,7 +118,6 @@ export const connectivityTexts = {
       advice:
         'Buildings block satellites, so try outdoors. Without internet, a first position can take several minutes.',
       skipLabel: 'I’m indoors',
-      failLabel: 'It fails outdoors',
     },
     gps_mocked: {
       summary: 'An app is faking the location',
@@ -126,8 +130,37 @@ export const connectivityTexts = {
     charging_coil_unknown: {
       summary: 'No power from the pad',
       advice:
-        'Many devices have no wireless charging, so skip unless this model does. If it does, take off the case and centre it on the pad.',
-      failLabel: 'It should charge on a pad',
+        'Many models have no wireless charging. If this one does, take off the case and centre it on the pad.',
+    },
+    advertisement_heard: {
+      summary: 'Heard a nearby device',
+      advice: 'That shows that the antenna receives.',
+    },
+    bluetooth_not_started: {
+      summary: 'Bluetooth never finished starting',
+      advice: 'Switch it off and on again in Settings, and come back.',
+    },
+    pad_missing: {
+      summary: 'No charging pad at hand',
+      advice: 'Run this test again when you have one.',
+    },
+    cable_no_power: {
+      summary: 'No power from this cable',
+      advice: 'Try another cable and socket, and clear any lint from the port.',
+    },
+    pad_no_power: {
+      summary: 'No power from this pad',
+      advice:
+        'Take off the case, centre the device, and check that the pad charges something else.',
+    },
+    power_intermittent: {
+      summary: 'The power kept cutting out',
+      advice:
+        'Clear any lint from the port, and try again with another cable. If it still cuts out, the port is loose.',
+    },
+    not_charging: {
+      summary: 'Plugged in, but the battery is not charging',
+      advice: 'Try again with another cable and charger, and let a hot device cool down first.',
     },
   },
   measurements: {
@@ -144,6 +177,11 @@ export const connectivityTexts = {
     usedSatelliteCount: {
       label: 'Satellites used',
       limit: `At least ${GPS_LIMITS.minSatelliteCount}`,
+    },
+    isAdvertisementHeard: { label: 'Heard a nearby device' },
+    powerDropCount: {
+      label: 'Power cuts',
+      limit: `Power holds for ${POWER_LIMITS.holdSec} seconds`,
     },
   },
 } as const satisfies AreaTexts<typeof CONNECTIVITY_REASONS, ConnectivityMeasurements>;

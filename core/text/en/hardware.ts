@@ -5,7 +5,7 @@ export const hardwareTexts = {
   tests: {
     button_volume_up: {
       name: 'Volume up button',
-      description: 'A press must raise the volume',
+      description: 'A press must raise the volume, and then stop',
       passed: 'A press raised the volume',
       passedManually: 'The volume was seen to rise',
       failedManually: 'A press did not raise the volume',
@@ -13,7 +13,7 @@ export const hardwareTexts = {
     },
     button_volume_down: {
       name: 'Volume down button',
-      description: 'A press must lower the volume',
+      description: 'A press must lower the volume, and then stop',
       passed: 'A press lowered the volume',
       passedManually: 'The volume was seen to fall',
       failedManually: 'A press did not lower the volume',
@@ -29,7 +29,8 @@ export const hardwareTexts = {
     },
     button_mute: {
       name: 'Ring switch or Action button',
-      description: 'You check that the device reacts to it',
+      description: 'It must switch silent mode on or off',
+      passed: 'Silent mode changed',
       passedManually: 'The device reacted to it',
       failedManually: 'The device did not react to it',
       affects: 'Silencing the device without unlocking it.',
@@ -51,20 +52,21 @@ export const hardwareTexts = {
     storage: {
       name: 'Storage',
       description: 'Writes a small file and reads it back',
-      passed: '{{freeGb}} GB free of {{advertisedGb, capacity}}',
-      limitation: 'The system keeps part of the advertised capacity for itself.',
+      passed: 'A test file was saved and read back',
+      limitation: 'The capacity is what the system reports, so fake storage can go unnoticed.',
     },
     battery_level: {
-      name: 'Battery',
+      name: 'Battery gauge',
       description: 'Reads the charge level',
-      passed: '{{batteryPercent}}% charged',
-      limitation: 'No app can read how much capacity the battery has lost. Check it in Settings.',
+      passed: 'The system reports {{batteryPercent}}%',
+      limitation:
+        'This is not the battery’s health: no app can read how much capacity it has lost.',
       affects: 'The device may show the wrong charge or switch off without warning.',
     },
     charging_state: {
       name: 'Charging status',
       description: 'The device must know whether it is charging',
-      passed: 'Knows if it is charging',
+      passed: 'Reported by the system',
       limitation: 'Charging itself is tested under Connectivity.',
       affects: 'The device may not charge reliably, or not show that it does.',
     },
@@ -97,6 +99,15 @@ export const hardwareTexts = {
     low_power_mode: {
       summary: 'Low Power Mode is on',
       advice: 'It can stop vibration. Turn it off in Settings, under Battery.',
+    },
+    no_key_event: {
+      summary: 'No press was detected',
+      advice: 'Take off the case, and press the button firmly.',
+    },
+    key_stuck: {
+      summary: 'The volume keeps changing by itself',
+      advice:
+        'Let go of the buttons and take off the case. If the volume still changes, a button is stuck.',
     },
   },
   measurements: {

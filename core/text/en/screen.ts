@@ -1,4 +1,8 @@
-import type { SCREEN_REASONS, ScreenMeasurements } from '../../model/areas/screen';
+import {
+  TOUCH_LIMITS,
+  type SCREEN_REASONS,
+  type ScreenMeasurements,
+} from '../../model/areas/screen';
 import type { AreaTexts } from '../areaTexts';
 
 export const screenTexts = {
@@ -9,13 +13,15 @@ export const screenTexts = {
       passed: 'All {{cellCount}} areas responded',
       failedManually: '{{missedCellCount}} of {{cellCount}} areas did not respond',
       timedOut: '{{missedCellCount}} of {{cellCount}} areas did not respond in time',
-      limitation: 'A dead spot smaller than one square of the grid can go unnoticed.',
+      limitation:
+        'A dead strip narrower than one square of the grid, or a rare ghost touch, can go unnoticed.',
       affects: 'Typing, tapping and swiping in the areas that did not respond.',
     },
     multitouch: {
       name: 'Multitouch',
       description: 'Counts fingers on the screen at once',
       passed: 'Tracked {{peakTouchCount}} fingers at once',
+      failedManually: 'Tracked {{peakTouchCount}} of {{requiredTouchCount}} fingers',
       timedOut: 'Tracked {{peakTouchCount}} of {{requiredTouchCount}} fingers',
       affects: 'Pinching to zoom, fast typing and games.',
     },
@@ -40,6 +46,19 @@ export const screenTexts = {
       advice:
         'Turn off gestures that use several fingers in Settings, such as three-finger screenshot or four-finger multitasking. Then try again.',
     },
+    touch_unfinished: {
+      summary: 'The time ran out before you had finished',
+      advice: 'Try again. Record a fault only if the screen ignored your fingers.',
+    },
+    ghost_touches: {
+      summary: 'The screen senses touches that nobody makes',
+      advice:
+        'Unplug any charger, and wipe the screen dry. Then try again, and lift your hands when asked.',
+    },
+    app_in_window: {
+      summary: 'Probewise doesn’t fill the screen',
+      advice: 'Leave split screen, or enlarge its window, so that the whole screen is tested.',
+    },
   },
   measurements: {
     cellCount: { label: 'Areas tested' },
@@ -48,5 +67,9 @@ export const screenTexts = {
     requiredTouchCount: null,
     columnCount: null,
     touchedCellMap: null,
+    ghostTouchCount: {
+      label: 'Touches with hands off',
+      limit: `None in ${TOUCH_LIMITS.handsOffSec} seconds`,
+    },
   },
 } as const satisfies AreaTexts<typeof SCREEN_REASONS, ScreenMeasurements>;

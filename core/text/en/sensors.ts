@@ -155,6 +155,15 @@ export const sensorsTexts = {
       advice:
         'Allow Face ID for Probewise in Settings. If Settings says that Face ID is not available, it is broken.',
     },
+    sensors_disabled: {
+      summary: 'No sensor gives any reading',
+      advice:
+        'On Android, switch off the “Sensors off” tile in Quick Settings. Otherwise, restart the device.',
+    },
+    cover_not_detected: {
+      summary: 'It did not react to being covered',
+      advice: 'Take off the case and any screen protector, and wipe the top of the screen.',
+    },
   },
   measurements: {
     gravityG: {

@@ -35,6 +35,9 @@ const MICROPHONE_GAINS: Record<MicrophoneKey, number> = {
 
 export const QUIET_ROOM_RMS = 0.004;
 
+/** 16 dB above a voice. */
+export const NOISY_ROOM_RMS = 0.315;
+
 /** The speakers and microphones of a simulated phone, and the room around them. */
 export class FakeAudioHardware {
   roomNoiseRms = QUIET_ROOM_RMS;
@@ -44,7 +47,7 @@ export class FakeAudioHardware {
   /** Every speaker plays both channels, so a working one stands in for a dead one. */
   isMonoAudio = false;
   /** Noise suppression that removes a steady tone but keeps speech. */
-  isToneSuppressed = false;
+  toneSuppressingMicrophones: (string | null)[] = [];
   /** A call or another app holds the audio hardware. */
   isBusy = false;
   /** What the system uses instead of a requested speaker or microphone. */
@@ -136,7 +139,9 @@ export class FakeAudioHardware {
     if (microphoneKey !== undefined && !this.phone.isWorking(microphoneKey)) return DEAD_MICROPHONE;
     if (channel === null) return { ...VOICE, noiseRms: this.roomNoiseRms };
     const gain = microphoneKey === undefined ? 1 : MICROPHONE_GAINS[microphoneKey];
-    const signalRms = this.isToneSuppressed ? 0 : gain * this.getOutputRms(output, channel);
+    const signalRms = this.toneSuppressingMicrophones.includes(input)
+      ? 0
+      : gain * this.getOutputRms(output, channel);
     return { noiseRms: this.roomNoiseRms, signalRms, signalHz: AUDIO_LIMITS.toneHz };
   }
 

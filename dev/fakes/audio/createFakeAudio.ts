@@ -6,40 +6,37 @@ import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
 import { createFakeVolume } from './createFakeVolume';
-import { FakeAudioHardware } from './FakeAudioHardware';
+import { FakeAudioHardware, NOISY_ROOM_RMS } from './FakeAudioHardware';
 
 export function createFakeAudio(phone: SimulatedPhone) {
   const volume = createFakeVolume(phone);
   const hardware = new FakeAudioHardware(phone, volume.state);
   const { audibility } = hardware;
-  const state = { hasHeadphonesAtHand: true, isPlugSensed: true };
+  const state = { isPlugSensed: true };
   const wereBothChannelsAudible = () => audibility.left === true && audibility.right === true;
 
   const loopbackScript = defineUserScript(loopbackStep, {
-    async performStep({ waitForProgress, waitFor, tapButton }) {
-      await waitForProgress(({ activity }) => activity.kind === 'question');
-      await waitFor(USER_DURATIONS_MS.reading);
-      await tapButton({ wereTonesAudible: Object.values(audibility).includes(true) });
-    },
-    async judgePrompt(testKey, { waitForProgress }) {
-      await waitForProgress(({ activity }) => activity.kind === 'idle');
-      if (testKey === 'loudspeaker') return wereBothChannelsAudible();
-      return audibility[testKey === 'earpiece' ? 'both' : 'playback'] === true;
+    answerPrompt({ status, reason }, { testKeys: [testKey] }) {
+      if (status === 'suspect') return reason === 'interrupted' ? 'skip' : 'fail';
+      if (hardware.roomNoiseRms >= NOISY_ROOM_RMS) return 'cannotTell';
+      const wasAudible =
+        testKey === 'loudspeaker'
+          ? wereBothChannelsAudible()
+          : audibility[testKey === 'earpiece' ? 'both' : 'playback'] === true;
+      return wasAudible ? 'pass' : 'fail';
     },
   });
 
   const headphonesScript = defineUserScript(headphonesStep, {
     async performStep({ waitFor, tapButton }) {
       if (!phone.components.has('headphones')) return tapButton('noPort');
-      if (!state.hasHeadphonesAtHand) return tapButton('noHeadphones');
+      if (phone.missingAccessories.has('headphones')) return tapButton('noHeadphones');
       await waitFor(USER_DURATIONS_MS.gesture);
       if (!state.isPlugSensed) return tapButton('pluggedIn');
       hardware.setAccessories(['wired']);
     },
-    async judgePrompt(_testKey, { waitForProgress }) {
-      await waitForProgress(({ kind }) => kind === 'played');
-      return wereBothChannelsAudible();
-    },
+    answerPrompt: ({ status }) =>
+      status === 'question' && wereBothChannelsAudible() ? 'pass' : 'fail',
   });
 
   const services: AudioServices = {

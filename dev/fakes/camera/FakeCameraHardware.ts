@@ -35,12 +35,16 @@ export class FakeCameraHardware {
   faults: Partial<Record<LensKey, LensFault>> = {};
   /** Another app holds the camera, or has taken it. */
   isBusy = false;
-  isListEmpty = false;
+  /** How long the system lists no lens, from the first request. */
+  emptyListMs = 0;
   isOverheated = false;
   canLockFocus = true;
   hasEmittedLight = false;
+  /** Whether a person who watches the picture has seen it go out of focus. */
+  hasFocusMoved = false;
 
   private capture: Capture | null = null;
+  private firstListTimeMs: number | undefined;
   private frameIndex = 0;
   private lensPosition = FOCUSED_POSITION;
   private stopTorch: Unsubscribe | null = null;
@@ -52,7 +56,7 @@ export class FakeCameraHardware {
   readonly probeService: CameraProbeService = {
     listLenses: () =>
       Promise.resolve(
-        LENS_KEYS.filter(key => this.phone.components.has(key) && !this.isListEmpty)
+        LENS_KEYS.filter(key => this.phone.components.has(key) && !this.isListEmpty())
           .map(key => describeLens(this.phone, key))
           .map(lens => (this.isOverheated ? { ...lens, isTorchAvailable: false } : lens))
       ),
@@ -73,6 +77,7 @@ export class FakeCameraHardware {
     // A stuck actuator still reports focus locks; only the picture reveals it.
     setLensPosition: lensPosition => {
       if (this.phone.isWorking('autofocus')) this.lensPosition = lensPosition;
+      this.hasFocusMoved ||= this.lensPosition !== FOCUSED_POSITION;
       return Promise.resolve();
     },
   };
@@ -92,9 +97,9 @@ export class FakeCameraHardware {
     setTorch: isOn => this.setTorch(isOn && this.capture?.holder === 'preview'),
   };
 
-  /** Whether a person who looks at the screen sees a moving scene. */
-  isPictureLive(): boolean {
-    return this.capture?.isStreaming === true && this.getFault(this.capture.lensKey) === null;
+  private isListEmpty(): boolean {
+    this.firstListTimeMs ??= Date.now();
+    return Date.now() - this.firstListTimeMs < this.emptyListMs;
   }
 
   private getFault(lensKey: LensKey): LensFault | null {

@@ -1,5 +1,5 @@
 import { flashStep } from '@/diagnostics/camera/flashStep';
-import { lensStep } from '@/diagnostics/camera/lensStep';
+import { rearLensesStep } from '@/diagnostics/camera/lensSteps';
 import type { CameraServices } from '@/services/camera/cameraServices';
 
 import { defineUserScript } from '../../user/userScript';
@@ -10,14 +10,15 @@ import { FakeCameraHardware } from './FakeCameraHardware';
 export function createFakeCamera(phone: SimulatedPhone) {
   const hardware = new FakeCameraHardware(phone);
 
-  const lensScript = defineUserScript(lensStep, {
-    judgePrompt: testKey =>
-      Promise.resolve(
-        hardware.isPictureLive() && (testKey !== 'autofocus' || phone.isWorking('autofocus'))
-      ),
+  const lensScript = defineUserScript(rearLensesStep, {
+    answerPrompt: ({ status }) =>
+      status === 'question' && hardware.hasFocusMoved ? 'pass' : 'fail',
   });
   const flashScript = defineUserScript(flashStep, {
-    judgePrompt: () => Promise.resolve(hardware.hasEmittedLight),
+    answerPrompt: ({ status }) => {
+      if (status === 'suspect') return 'skip';
+      return hardware.hasEmittedLight ? 'pass' : 'fail';
+    },
   });
 
   const services: CameraServices = {

@@ -114,10 +114,11 @@ export function createFakeDepth(phone: SimulatedPhone) {
   const userScripts = [
     defineUserScript(depthSensorStep, {
       performStep: startMotion,
-      judgePrompt: () => startMotion().then(() => getFault('rear') === null),
+      answerPrompt: () => (state.isUserMoving && !state.isObstructed ? 'fail' : 'skip'),
     }),
     defineUserScript(faceMappingStep, {
-      judgePrompt: () => Promise.resolve(getFault('front') === null),
+      answerPrompt: () =>
+        state.faceDistanceMm === READING_DISTANCE_MM && !state.isObstructed ? 'fail' : 'skip',
     }),
   ];
 

@@ -1,36 +1,57 @@
 import type { BatteryHealth, ChargeState } from '@probewise/core';
 
-import { chargingStep, getCharger, type Charger } from '@/diagnostics/connectivity/chargingStep';
+import { cableStep, padStep, type ChargingInput } from '@/diagnostics/connectivity/chargingSteps';
+import type { Charger } from '@/diagnostics/connectivity/PowerTracker';
 import type { BatteryService, PowerStatus } from '@/services/hardware/hardwareServices';
 
-import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
+import { defineUserScript, USER_DURATIONS_MS, type UserContext } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
 import { performActivity } from './performActivity';
 
+export const INITIAL_BATTERY_LEVEL = 0.78;
+
 const CHARGERS = {
-  cable: { component: 'charging_wired', caption: 'Plugging in the cable' },
-  wireless: { component: 'charging_wireless', caption: 'Placing the phone on a pad' },
+  cable: { accessory: 'cable', component: 'charging_wired', caption: 'Plugging in the cable' },
+  wireless: {
+    accessory: 'pad',
+    component: 'charging_wireless',
+    caption: 'Placing the phone on a pad',
+  },
 } as const;
 
 export function createFakeBattery(phone: SimulatedPhone) {
   const isAndroid = phone.spec.info.platform === 'android';
   const state = {
-    level: 0.78,
+    level: INITIAL_BATTERY_LEVEL,
+    doesLevelReadHang: false,
     isLowPowerMode: false,
     health: 'good' as BatteryHealth,
     connectedCharger: null as Charger | null,
     /** What the system reports while power arrives. */
     connectedChargeState: 'charging' as ChargeState,
-    /** What the user connects when asked for each kind; null when they have none. */
-    chosenChargers: { cable: 'cable', wireless: 'wireless' } as Record<Charger, Charger | null>,
+    /** What the user connects when asked for each kind. */
+    chosenChargers: { cable: 'cable', wireless: 'wireless' } as Record<Charger, Charger>,
+    isCableFaulty: false,
+    /** False for a port that senses the plug while the battery discharges. */
+    doesPortCharge: true,
+    /** A loose port makes and breaks its contact in this rhythm. */
+    portCycle: null as { onMs: number; offMs: number } | null,
   };
+
+  let connectionTimeMs = 0;
+
+  function hasCableContact(): boolean {
+    const { onMs, offMs } = state.portCycle ?? { onMs: 1, offMs: 0 };
+    return !state.isCableFaulty && (Date.now() - connectionTimeMs) % (onMs + offMs) < onMs;
+  }
 
   function readPowerStatus(): PowerStatus {
     const charger = state.connectedCharger;
-    const source =
-      charger !== null && phone.isWorking(CHARGERS[charger].component) ? charger : 'none';
-    const chargeState = source === 'none' ? 'unplugged' : state.connectedChargeState;
+    const hasContact = charger === 'wireless' || (charger === 'cable' && hasCableContact());
+    const source = hasContact && phone.isWorking(CHARGERS[charger].component) ? charger : 'none';
+    const isDischarging = source === 'none' || (source === 'cable' && !state.doesPortCharge);
+    const chargeState = isDischarging ? 'unplugged' : state.connectedChargeState;
     return {
       chargeState: phone.isWorking('battery') ? chargeState : 'unknown',
       source: isAndroid ? source : null,
@@ -38,7 +59,10 @@ export function createFakeBattery(phone: SimulatedPhone) {
   }
 
   const service: BatteryService = {
-    getLevel: () => Promise.resolve(phone.isWorking('battery') ? state.level : null),
+    getLevel: () =>
+      state.doesLevelReadHang
+        ? new Promise(() => undefined)
+        : Promise.resolve(phone.isWorking('battery') ? state.level : null),
     getPowerStatus: () => Promise.resolve(readPowerStatus()),
     getCondition: () =>
       Promise.resolve(
@@ -47,26 +71,36 @@ export function createFakeBattery(phone: SimulatedPhone) {
     isLowPowerMode: () => Promise.resolve(state.isLowPowerMode),
   };
 
-  const userScript = defineUserScript(chargingStep, {
-    async performStep({ testKeys, tapButton, waitFor }) {
-      const requestedCharger = getCharger(testKeys);
-      const charger = state.chosenChargers[requestedCharger];
-      if (!phone.components.has(CHARGERS[requestedCharger].component)) return tapButton('noCoil');
-      if (charger === null) return tapButton('noCharger');
+  async function connectCharger(
+    requestedCharger: Charger,
+    { tapButton, waitFor }: UserContext<unknown, ChargingInput>
+  ): Promise<void> {
+    const { accessory, component } = CHARGERS[requestedCharger];
+    if (!phone.components.has(component)) return tapButton('noCoil');
+    if (phone.missingAccessories.has(accessory)) return tapButton('noCharger');
 
-      if (state.connectedCharger !== null) {
-        await performActivity(
-          phone,
-          'Disconnecting the charger',
-          waitFor(USER_DURATIONS_MS.gesture)
-        );
-        state.connectedCharger = null;
-      }
-      await performActivity(phone, CHARGERS[charger].caption, waitFor(USER_DURATIONS_MS.charger));
-      state.connectedCharger = charger;
-      await tapButton('connected');
-    },
-  });
+    if (state.connectedCharger !== null) {
+      await performActivity(phone, 'Disconnecting the charger', waitFor(USER_DURATIONS_MS.gesture));
+      state.connectedCharger = null;
+    }
+    const charger = state.chosenChargers[requestedCharger];
+    await performActivity(phone, CHARGERS[charger].caption, waitFor(USER_DURATIONS_MS.charger));
+    state.connectedCharger = charger;
+    connectionTimeMs = Date.now();
+    await tapButton('connected');
+  }
 
-  return { service, userScript, state };
+  const userScripts = [
+    defineUserScript(cableStep, {
+      performStep: context => connectCharger('cable', context),
+      async answerPrompt(_prompt, { waitFor }) {
+        await performActivity(phone, 'Trying another cable', waitFor(USER_DURATIONS_MS.charger));
+        state.isCableFaulty = false;
+        return 'fail' as const;
+      },
+    }),
+    defineUserScript(padStep, { performStep: context => connectCharger('wireless', context) }),
+  ];
+
+  return { service, userScripts, state };
 }

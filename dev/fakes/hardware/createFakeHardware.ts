@@ -16,7 +16,7 @@ export function createFakeHardware(phone: SimulatedPhone) {
   const buttons = createFakeButtons(phone);
   const vibrator = createFakeVibrator(phone);
 
-  const services: HardwareServices = {
+  const services: Omit<HardwareServices, 'screen'> = {
     disk: {
       getSpace: () => ({ totalBytes, freeBytes: state.freeBytes }),
       writeAndReadBack: content =>
@@ -26,12 +26,12 @@ export function createFakeHardware(phone: SimulatedPhone) {
     },
     battery: battery.service,
     vibrator: vibrator.service,
-    subscribeToScreenLock: buttons.subscribeToScreenLock,
+    ...buttons.services,
     openSystemSettings: page => {
       state.openedSettingsPage = page;
       return Promise.resolve();
     },
   };
-  const userScripts = [battery.userScript, buttons.userScript, vibrator.userScript];
+  const userScripts = [...battery.userScripts, buttons.userScript, vibrator.userScript];
   return { services, userScripts, state, battery: battery.state, buttons: buttons.state };
 }

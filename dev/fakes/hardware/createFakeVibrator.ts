@@ -19,7 +19,7 @@ export function createFakeVibrator(phone: SimulatedPhone) {
     stopPulse: () => stopActivity?.(),
   };
   const userScript = defineUserScript(vibrationStep, {
-    judgePrompt: () => Promise.resolve(hasMotorMoved),
+    answerPrompt: () => (hasMotorMoved ? 'pass' : 'fail'),
   });
   return { service, userScript };
 }

@@ -31,11 +31,19 @@ export function createFakeBiometrics(phone: SimulatedPhone) {
 
   const userScript = defineUserScript(biometricsStep, {
     async performStep({ tapButton, waitFor, waitForProgress }) {
-      await waitFor(USER_DURATIONS_MS.gesture);
-      closePrompt?.(phone.isWorking('biometrics') ? state.scanOutcome : 'rejected');
+      if (hasFaceId && phone.isFaceIdDialogDue) await waitFor(USER_DURATIONS_MS.systemDialog);
+      phone.isFaceIdDialogDue = false;
+      do await waitFor(USER_DURATIONS_MS.gesture);
+      while (closePrompt === undefined);
+      closePrompt(phone.isWorking('biometrics') ? state.scanOutcome : 'rejected');
       await waitForProgress(({ stage }) => stage === 'reminder');
       await waitFor(USER_DURATIONS_MS.reading);
       await tapButton('dismissReminder');
+    },
+    answerPrompt: () => {
+      const isMatchExpected =
+        state.isEnrolled && !state.isFaceIdDenied && state.scanOutcome === 'matched';
+      return isMatchExpected ? 'fail' : 'skip';
     },
   });
 

@@ -24,7 +24,8 @@ export function createFakeSensor<Reading>(
       const stopActivity = phone.startActivity('Reading sensors');
       const timer = setInterval(() => {
         const reading = readSensor();
-        if (!phone.components.has(component) || (isOnChange && reading === previousReading)) return;
+        const isSilent = phone.areSensorsDisabled || !phone.components.has(component);
+        if (isSilent || (isOnChange && reading === previousReading)) return;
         previousReading = reading;
         listener(reading);
       }, getIntervalMs());

@@ -1,7 +1,10 @@
+import { SENSOR_LIMITS, type ComponentKey } from '@probewise/core';
+
 import { coverStep } from '@/diagnostics/sensors/coverStep';
 import type { SensorsServices } from '@/services/sensors/sensorsServices';
 
 import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
+import { createRadioScript } from '../connectivity/createRadioScript';
 import { performActivity } from '../hardware/performActivity';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
@@ -56,7 +59,7 @@ export function createFakeSensors(phone: SimulatedPhone) {
     },
     ultraWideband: {
       isAvailable: () => Promise.resolve(phone.components.has('ultra_wideband')),
-      loadSession: () => {
+      openSession: () => {
         if (!state.isUltraWidebandOn) return Promise.resolve('unavailable');
         return Promise.resolve(phone.isWorking('ultra_wideband') ? 'opened' : 'failed');
       },
@@ -71,14 +74,24 @@ export function createFakeSensors(phone: SimulatedPhone) {
       waitFor(USER_DURATIONS_MS.gesture)
     ).finally(() => (state.isCovered = false));
   }
+  /** The system blanks the screen for the proximity sensor, and dims it for the light sensor. */
+  const hasScreenReacted = (sensor: ComponentKey) => phone.isWorking(sensor);
   const coverScript = defineUserScript(coverStep, {
     performStep: ({ waitFor }) => coverSensors(waitFor),
-    async judgePrompt(testKey, { waitFor }) {
+    async answerPrompt({ status }, { testKeys, waitFor }) {
+      if (status === 'suspect') return state.roomLux < SENSOR_LIMITS.minRoomLux ? 'skip' : 'fail';
       await coverSensors(waitFor);
-      return phone.isWorking(testKey === 'proximity' ? 'proximity' : 'ambient_light');
+      return hasScreenReacted(testKeys.includes('proximity') ? 'proximity' : 'ambient_light')
+        ? 'pass'
+        : 'fail';
     },
   });
 
-  const userScripts = [biometrics.userScript, motion.userScript, coverScript];
+  const userScripts = [
+    biometrics.userScript,
+    motion.userScript,
+    coverScript,
+    createRadioScript('ultra_wideband', () => state.isUltraWidebandOn),
+  ];
   return { services, userScripts, state, motion: motion.state, biometrics: biometrics.state };
 }

@@ -8,6 +8,7 @@ import {
 import type { KeyValueStorage } from '@/services/system/systemServices';
 
 import packageJson from '../../../package.json';
+import { USER_DURATIONS_MS } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
 function createFakePermission(phone: SimulatedPhone, kind: PermissionKind): Permission {
@@ -16,6 +17,7 @@ function createFakePermission(phone: SimulatedPhone, kind: PermissionKind): Perm
     getStatus,
     requestAccess: async () => {
       if (phone.permissions[kind] === 'undetermined') {
+        await new Promise(resolve => setTimeout(resolve, USER_DURATIONS_MS.systemDialog));
         phone.permissions[kind] = phone.refusedPermissions.has(kind) ? 'denied' : 'granted';
       }
       return (await getStatus()) === 'granted';

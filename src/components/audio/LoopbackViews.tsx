@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type {
-  LoopbackActivity,
-  LoopbackInput,
-  LoopbackProgress,
-} from '@/diagnostics/audio/loopbackProgress';
+import type { LoopbackActivity, LoopbackProgress } from '@/diagnostics/audio/loopbackProgress';
 import { maxFontScales, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Stage } from '../common/Stage';
-import { PromptPanel } from '../runner/PromptPanel';
+import { Checklist } from '../runner/Checklist';
 import type { StepViewProps } from '../runner/stepPresentation';
-import { TestStatusList } from '../runner/TestStatusList';
 
 import { SoundPathDrawing } from './SoundPathDrawing';
 import { SpectrumChart } from './SpectrumChart';
 
-type LoopbackProps = StepViewProps<LoopbackProgress, LoopbackInput>;
+type LoopbackProps = StepViewProps<LoopbackProgress>;
 
 function useActivityCaption(activity: LoopbackActivity): string {
   const { t } = useTranslation();
@@ -47,7 +42,10 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
   const activity = progress?.activity ?? { kind: 'idle' };
   const caption = useActivityCaption(activity);
   // The latest recording of a blocked test came from another part.
-  const analysis = state.phase.kind === 'blocked' ? undefined : progress?.analysis;
+  const analysis =
+    state.phase.kind === 'prompt' && state.phase.prompt.status !== 'question'
+      ? undefined
+      : progress?.analysis;
   return (
     <>
       <Stage label={`${t('audio.loopback.spectrum')}. ${caption}`} minHeight={164}>
@@ -70,24 +68,8 @@ export function LoopbackView({ state, progress }: LoopbackProps) {
           </View>
         )}
       </Stage>
-      {state.phase.kind !== 'prompt' && activity.kind !== 'question' && (
-        <TestStatusList state={state} verdicts={progress?.verdicts} />
-      )}
+      <Checklist state={state} scope="stage" />
     </>
-  );
-}
-
-export function LoopbackActions({ progress, sendTap }: LoopbackProps) {
-  const { t } = useTranslation();
-  if (progress?.activity.kind !== 'question') return null;
-  return (
-    <PromptPanel
-      question={t('audio.loopback.question')}
-      hint={t('audio.loopback.questionHint')}
-      passLabel={t('audio.loopback.audible')}
-      failLabel={t('audio.loopback.inaudible')}
-      onAnswer={answer => sendTap({ wereTonesAudible: answer === 'pass' })}
-    />
   );
 }
 

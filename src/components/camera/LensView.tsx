@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/RuntimeContext';
-import type { LensProgress } from '@/diagnostics/camera/lensStep';
+import type { LensProgress } from '@/diagnostics/camera/lensSteps';
 
 import { Icon } from '../common/Icon';
 import { Stage } from '../common/Stage';
+import { Checklist } from '../runner/Checklist';
 import type { StepViewProps } from '../runner/stepPresentation';
-import { TestStatusList } from '../runner/TestStatusList';
 
 import { SampledFrames } from './SampledFrames';
 import { StageLabel } from './StageLabel';
@@ -17,9 +17,9 @@ export function LensView({ state, progress: lastProgress }: StepViewProps<LensPr
   const { t: tResult } = useTranslation('result');
   const { cameraPreview } = useServices();
   // The last picture can be from another lens than the one that failed or is blocked.
-  const isStopped = state.phase.kind === 'failed' || state.phase.kind === 'blocked';
-  const progress = isStopped ? null : lastProgress;
-  const isFocusing = progress?.isFocusing === true;
+  const isFocusing = state.activeTestKeys.includes('autofocus');
+  const isCurrent = isFocusing || state.activeTestKeys[0] === lastProgress?.lens.testKey;
+  const progress = isCurrent ? lastProgress : null;
   return (
     <>
       <Stage label={t('camera.lenses.viewfinder')}>
@@ -47,9 +47,7 @@ export function LensView({ state, progress: lastProgress }: StepViewProps<LensPr
           </>
         )}
       </Stage>
-      {state.phase.kind !== 'prompt' && (
-        <TestStatusList state={state} verdicts={lastProgress?.verdicts} />
-      )}
+      <Checklist state={state} scope="step" />
     </>
   );
 }

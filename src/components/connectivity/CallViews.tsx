@@ -5,12 +5,11 @@ import type { CallInput, CallProgress } from '@/diagnostics/connectivity/callSte
 import { colors } from '@/theme';
 
 import { Button } from '../common/Button';
-import { WrappingRow } from '../common/WrappingRow';
 import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { PulseRing } from '../drawing/PulseRing';
-import { PromptPanel } from '../runner/PromptPanel';
+import { AnswerButtons } from '../runner/AnswerButtons';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { PhoneNumberField } from './PhoneNumberField';
@@ -53,13 +52,6 @@ export function CallView({ state, progress }: CallProps) {
 export function CallActions({ progress, sendInput, sendTap }: CallProps) {
   const { t } = useTranslation();
   if (progress === null) return null;
-  const noSimButton = (
-    <Button
-      variant="link"
-      label={t('connectivity.call.noSim')}
-      onPress={() => sendTap({ type: 'answer', answer: 'noSim' })}
-    />
-  );
   if (progress.stage === 'dial') {
     return (
       <>
@@ -73,30 +65,23 @@ export function CallActions({ progress, sendInput, sendTap }: CallProps) {
           label={t('connectivity.call.dial')}
           onPress={() => sendTap({ type: 'dial' })}
         />
-        {noSimButton}
+        <Button
+          variant="link"
+          label={t('connectivity.call.noSim')}
+          onPress={() => sendTap({ type: 'answer', answer: 'cannotTell' })}
+        />
       </>
     );
   }
   return (
-    <>
-      <PromptPanel
-        question={t('connectivity.call.question')}
-        hint={t('connectivity.call.hint')}
-        passLabel={t('connectivity.call.pass')}
-        failLabel={t('connectivity.call.fail')}
-        onAnswer={answer =>
-          sendTap({ type: 'answer', answer: answer === 'pass' ? 'connected' : 'notConnected' })
-        }
-      />
-      <WrappingRow>
-        {noSimButton}
-        <Button
-          variant="link"
-          icon="refresh"
-          label={t('connectivity.call.redial')}
-          onPress={() => sendTap({ type: 'redial' })}
-        />
-      </WrappingRow>
-    </>
+    <AnswerButtons
+      passLabel={t('connectivity.call.pass')}
+      failLabel={t('connectivity.call.fail')}
+      cannotTellLabel={t('connectivity.call.noSim')}
+      replayLabel={t('connectivity.call.redial')}
+      onAnswer={answer =>
+        sendTap(answer === 'replay' ? { type: 'redial' } : { type: 'answer', answer })
+      }
+    />
   );
 }

@@ -3,22 +3,18 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { useServices } from '@/contexts/RuntimeContext';
-import {
-  getCharger,
-  type Charger,
-  type ChargingInput,
-  type ChargingProgress,
-  type ChargingStage,
-} from '@/diagnostics/connectivity/chargingStep';
+import type { ChargingInput, ChargingProgress } from '@/diagnostics/connectivity/chargingSteps';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import { colors, fonts } from '@/theme';
 
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { ProgressRing } from '../common/ProgressRing';
 import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
-import { LiveHint } from '../drawing/LiveHint';
 import { CountdownRing } from '../runner/CountdownRing';
+import { Hint } from '../runner/Hint';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 type ChargingProps = StepViewProps<ChargingProgress, ChargingInput>;
@@ -28,12 +24,7 @@ const CHARGE_HEIGHT = 54;
 /** How far below the port the plug waits, as a percentage of the stage. */
 const PLUG_TRAVEL_PERCENT = 7;
 
-function getHintKey(charger: Charger, stage: ChargingStage, hasCablePassed: boolean) {
-  if (stage === 'disconnect' && hasCablePassed) return 'connectivity.charging.cablePassed';
-  return stage === 'connect' || stage === 'confirm'
-    ? (`connectivity.charging.${charger}.${stage}` as const)
-    : (`connectivity.charging.${stage}` as const);
-}
+const CONNECTION_COLORS = { none: colors.warning, other: colors.border, requested: colors.accent };
 
 interface BatteryGaugeProps {
   level: number | null;
@@ -85,23 +76,26 @@ function BatteryGauge({ level, isPowered }: BatteryGaugeProps) {
 
 export function ChargingView({ state, progress }: ChargingProps) {
   const { t } = useTranslation();
-  const charger = getCharger(state.activeTestKeys);
-  const stage = progress?.charger === charger ? progress.stage : 'connect';
-  const isPowered = stage === 'confirm' || stage === 'done';
-  const waitingColor = stage === 'disconnect' ? colors.border : colors.warning;
-  const chargerColor = isPowered ? colors.accent : waitingColor;
-  const insertion = useAnimatedFraction(stage === 'connect' ? 0 : 1);
+  const charger = state.step.id === 'cable' ? 'cable' : 'wireless';
+  const { connection = 'none', isConfirmed = false, heldFraction = 0 } = progress ?? {};
+  const isPowered = connection === 'requested';
+  const chargerColor = CONNECTION_COLORS[connection];
+  const insertion = useAnimatedFraction(Number(connection !== 'none' || isConfirmed));
   const plugStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: `${PLUG_TRAVEL_PERCENT * (1 - insertion.get())}%` }],
   }));
-  const isCountingDown = stage === 'detect' && state.phase.kind === 'measuring';
+  const isMeasuring = state.phase.kind === 'measuring';
+  const badge = isPowered ? (
+    <ProgressRing size={44} fraction={heldFraction}>
+      <Icon name="flash" size={18} color="accent" />
+    </ProgressRing>
+  ) : (
+    isConfirmed && <CountdownRing state={state} />
+  );
 
   return (
     <>
-      <DrawingStage
-        label={t('connectivity.charging.drawing')}
-        badge={isCountingDown && <CountdownRing state={state} />}
-      >
+      <DrawingStage label={t('connectivity.charging.drawing')} badge={isMeasuring && badge}>
         {charger === 'cable' ? (
           <DrawingLayer key="plug" style={plugStyle}>
             <Rect
@@ -133,26 +127,27 @@ export function ChargingView({ state, progress }: ChargingProps) {
           </G>
         </DrawingLayer>
       </DrawingStage>
-      <LiveHint
-        state={state}
-        icon={stage === 'disconnect' ? 'flash-off-outline' : 'flash-outline'}
-        text={t(getHintKey(charger, stage, state.results.charging_wired?.outcome === 'pass'))}
-        passedText={t('connectivity.charging.done')}
-      />
+      {isMeasuring && (
+        <Hint
+          icon={isPowered ? 'flash' : 'flash-off-outline'}
+          color={isPowered ? 'accent' : 'warning'}
+          text={t(`connectivity.charging.connections.${connection}`)}
+        />
+      )}
     </>
   );
 }
 
-export function ChargingActions({ progress, sendTap }: ChargingProps) {
+export function ChargingActions({ state, progress, sendTap }: ChargingProps) {
   const { t } = useTranslation();
   const { platform } = useServices().device.info;
   if (progress === null) return null;
-  const { charger, stage } = progress;
+  const charger = state.step.id === 'cable' ? 'cable' : 'wireless';
   return (
     <>
       <Button
         label={t(`connectivity.charging.${charger}.connected`)}
-        isDisabled={stage !== 'connect' && stage !== 'confirm'}
+        isDisabled={progress.isConfirmed || progress.connection === 'other'}
         onPress={() => sendTap('connected')}
       />
       <Button

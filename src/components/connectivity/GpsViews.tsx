@@ -16,7 +16,6 @@ import { StatCard } from '../common/StatCard';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { GaugeRow } from '../drawing/GaugeRow';
-import { LiveHint } from '../drawing/LiveHint';
 import { PulseRing } from '../drawing/PulseRing';
 import { CountdownRing } from '../runner/CountdownRing';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -70,7 +69,6 @@ export function GpsView({ state, progress }: GpsProps) {
   const errorM = progress?.fix?.horizontalAccuracyM ?? null;
   const satellites = progress?.satellites ?? { visibleCount: 0, usedCount: 0 };
   const isSearching = state.phase.kind === 'measuring';
-  const color = state.phase.kind === 'passed' ? colors.accent : colors.warning;
   const scale = useAnimatedFraction(
     Math.log1p(errorM ?? FULL_SCALE_ERROR_M) / Math.log1p(FULL_SCALE_ERROR_M)
   );
@@ -93,21 +91,20 @@ export function GpsView({ state, progress }: GpsProps) {
           ))}
           <Path d="M-104 0h208M0-104v208" stroke={colors.divider} strokeWidth={1} />
           <SatelliteRing {...satellites} />
-          {errorM !== null && <Circle r={4} fill={color} />}
+          {errorM !== null && <Circle r={4} fill={colors.warning} />}
         </DrawingLayer>
         {errorM !== null && (
           <DrawingLayer style={accuracyStyle}>
-            <Circle r={OUTER_RADIUS} fill={color} fillOpacity={0.14} stroke={color} />
+            <Circle
+              r={OUTER_RADIUS}
+              fill={colors.warning}
+              fillOpacity={0.14}
+              stroke={colors.warning}
+            />
           </DrawingLayer>
         )}
         {isSearching && <PulseRing radius={OUTER_RADIUS} color="borderStrong" />}
       </DrawingStage>
-      <LiveHint
-        state={state}
-        icon="navigate-outline"
-        text={t('connectivity.gps.searching')}
-        passedText={t('connectivity.gps.done')}
-      />
       <GaugeRow state={state}>
         <AccuracyCard
           icon="locate-outline"

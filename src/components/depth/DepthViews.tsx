@@ -1,9 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DepthProgress } from '@/diagnostics/depth/depthSteps';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 
-import { Hint } from '../runner/Hint';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { CheckList } from './CheckList';
@@ -13,7 +10,6 @@ import { DepthStage } from './DepthStage';
 type DepthViewProps = StepViewProps<DepthProgress | null>;
 
 function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCameraSide }) {
-  const { t } = useTranslation();
   const { kind } = state.phase;
   const assessment = progress?.assessment ?? null;
   const isMeasuring = kind === 'starting' || kind === 'measuring';
@@ -22,13 +18,12 @@ function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCame
       <DepthStage
         side={side}
         progress={progress}
-        isStopped={kind === 'blocked' || kind === 'error'}
+        isStopped={state.phase.kind === 'prompt' && !('isLive' in state.phase.prompt)}
       />
       {isMeasuring && (
         <DepthHint side={side} reason={assessment === null ? 'no_frames' : assessment.reason} />
       )}
-      {kind === 'passed' && <Hint icon="checkmark-done" color="accent" text={t('depth.passed')} />}
-      {(isMeasuring || kind === 'passed') && <CheckList side={side} assessment={assessment} />}
+      <CheckList side={side} assessment={assessment} />
     </>
   );
 }

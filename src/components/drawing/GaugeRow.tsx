@@ -11,6 +11,6 @@ interface GaugeRowProps {
 
 /** The figures below a drawing. They give up their space while the user is asked a question. */
 export function GaugeRow({ state: { phase }, children }: GaugeRowProps) {
-  if (phase.kind === 'prompt' || phase.kind === 'blocked') return null;
+  if (phase.kind === 'prompt') return null;
   return <WrappingRow>{children}</WrappingRow>;
 }

@@ -5,9 +5,10 @@ import { G, Line, Path } from 'react-native-svg';
 import { useServices } from '@/contexts/RuntimeContext';
 import {
   BUTTON_TEST_KEYS,
-  getActiveButton,
+  findFirstButton,
   type ButtonTestKey,
 } from '@/diagnostics/hardware/buttonsStep';
+import type { VolumeKeyProgress } from '@/diagnostics/hardware/watchVolumeKeys';
 import type { DeviceInfo } from '@/services/device/deviceService';
 import { colors, spacing } from '@/theme';
 
@@ -20,6 +21,7 @@ import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { PulseRing } from '../drawing/PulseRing';
 import { OUTCOME_ICONS } from '../results/icons';
+import { ACTIVE_ICON } from '../runner/Checklist';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const BUTTON_SYMBOLS: Record<ButtonTestKey, string> = {
@@ -29,8 +31,6 @@ const BUTTON_SYMBOLS: Record<ButtonTestKey, string> = {
   button_mute: 'M-15 9h30l-4-6v-8a11 11 0 0 0-22 0v8zM-4 15h8',
   button_camera: 'M-18-8h9l3-5h12l3 5h9v22h-36zM-6 2a6 6 0 1 0 12 0a6 6 0 1 0-12 0',
 };
-
-const ACTIVE_ICON = { name: 'radio-button-on', color: 'warning' } as const;
 
 /** `rotation` turns a button on the right edge to face outwards from its own edge. */
 function getButtonLayout(device: DeviceInfo) {
@@ -59,11 +59,19 @@ function getButtonLayout(device: DeviceInfo) {
   };
 }
 
-export function ButtonsView({ state }: StepViewProps<never>) {
+export function ButtonsView({ state, progress }: StepViewProps<VolumeKeyProgress>) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
   const layout = getButtonLayout(useServices().device.info);
-  const activeButton = getActiveButton(state.activeTestKeys);
+  // The highlight moves on at a press, while the key still has to prove that its events stop.
+  const awaitedKeys =
+    state.phase.kind === 'measuring'
+      ? state.stepTestKeys.filter(
+          key => !(key in state.results) && progress?.pressedKeys.includes(key) !== true
+        )
+      : [];
+  const activeButton =
+    findFirstButton(awaitedKeys) ?? findFirstButton(state.activeTestKeys) ?? 'button_power';
   const buttons = BUTTON_TEST_KEYS.filter(key => state.stepTestKeys.includes(key)).map(key => {
     const outcome = state.results[key]?.outcome ?? 'pending';
     const isAwaited = key === activeButton && outcome === 'pending';

@@ -1,34 +1,32 @@
-import { buttonsStep, getActiveButton } from '@/diagnostics/hardware/buttonsStep';
+import { buttonsStep, type ButtonTestKey } from '@/diagnostics/hardware/buttonsStep';
 import { vibrationStep } from '@/diagnostics/hardware/vibrationStep';
 
-import { presentStep, type AreaPresentation } from '../runner/stepPresentation';
+import { presentStep } from '../runner/stepPresentation';
 
 import { ButtonsView } from './ButtonsView';
 import { VibrationView } from './VibrationView';
 
-export const hardwarePresentation: AreaPresentation = {
-  steps: [
-    presentStep(buttonsStep, {
-      View: ButtonsView,
-      getInstruction: (t, testKeys) =>
-        t(`hardware.buttons.${getActiveButton(testKeys)}.instruction`),
-      getPrompt: (t, testKey) => ({
-        question: t(`hardware.buttons.${getActiveButton([testKey])}.question`),
-        hint: t(`hardware.buttons.${getActiveButton([testKey])}.hint`),
+export const hardwarePresentations = {
+  buttons: presentStep(buttonsStep, {
+    View: ButtonsView,
+    getQuestion: (t, testKey) => {
+      const button = testKey as ButtonTestKey;
+      return {
+        question: t(`hardware.buttons.${button}.question`),
+        hint: t(`hardware.buttons.${button}.hint`),
         passLabel: t('hardware.buttons.pass'),
         failLabel: t('hardware.buttons.fail'),
-      }),
+      };
+    },
+  }),
+  vibration: presentStep(vibrationStep, {
+    View: VibrationView,
+    getQuestion: (t, _testKey, _reason, { platform }) => ({
+      question: t('hardware.vibration.question'),
+      hint: t(`hardware.vibration.hints.${platform}`),
+      passLabel: t('hardware.vibration.pass'),
+      failLabel: t('hardware.vibration.fail'),
+      replayLabel: t('hardware.vibration.replay'),
     }),
-    presentStep(vibrationStep, {
-      View: VibrationView,
-      getInstruction: t => t('hardware.vibration.instruction'),
-      getPrompt: (t, _testKey, _reason, { platform }) => ({
-        question: t('hardware.vibration.question'),
-        hint: t(`hardware.vibration.hints.${platform}`),
-        passLabel: t('hardware.vibration.pass'),
-        failLabel: t('hardware.vibration.fail'),
-        replayLabel: t('hardware.vibration.replay'),
-      }),
-    }),
-  ],
+  }),
 };

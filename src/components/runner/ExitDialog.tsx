@@ -7,12 +7,14 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 
 interface ExitDialogProps {
   isRetest: boolean;
+  /** Whether the session has any result or, in a retest, whether one has been replaced. */
+  hasSavedResult: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Stops the timeout clock while it is open, so that hesitating never fails a test. */
-export function ExitDialog({ isRetest, onConfirm, onCancel }: ExitDialogProps) {
+/** Stops the timeout clock while it is shown, so that hesitating never fails a test. */
+export function ExitDialog({ isRetest, hasSavedResult, onConfirm, onCancel }: ExitDialogProps) {
   const { t } = useTranslation();
   const { runnerChannel } = useRuntime();
   useEffect(() => {
@@ -20,11 +22,11 @@ export function ExitDialog({ isRetest, onConfirm, onCancel }: ExitDialogProps) {
     return () => runnerChannel.setPaused(false);
   }, [runnerChannel]);
 
-  const textsKey = isRetest ? 'retestExitDialog' : 'exitDialog';
+  const textsKey = `runner.exitDialog.${isRetest ? 'retest' : 'checkup'}` as const;
   return (
     <ConfirmDialog
-      title={t(`runner.${textsKey}.title`)}
-      message={t(`runner.${textsKey}.message`)}
+      title={t(`${textsKey}.title`)}
+      message={t(`${textsKey}.${hasSavedResult ? 'saved' : 'unchanged'}`)}
       confirmLabel={t('runner.exitDialog.confirm')}
       cancelLabel={t('runner.exitDialog.cancel')}
       onConfirm={onConfirm}

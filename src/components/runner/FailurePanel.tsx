@@ -1,6 +1,7 @@
 import { describeReason, listTestNames, summarizeResult } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '@/contexts/RuntimeContext';
 import type { RunnerCommand, RunnerState } from '@/diagnostics/runner/runnerState';
 
 import { ActionPanel } from '../common/ActionPanel';
@@ -15,6 +16,7 @@ interface FailurePanelProps {
 export function FailurePanel({ state: { activeTestKeys, results }, onCommand }: FailurePanelProps) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
+  const { device } = useServices();
   const sentences = activeTestKeys
     .flatMap(testKey => results[testKey] ?? [])
     .flatMap(result => [
@@ -25,7 +27,7 @@ export function FailurePanel({ state: { activeTestKeys, results }, onCommand }: 
     <ActionPanel
       icon="close-circle"
       color="danger"
-      title={t('runner.failed', { tests: listTestNames(tResult, activeTestKeys) })}
+      title={t('runner.failed', { tests: listTestNames(tResult, activeTestKeys, device.info) })}
       message={[...new Set(sentences)].filter(sentence => sentence !== null).join(' ')}
     >
       <WrappingRow>

@@ -12,7 +12,7 @@ interface HintProps {
   text: string;
 }
 
-/** What to do right now, below a live view. */
+/** The state of a measurement, below its live view. What the user must do is in the headline. */
 export function Hint({ icon, color = 'warning', text }: HintProps) {
   useHintAnnouncement(text);
   return (

@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { MessageView } from '../common/MessageView';
 
-const PERMISSION_ICONS: Record<PermissionKind, IconName> = {
+export const PERMISSION_ICONS: Record<PermissionKind, IconName> = {
   camera: 'camera-outline',
   microphone: 'mic-outline',
   location: 'navigate-outline',
@@ -25,7 +25,7 @@ export function PermissionView({ permission, isDenied }: PermissionViewProps) {
   const { t } = useTranslation();
   const title = isDenied
     ? t('runner.permission.needed')
-    : t(`runner.permission.${permission}.title`);
+    : t('runner.permission.due', { name: t(`runner.permission.${permission}.name`) });
   const message = t(`runner.permission.${permission}.reason`);
   useAnnouncement(`${title}. ${message}`);
   return (

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { RunnerState } from '@/diagnostics/runner/runnerState';
+import type { PromptPhase, RunnerState } from '@/diagnostics/runner/runnerState';
 
 import { Button } from '../common/Button';
 
-import { BlockedPanel } from './BlockedPanel';
 import { FailurePanel } from './FailurePanel';
-import { PromptPanel } from './PromptPanel';
+import { ObstaclePanel } from './ObstaclePanel';
+import { QuestionPanel } from './QuestionPanel';
 import { SettingsButton } from './SettingsButton';
 import type { StepPresentation } from './stepPresentation';
 import { StepSlot } from './StepSlot';
@@ -17,62 +17,55 @@ interface PhaseFooterProps {
   presentation: StepPresentation;
 }
 
-/** The controls of the current phase. */
-export function PhaseFooter({ state, presentation: { Actions, getPrompt } }: PhaseFooterProps) {
+function PromptControls({ state, presentation, phase }: PhaseFooterProps & { phase: PromptPhase }) {
   const { t } = useTranslation();
   const { services, runnerChannel } = useRuntime();
   const { sendCommand } = runnerChannel;
-  const { phase } = state;
-  const testCount = state.activeTestKeys.length;
+  const { prompt, answers, faultTestKeys } = phase;
 
-  switch (phase.kind) {
-    case 'starting':
-    case 'passed':
-      return null;
-    case 'measuring':
-      return Actions === undefined ? null : <StepSlot Component={Actions} state={state} />;
+  switch (prompt.status) {
     case 'permission':
-      return phase.isDenied ? (
+      return prompt.isDenied ? (
         <>
           <SettingsButton variant="primary" openSettings={services.openSettings} />
           <Button
             variant="link"
-            label={t('runner.skipTest', { count: testCount })}
+            label={t('runner.skipForNow')}
             onPress={() => sendCommand('skip')}
           />
         </>
       ) : (
         <Button label={t('common.continue')} onPress={() => sendCommand('continue')} />
       );
-    case 'prompt': {
-      if (getPrompt === undefined) throw new Error(`step "${state.step.id}" has no getPrompt`);
-      const texts = getPrompt(t, phase.testKey, phase.reason, services.device.info);
-      // A reason means that an automatic attempt came first.
-      const canMeasureAgain = phase.reason !== undefined && texts.replayLabel === undefined;
+    case 'question': {
+      const [testKey] = state.activeTestKeys;
+      const texts =
+        testKey && presentation.getQuestion?.(t, testKey, prompt.reason, services.device.info);
+      if (texts === undefined) throw new Error(`step "${state.step.id}" has no getQuestion`);
       return (
-        <PromptPanel {...texts} onAnswer={sendCommand}>
-          {canMeasureAgain && (
-            <Button
-              variant="link"
-              icon="refresh"
-              label={t('runner.measureAgain')}
-              onPress={() => sendCommand('retry')}
-            />
-          )}
-        </PromptPanel>
+        <QuestionPanel {...texts} isDisabled={!answers.includes('pass')} onAnswer={sendCommand} />
       );
     }
-    case 'blocked':
-      return <BlockedPanel verdict={phase.verdict} testCount={testCount} onCommand={sendCommand} />;
-    case 'error':
+    default:
+      // The key closes a fault's confirmation when the prompt moves on to other tests.
       return (
-        <BlockedPanel
-          verdict={{ status: 'blocked', reason: 'internal_error' }}
-          testCount={testCount}
-          onCommand={sendCommand}
-        />
+        <ObstaclePanel key={faultTestKeys.join()} prompt={prompt} faultTestKeys={faultTestKeys} />
       );
+  }
+}
+
+/** The controls of the current phase. */
+export function PhaseFooter(props: PhaseFooterProps) {
+  const { sendCommand } = useRuntime().runnerChannel;
+  const { state, presentation } = props;
+  switch (state.phase.kind) {
+    case 'measuring':
+      return presentation.Actions && <StepSlot Component={presentation.Actions} state={state} />;
+    case 'prompt':
+      return <PromptControls {...props} phase={state.phase} />;
     case 'failed':
       return <FailurePanel state={state} onCommand={sendCommand} />;
+    default:
+      return null;
   }
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { RunnerState } from '@/diagnostics/runner/runnerState';
-import { spacing } from '@/theme';
+import { STEPS_BY_TEST } from '@/diagnostics/checkupPlan';
+import type { RunnerPhase, RunnerState } from '@/diagnostics/runner/runnerState';
+import { STAGES } from '@/diagnostics/runner/step';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -15,40 +17,82 @@ interface RunnerHeaderProps {
   state: RunnerState;
 }
 
-export function RunnerHeader({ state: { runTestKeys, results, phase } }: RunnerHeaderProps) {
+function listPendingKeys({ runTestKeys, results }: RunnerState) {
+  return runTestKeys.filter(testKey => results[testKey] === undefined);
+}
+
+function isPermissionDialogDue(phase: RunnerPhase): boolean {
+  if (phase.kind === 'preparation') return phase.permissions.length > 0 && !phase.isRequesting;
+  return phase.kind === 'prompt' && phase.prompt.status === 'permission' && !phase.prompt.isDenied;
+}
+
+function StageBar({ state }: RunnerHeaderProps) {
+  const pendingKeys = listPendingKeys(state);
+  return (
+    <View style={styles.stages}>
+      {STAGES.map(stage => {
+        const testKeys = state.countedTestKeys.filter(key => STEPS_BY_TEST[key].stage === stage);
+        const settledCount = testKeys.filter(key => !pendingKeys.includes(key)).length;
+        return (
+          testKeys.length > 0 && (
+            <View key={stage} style={styles.side}>
+              <ProgressBar fraction={settledCount / testKeys.length} />
+            </View>
+          )
+        );
+      })}
+    </View>
+  );
+}
+
+export function RunnerHeader({ state }: RunnerHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { runnerChannel } = useRuntime();
-  const total = runTestKeys.length;
-  const finishedCount = Object.keys(results).length;
-  const hasVerdict = phase.kind === 'passed' || phase.kind === 'failed';
-  const position = Math.min(total, hasVerdict ? finishedCount : finishedCount + 1);
+  const { runnerChannel, services } = useRuntime();
+  const { kind } = state.phase;
+  const total = state.countedTestKeys.length;
+  const hasVerdict = kind === 'passed' || kind === 'failed';
+  const position = Math.min(total, total - listPendingKeys(state).length + Number(!hasVerdict));
+  // App Review allows only "Continue" on a screen that leads to a permission dialog.
+  const canLeave = services.device.info.platform !== 'ios' || !isPermissionDialogDue(state.phase);
+  const canSkip = canLeave && !hasVerdict && kind !== 'preparation' && kind !== 'checkpoint';
 
   return (
     <View>
       <View style={styles.row}>
         <View style={styles.side}>
-          <IconButton icon="close" label={t('runner.exit')} onPress={() => navigation.goBack()} />
+          {canLeave && (
+            <IconButton icon="close" label={t('runner.exit')} onPress={() => navigation.goBack()} />
+          )}
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {t('runner.position', { position, total })}
-        </AppText>
+        {kind !== 'preparation' && (
+          <AppText variant="caption" color="textSecondary">
+            {t('runner.position', { position, total })}
+          </AppText>
+        )}
         <View style={[styles.side, styles.end]}>
-          <Button
-            variant="link"
-            label={t('runner.skip')}
-            isDisabled={hasVerdict}
-            onPress={() => runnerChannel.sendCommand('skip')}
-          />
+          {canSkip && (
+            <Button
+              variant="link"
+              label={t('runner.skip')}
+              onPress={() => runnerChannel.sendCommand('skip')}
+            />
+          )}
         </View>
       </View>
-      <ProgressBar fraction={finishedCount / total} />
+      {kind !== 'preparation' && <StageBar state={state} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.ms },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.ms,
+  },
   side: { flex: 1 },
   end: { alignItems: 'flex-end' },
+  stages: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -1,57 +1,61 @@
-import { getTestDefinition, listTestNames } from '@probewise/core';
+import { getTestDefinition } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/contexts/RuntimeContext';
-import type { RunnerPhase, RunnerState } from '@/diagnostics/runner/runnerState';
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 
 import type { StepPresentation } from './stepPresentation';
-
-/** In these phases a panel says what to do, and the step's instruction would contradict it. */
-const PHASES_WITHOUT_INSTRUCTION: RunnerPhase['kind'][] = [
-  'permission',
-  'blocked',
-  'error',
-  'failed',
-];
+import { useInstruction } from './useInstruction';
+import { useTestTitle } from './useTestTitle';
 
 interface StepHeadingProps {
   state: RunnerState;
   presentation: StepPresentation;
 }
 
-export function StepHeading({ state: { activeTestKeys, phase }, presentation }: StepHeadingProps) {
+/** Where a panel says what to do, the instruction would contradict it, and the test's name leads. */
+function useHeadline({ state, presentation }: StepHeadingProps, testTitle: string) {
   const { t } = useTranslation();
-  const { t: tResult } = useTranslation('result');
-  const { device } = useServices();
+  const instruction = useInstruction(state.instruction);
+  const { phase } = state;
+  if (phase.kind === 'passed') {
+    return { title: t('runner.works', { test: testTitle }), detail: t('runner.nothingSaved') };
+  }
+  const isLivePrompt = phase.kind === 'prompt' && 'isLive' in phase.prompt;
+  const hasPanel = phase.kind === 'prompt' || phase.kind === 'failed';
+  return !hasPanel || (isLivePrompt && presentation.keepsInstruction === true) ? instruction : null;
+}
 
-  const [category, ...otherCategories] = new Set(
-    activeTestKeys.map(testKey => getTestDefinition(testKey).category)
+export function StepHeading(props: StepHeadingProps) {
+  const { t } = useTranslation('result');
+  const { activeTestKeys, phase } = props.state;
+  const testTitle = useTestTitle(activeTestKeys);
+  const headline = useHeadline(props, testTitle);
+  useAnnouncement(headline === null ? testTitle : `${headline.title}. ${headline.detail}`);
+
+  const [category = ''] = activeTestKeys.map(key =>
+    t(`categories.${getTestDefinition(key).category}`)
   );
-  const overline =
-    category === undefined || otherCategories.length > 0
-      ? t('runner.automatic.category')
-      : tResult(`categories.${category}`);
-  const groupTitle = activeTestKeys.length > 1 ? presentation.getTitle?.(t) : undefined;
-  const title = groupTitle ?? listTestNames(tResult, activeTestKeys);
-  const instruction = presentation.getInstruction(t, activeTestKeys, device.info);
-  const hasInstruction = !PHASES_WITHOUT_INSTRUCTION.includes(phase.kind);
-  useAnnouncement(hasInstruction ? `${title}. ${instruction}` : title);
-
   return (
     <View style={styles.heading}>
       <AppText variant="overline" color="textSecondary">
-        {overline}
+        {headline === null ? category : `${category} · ${testTitle}`}
       </AppText>
-      <AppText variant="title">{title}</AppText>
-      {hasInstruction && <AppText color="textSecondary">{instruction}</AppText>}
+      <View style={styles.title}>
+        {phase.kind === 'passed' && <Icon name="checkmark-circle" size={28} color="accent" />}
+        <AppText variant="title">{headline?.title ?? testTitle}</AppText>
+      </View>
+      {headline !== null && <AppText color="textSecondary">{headline.detail}</AppText>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: 2 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -16,52 +16,47 @@ export interface StepViewProps<Progress, Input = never> {
   sendTap: (input: Input) => void;
 }
 
-export interface PromptTexts {
-  question: string;
-  hint?: string;
+export interface AnswerLabels {
   passLabel: string;
   failLabel: string;
-  /** Adds a button that runs the demonstration again. */
+  /** Defaults to "Can’t tell here". */
+  cannotTellLabel?: string;
+  /** Adds a button that plays the stimulus again. */
   replayLabel?: string;
 }
 
+export interface QuestionTexts extends AnswerLabels {
+  question: string;
+  hint?: string;
+}
+
 export interface StepPresentation<Progress = unknown, Input = unknown> {
-  /** The live view. It stays mounted through prompts, blocked states and failures. */
+  /** The live view. It stays mounted through prompts and failures. */
   View: ComponentType<StepViewProps<Progress, Input>>;
   /** The step's own buttons, shown below the view while it measures. */
   Actions?: ComponentType<StepViewProps<Progress, Input>>;
   /** Drawn over the whole screen while the step measures. */
   Overlay?: ComponentType<StepViewProps<Progress, Input>>;
   /** Limits `Overlay` to a part of the measurement. */
-  isOverlayOpen?: (progress: Progress | null) => boolean;
-  /** The title while several tests are active. A single test is titled with its name. */
-  getTitle?: (t: AppTranslator) => string;
-  getInstruction: (t: AppTranslator, testKeys: readonly TestKey[], device: DeviceInfo) => string;
-  /** Needed by a step with a test that has a manual prompt. */
-  getPrompt?: (
+  needsOverlay?: (progress: Progress) => boolean;
+  /** Keeps the instruction as the headline during a live prompt, instead of the test's name. */
+  keepsInstruction?: boolean;
+  /** Needed by a step that reports a `question`. */
+  getQuestion?: (
     t: AppTranslator,
     testKey: TestKey,
     reason: Reason | undefined,
     device: DeviceInfo
-  ) => PromptTexts;
-}
-
-interface PresentedStep extends StepPresentation {
-  stepId: string;
+  ) => QuestionTexts;
 }
 
 /** Drawings for a result's detail view, above its figures. */
 export type ResultDrawings = Partial<Record<TestKey, ComponentType<{ measured: Measured }>>>;
 
-export interface AreaPresentation {
-  steps: readonly PresentedStep[];
-  resultDrawings?: ResultDrawings;
-}
-
 /** Checks that a presentation takes its step's progress and input, then erases both types. */
 export function presentStep<Progress, Input>(
-  step: Step<Progress, Input>,
+  _step: Step<Progress, Input>,
   presentation: StepPresentation<NoInfer<Progress>, NoInfer<Input>>
-): PresentedStep {
-  return { ...(presentation as StepPresentation), stepId: step.id };
+): StepPresentation {
+  return presentation as StepPresentation;
 }

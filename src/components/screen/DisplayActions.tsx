@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { DisplayInput, DisplayPage } from '@/diagnostics/screen/displayStep';
 
-import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
-import { PromptPanel } from '../runner/PromptPanel';
+import { AnswerButtons } from '../runner/AnswerButtons';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const INPUTS_BY_ANSWER = {
   pass: { type: 'answer', defect: 'none' },
   fail: { type: 'advance' },
+  cannotTell: { type: 'answer', defect: 'cannotTell' },
   replay: { type: 'repeatColors' },
 } as const;
 
@@ -26,8 +26,7 @@ export function DisplayActions({
       );
     case 'question':
       return (
-        <PromptPanel
-          question={t('screen.display.question')}
+        <AnswerButtons
           passLabel={t('screen.display.pass')}
           failLabel={t('screen.display.fail')}
           replayLabel={t('screen.display.repeat')}
@@ -36,24 +35,22 @@ export function DisplayActions({
       );
     case 'defect':
       return (
-        <ActionPanel icon="help-circle" title={t('screen.display.defectQuestion')}>
-          <WrappingRow>
-            {(['spots', 'uneven', 'both'] as const).map(defect => (
-              <Button
-                key={defect}
-                variant="secondary"
-                label={t(`screen.display.defects.${defect}`)}
-                onPress={() => sendTap({ type: 'answer', defect })}
-              />
-            ))}
-          </WrappingRow>
+        <WrappingRow>
+          {(['spots', 'uneven', 'both'] as const).map(defect => (
+            <Button
+              key={defect}
+              variant="secondary"
+              label={t(`screen.display.defects.${defect}`)}
+              onPress={() => sendTap({ type: 'answer', defect })}
+            />
+          ))}
           <Button
             variant="link"
             icon="refresh"
             label={t('screen.display.repeat')}
             onPress={() => sendTap(INPUTS_BY_ANSWER.replay)}
           />
-        </ActionPanel>
+        </WrappingRow>
       );
     default:
       return null;

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useRuntime } from '@/contexts/RuntimeContext';
 import {
   DISPLAY_COLORS,
   type DisplayColor,
@@ -19,7 +20,6 @@ import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Stage } from '../common/Stage';
-import { Hint } from '../runner/Hint';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { FullScreenCover } from './FullScreenCover';
@@ -41,28 +41,25 @@ export function isColorPage(page: DisplayPage | null): page is DisplayColor {
   return DISPLAY_COLORS.some(color => color === page);
 }
 
-export function DisplayView({ progress: page }: StepViewProps<DisplayPage>) {
+export function DisplayView() {
   const { t } = useTranslation();
   return (
-    <>
-      <Stage label={DISPLAY_COLORS.map(color => t(`screen.display.colors.${color}`)).join(', ')}>
-        {({ width, height }) => {
-          const swatchWidth = Math.min(width / 4.5, height / 4.8);
-          const swatchSize = { width: swatchWidth, height: swatchWidth * 1.85 };
-          return (
-            <View style={[styles.swatches, { width: 3 * (swatchWidth + spacing.md) }]}>
-              {DISPLAY_COLORS.map(color => (
-                <View
-                  key={color}
-                  style={[styles.swatch, swatchSize, { backgroundColor: FILL_COLORS[color] }]}
-                />
-              ))}
-            </View>
-          );
-        }}
-      </Stage>
-      {page === 'introduction' && <Hint icon="sparkles-outline" text={t('screen.display.wipe')} />}
-    </>
+    <Stage label={DISPLAY_COLORS.map(color => t(`screen.display.colors.${color}`)).join(', ')}>
+      {({ width, height }) => {
+        const swatchWidth = Math.min(width / 4.5, height / 4.8);
+        const swatchSize = { width: swatchWidth, height: swatchWidth * 1.85 };
+        return (
+          <View style={[styles.swatches, { width: 3 * (swatchWidth + spacing.md) }]}>
+            {DISPLAY_COLORS.map(color => (
+              <View
+                key={color}
+                style={[styles.swatch, swatchSize, { backgroundColor: FILL_COLORS[color] }]}
+              />
+            ))}
+          </View>
+        );
+      }}
+    </Stage>
   );
 }
 
@@ -79,11 +76,9 @@ function FadingCaption({ text }: { text: string }) {
   );
 }
 
-export function DisplayOverlay({
-  progress: page,
-  sendTap,
-}: StepViewProps<DisplayPage, DisplayInput>) {
+export function DisplayOverlay({ progress: page }: StepViewProps<DisplayPage, DisplayInput>) {
   const { t } = useTranslation();
+  const { sendRepeatableTap } = useRuntime().runnerChannel;
   if (!isColorPage(page)) return null;
   const caption = t('screen.display.next', { color: t(`screen.display.colors.${page}`) });
   return (
@@ -92,7 +87,7 @@ export function DisplayOverlay({
         role="button"
         aria-label={caption}
         style={styles.fill}
-        onPress={() => sendTap({ type: 'advance' })}
+        onPress={() => sendRepeatableTap({ type: 'advance' } satisfies DisplayInput)}
       >
         <FadingCaption key={page} text={caption} />
       </Pressable>

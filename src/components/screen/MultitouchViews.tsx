@@ -14,11 +14,7 @@ type MultitouchProps = StepViewProps<MultitouchProgress, MultitouchInput>;
 export function MultitouchOverlay({ state, progress, sendInput }: MultitouchProps) {
   const { t } = useTranslation();
   return (
-    <TouchTestFrame
-      state={state}
-      instruction={t('screen.multitouch.instruction')}
-      controlsPosition="flex-start"
-    >
+    <TouchTestFrame state={state} controlsPosition="flex-start">
       <TouchSurface
         label={t('screen.multitouch.surface')}
         onTouches={points => sendInput({ type: 'touches', points })}

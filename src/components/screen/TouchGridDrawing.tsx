@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import type { TouchGrid } from '@/diagnostics/screen/touchGridStep';
+import type { TouchGrid } from '@/diagnostics/screen/touchGrid';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
 import type { Size } from '@/hooks/useLayoutSize';
 import { colors } from '@/theme';

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { TouchGrid, TouchGridInput } from '@/diagnostics/screen/touchGridStep';
+import { measureGrid, type TouchGrid } from '@/diagnostics/screen/touchGrid';
+import type { TouchGridInput, TouchGridProgress } from '@/diagnostics/screen/touchGridStep';
 
 import { Button } from '../common/Button';
+import { FaultButton } from '../runner/FaultButton';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { TouchGridDrawing } from './TouchGridDrawing';
@@ -22,21 +24,32 @@ export function TouchGridOverlay({
   progress: grid,
   sendInput,
   sendTap,
-}: StepViewProps<TouchGrid, TouchGridInput>) {
+}: StepViewProps<TouchGridProgress, TouchGridInput>) {
   const { t } = useTranslation();
   if (grid === null) return null;
+  const actions = {
+    filling: (
+      <Button
+        variant="link"
+        label={t('screen.touchGrid.deadArea')}
+        onPress={() => sendTap({ type: 'reportDeadArea' })}
+      />
+    ),
+    finishing: (
+      <FaultButton
+        variant="link"
+        title={t('screen.touchGrid.deadAreaTitle', { count: measureGrid(grid).missedCellCount })}
+        advice={t('screen.touchGrid.deadAreaAdvice')}
+        onConfirm={() => sendTap({ type: 'confirmDeadArea' })}
+      />
+    ),
+    handsOff: null,
+  };
   return (
     <TouchTestFrame
       state={state}
-      instruction={t('screen.touchGrid.instruction')}
       controlsPosition={findControlsPosition(grid)}
-      action={
-        <Button
-          variant="link"
-          label={t('screen.touchGrid.deadArea')}
-          onPress={() => sendTap({ type: 'reportDeadArea' })}
-        />
-      }
+      action={actions[grid.stage]}
     >
       <TouchSurface
         label={t('screen.touchGrid.surface')}

@@ -1,7 +1,7 @@
 import type { Measured } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 
-import type { TouchGrid } from '@/diagnostics/screen/touchGridStep';
+import type { TouchGrid } from '@/diagnostics/screen/touchGrid';
 import { spacing } from '@/theme';
 
 import { Stage } from '../common/Stage';
@@ -49,7 +49,7 @@ export function TouchResultDrawing({
 }: {
   measured: Measured;
 }) {
-  if (typeof columnCount !== 'number' || typeof touchedCellMap !== 'string') return null;
+  if (columnCount === undefined || touchedCellMap === undefined) return null;
   const touchedCells = Array.from(touchedCellMap, flag => flag === '1');
   return <TouchMap grid={{ columnCount, touchedCells }} />;
 }

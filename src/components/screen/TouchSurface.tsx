@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
 
-import type { TouchPoint } from '@/diagnostics/screen/touchGridStep';
+import type { TouchPoint } from '@/diagnostics/screen/touches';
 import { useLayoutSize, type Size } from '@/hooks/useLayoutSize';
 
 interface TouchSurfaceProps {
@@ -27,7 +27,8 @@ export function TouchSurface({
   const handleTouches = ({ nativeEvent }: GestureResponderEvent) => {
     if (size === null) return;
     onTouches(
-      nativeEvent.touches.map(({ pageX, pageY }) => ({
+      nativeEvent.touches.map(({ identifier, pageX, pageY }) => ({
+        id: identifier,
         x: (pageX - origin.current.x) / size.width,
         y: (pageY - origin.current.y) / size.height,
       }))

@@ -1,4 +1,3 @@
-import { listTestNames } from '@probewise/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,8 @@ import { AppText, MaxFontScaleContext } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CountdownRing } from '../runner/CountdownRing';
 import { RunnerHeader } from '../runner/RunnerHeader';
+import { useInstruction } from '../runner/useInstruction';
+import { useTestTitle } from '../runner/useTestTitle';
 
 import { FullScreenCover } from './FullScreenCover';
 
@@ -22,21 +23,16 @@ export type ControlsPosition = 'flex-start' | 'center' | 'flex-end';
 
 interface TouchTestFrameProps {
   state: RunnerState;
-  instruction: string;
   controlsPosition: ControlsPosition;
   action?: ReactNode;
   children: ReactNode;
 }
 
 /** A full-screen touch area, clear of cutouts and gesture edges, under a floating card of controls. */
-export function TouchTestFrame({
-  state,
-  instruction,
-  controlsPosition,
-  action,
-  children,
-}: TouchTestFrameProps) {
+export function TouchTestFrame({ state, controlsPosition, action, children }: TouchTestFrameProps) {
   const { t } = useTranslation('result');
+  const { title, detail } = useInstruction(state.instruction);
+  const testTitle = useTestTitle(state.activeTestKeys);
   const insets = useSafeAreaInsets();
   const sideSize =
     useServices().device.info.platform === 'android' ? GESTURE_EDGE_SIZE : spacing.xs;
@@ -62,9 +58,13 @@ export function TouchTestFrame({
             <RunnerHeader state={state} />
             <View style={styles.summary}>
               <View style={styles.texts}>
-                <AppText variant="heading">{listTestNames(t, state.activeTestKeys)}</AppText>
+                <AppText
+                  variant="overline"
+                  color="textSecondary"
+                >{`${t('categories.screen')} · ${testTitle}`}</AppText>
+                <AppText variant="heading">{title}</AppText>
                 <AppText variant="caption" color="textSecondary">
-                  {instruction}
+                  {detail}
                 </AppText>
               </View>
               <CountdownRing state={state} />

@@ -10,7 +10,6 @@ import { Button } from '../common/Button';
 import { WrappingRow } from '../common/WrappingRow';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
-import { LiveHint } from '../drawing/LiveHint';
 import { PulseRing } from '../drawing/PulseRing';
 import { SettingsButton } from '../runner/SettingsButton';
 import type { StepViewProps } from '../runner/stepPresentation';
@@ -40,33 +39,21 @@ export function BiometricsView({ state, progress }: BiometricsProps) {
   const isMatched = stage !== 'scanning';
   const isFace = kind === 'face' || kind === 'iris';
   return (
-    <>
-      <DrawingStage label={t('sensors.biometrics.drawing')}>
-        {!isMatched && state.phase.kind === 'measuring' && (
-          <PulseRing radius={116} color="accent" />
-        )}
-        <DrawingLayer>
-          <Path
-            d={CORNERS_PATH}
-            stroke={isMatched ? colors.accent : colors.borderStrong}
-            strokeWidth={4}
-          />
-          <Path
-            d={isFace ? FACE_PATH : FINGERPRINT_PATH}
-            stroke={isMatched ? colors.accent : colors.text}
-            strokeWidth={4}
-          />
-        </DrawingLayer>
-      </DrawingStage>
-      {stage !== 'reminder' && (
-        <LiveHint
-          state={state}
-          icon={isFace ? 'scan-outline' : 'finger-print'}
-          text={t(`sensors.biometrics.hints.${kind}`)}
-          passedText={t('sensors.biometrics.matched')}
+    <DrawingStage label={t('sensors.biometrics.drawing')}>
+      {!isMatched && state.phase.kind === 'measuring' && <PulseRing radius={116} color="accent" />}
+      <DrawingLayer>
+        <Path
+          d={CORNERS_PATH}
+          stroke={isMatched ? colors.accent : colors.borderStrong}
+          strokeWidth={4}
         />
-      )}
-    </>
+        <Path
+          d={isFace ? FACE_PATH : FINGERPRINT_PATH}
+          stroke={isMatched ? colors.accent : colors.text}
+          strokeWidth={4}
+        />
+      </DrawingLayer>
+    </DrawingStage>
   );
 }
 

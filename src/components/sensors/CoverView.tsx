@@ -12,7 +12,6 @@ import { FRONT_SENSOR_Y, DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { GaugeRow } from '../drawing/GaugeRow';
-import { LiveHint } from '../drawing/LiveHint';
 import { PulseRing } from '../drawing/PulseRing';
 import type { StepViewProps } from '../runner/stepPresentation';
 
@@ -52,12 +51,6 @@ export function CoverView({ state, progress }: StepViewProps<CoverProgress>) {
           />
         </DrawingLayer>
       </DrawingStage>
-      <LiveHint
-        state={state}
-        icon="hand-left-outline"
-        text={t(isCovered ? 'sensors.cover.liftHint' : 'sensors.cover.coverHint')}
-        passedText={t('sensors.cover.done')}
-      />
       <GaugeRow state={state}>
         {state.activeTestKeys.includes('proximity') && (
           <StatCard

@@ -11,16 +11,12 @@ import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { GaugeRow } from '../drawing/GaugeRow';
-import { LiveHint } from '../drawing/LiveHint';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const RING_RADIUS = 108;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const DIAL_RADIUS = 97;
 const DIAL_TIMING = { duration: durationsMs.fast, easing: Easing.linear };
-
-/** The share of the required turn from which the hint assumes that the user has started. */
-const STARTED_FRACTION = 0.1;
 
 function createTicksPath(tickCount: number, tickLength: number): string {
   return Array.from({ length: tickCount }, (_, index) => {
@@ -81,14 +77,6 @@ export function TurnView({ state, progress }: StepViewProps<TurnProgress>) {
           <Path d="M0-80l8 17l-8-4l-8 4z" fill={colors.warning} />
         </DrawingLayer>
       </DrawingStage>
-      <LiveHint
-        state={state}
-        icon="refresh"
-        text={t(
-          totalFraction < STARTED_FRACTION ? 'sensors.turn.start' : 'sensors.turn.keepTurning'
-        )}
-        passedText={t('sensors.turn.done')}
-      />
       <GaugeRow state={state}>
         {gauges.map(({ testKey, icon, fraction }) => (
           <StatCard

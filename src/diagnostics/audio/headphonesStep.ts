@@ -3,9 +3,8 @@ import { observeUntil } from '@/utils/async';
 import { readWithRetries } from '@/utils/polling';
 
 import { readKnownComponents } from '../capabilities/knownComponents';
-import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
-import { DemonstrationBlockedError, type Verdict } from '../runner/verdict';
+import type { Verdict } from '../runner/verdict';
 
 import { waitForAccessories } from './accessories';
 import { runAtVolume } from './runAtVolume';
@@ -15,6 +14,9 @@ const HEADPHONE_VOLUME = 0.35;
 
 /** One read a second. A USB adapter takes a few seconds to enumerate. */
 const MAX_ROUTE_READ_COUNT = 6;
+
+/** The headphones or a passive USB adapter can be the cause, so the user decides. */
+const UNDETECTED_PLUG_PROMPT: Verdict = { status: 'suspect', reason: 'headphones_not_recognized' };
 
 export type HeadphonesProgress =
   | { kind: 'unplugged'; isPortUnknown: boolean }
@@ -33,22 +35,20 @@ function waitForHeadphones({ audioLoopback }: Services, signal: AbortSignal): Pr
 }
 
 /** Checks the route before each tone, which would otherwise come from the loudspeaker. */
-async function playChannels({ services, reportProgress }: Context, signal: AbortSignal) {
+async function playChannels(
+  { services, reportProgress, reportVerdict }: Context,
+  signal: AbortSignal
+) {
   await runAtVolume(services.volume, HEADPHONE_VOLUME, async () => {
     for (const channel of ['left', 'right'] as const) {
       if (!(await hasHeadphones(services))) {
-        throw new DemonstrationBlockedError('headphones_not_recognized');
+        reportVerdict('headphones', UNDETECTED_PLUG_PROMPT);
+        return;
       }
       reportProgress({ kind: channel });
       await services.audioPlayer.playTone(channel, signal);
     }
   }).finally(() => reportProgress({ kind: 'played' }));
-}
-
-/** A healthy phone without a port ignores a passive USB adapter, so there the user decides. */
-function judgeUndetectedPlug(isPortUnknown: boolean): Verdict {
-  const reason = 'headphones_not_recognized';
-  return isPortUnknown ? askAboutFault(reason) : { status: 'fail', reason };
 }
 
 async function detectHeadphones(context: Context): Promise<Verdict> {
@@ -59,26 +59,28 @@ async function detectHeadphones(context: Context): Promise<Verdict> {
   const connection = waitForHeadphones(services, signal);
   const input = observeUntil(context.subscribeToInput, signal, () => true);
   const firstEvent = await context.waitUntimed(Promise.race([connection, input]));
-  if (firstEvent === 'noPort') return { status: 'unsupported' };
+  if (firstEvent === 'noPort')
+    return { status: 'unsupported', method: 'manual', reason: 'declared_absent' };
   if (firstEvent === 'noHeadphones') return { status: 'skipped', reason: 'no_headphones' };
 
   reportProgress({ kind: 'detecting' });
   const readRoute = () => hasHeadphones(services);
   const isConnected = await readWithRetries(readRoute, Boolean, signal, MAX_ROUTE_READ_COUNT);
-  if (signal.aborted) return { status: 'inconclusive' };
   if (!isConnected) {
     reportProgress({ kind: 'unplugged', isPortUnknown });
-    return judgeUndetectedPlug(isPortUnknown);
+    return UNDETECTED_PLUG_PROMPT;
   }
   return {
-    status: 'inconclusive',
+    status: 'question',
     measured: { areHeadphonesDetected: true },
-    runDemonstration: promptSignal => playChannels(context, promptSignal),
+    playStimulus: promptSignal => playChannels(context, promptSignal),
   };
 }
 
 export const headphonesStep: Step<HeadphonesProgress, HeadphonesInput> = {
   id: 'headphones',
-  testKeys: ['headphones'],
-  runProcedure: async context => ({ headphones: await detectHeadphones(context) }),
+  stage: 'accessories',
+  getInstruction: () => 'connectHeadphones',
+  runProcedure: async context =>
+    context.reportVerdict('headphones', await detectHeadphones(context)),
 };

@@ -1,162 +1,132 @@
 import type { TestKey } from '@probewise/core';
 
-import type { Services } from '@/services/services';
-import { observeUntil } from '@/utils/async';
+import { waitForAbort } from '@/utils/async';
 
-import { blockOnSetting } from '../common/blockOnSetting';
+import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { Step, StepContext } from '../runner/step';
-import type { BlockedVerdict, Verdict, Verdicts } from '../runner/verdict';
+import type { Verdict } from '../runner/verdict';
 
-import { hasAccessory, waitForAccessories } from './accessories';
-import { demonstrateParts } from './demonstrations';
-import type { LoopbackInput, LoopbackProgress, UpdateProgress } from './loopbackProgress';
-import { createUnselectedVerdict, judgeParts } from './loopbackVerdict';
-import { listMicrophones, MICROPHONE_KEYS, type Microphone } from './microphones';
+import type { LoopbackProgress, LoopbackRun } from './loopbackProgress';
+import { createUnselectedPrompt, judgeParts, PROBLEM_PROMPTS } from './loopbackVerdict';
+import { createMicrophonePrompt, createSpeakerQuestion } from './manualChecks';
+import { listMicrophones } from './microphones';
 import { runAtTestVolume, runTrial, type RecordingProblem } from './recording';
-import { chooseNextPair, type AudioPart, type ToneSource, type Trial } from './trials';
-
-const TEST_KEYS = ['loudspeaker', 'earpiece', ...MICROPHONE_KEYS] as const;
+import { chooseNextPair, type AudioPart, type ToneSource } from './trials';
 
 /** As many recordings as fit within the step's timeout. */
 const MAX_TRIAL_COUNT = 10;
 
-interface LoopbackRun extends StepContext<LoopbackProgress, LoopbackInput> {
-  microphones: readonly Microphone[];
-  trials: Trial[];
-  updateProgress: UpdateProgress;
-}
+const SOURCES_BY_TEST: Partial<Record<TestKey, readonly ToneSource[]>> = {
+  loudspeaker: ['left', 'right'],
+  earpiece: ['earpiece'],
+};
 
-function listParts({ microphones }: LoopbackRun, testKey: TestKey): readonly AudioPart[] {
-  if (testKey === 'loudspeaker') return ['left', 'right'];
-  if (testKey === 'earpiece') return ['earpiece'];
+function listTestMicrophones({ microphones }: LoopbackRun, testKey: TestKey) {
   return microphones.filter(microphone => microphone.testKey === testKey);
 }
 
-function listPasses(run: LoopbackRun): Verdicts {
-  const entries = run.testKeys.map(
-    testKey => [testKey, judgeParts(listParts(run, testKey), run.trials)] as const
-  );
-  return Object.fromEntries(entries.filter(([, { status }]) => status === 'pass'));
+function listParts(run: LoopbackRun, testKey: TestKey): readonly AudioPart[] {
+  return SOURCES_BY_TEST[testKey] ?? listTestMicrophones(run, testKey);
 }
 
 /** Appends to `run.trials` until no pair can add evidence. Returns what cut that short, if any. */
-async function runTrials(run: LoopbackRun): Promise<RecordingProblem | null> {
+async function runTrials(
+  run: LoopbackRun,
+  testKeys: readonly TestKey[]
+): Promise<RecordingProblem | null> {
   const { services, microphones, trials, updateProgress } = run;
   const sources: ToneSource[] = ['left', 'right'];
   if (await services.audioLoopback.hasEarpiece()) sources.push('earpiece');
   const pairs = sources.flatMap(source => microphones.map(microphone => ({ source, microphone })));
-  const requestedParts = run.testKeys.flatMap(testKey => listParts(run, testKey));
+  const requestedParts = testKeys.flatMap(testKey => listParts(run, testKey));
 
-  while (trials.length < MAX_TRIAL_COUNT) {
-    // While nothing has been heard, the other pairs can show whether any speaker works.
-    const referenceParts = trials.some(({ analysis }) => analysis.isDetected) ? [] : sources;
-    const pair =
-      chooseNextPair(pairs, requestedParts, trials) ??
-      (hasMicrophoneTest(run) ? chooseNextPair(pairs, referenceParts, trials) : undefined);
+  while (trials.length < MAX_TRIAL_COUNT && trials.at(-1)?.isRoomTooLoud !== true) {
+    const pair = chooseNextPair(pairs, requestedParts, trials);
     if (pair === undefined) break;
 
     const { source, microphone } = pair;
     updateProgress({ activity: { kind: 'trial', source, microphoneKey: microphone.testKey } });
     const trial = await runTrial(services, pair, run.signal);
-    if (typeof trial === 'string') return run.signal.aborted ? null : trial;
+    if (typeof trial === 'string') return trial;
     trials.push(trial);
-    updateProgress({ analysis: trial.analysis, verdicts: listPasses(run) });
+    updateProgress({ analysis: trial.analysis });
+    for (const testKey of testKeys) {
+      const verdict = judgeParts(listParts(run, testKey), trials);
+      if (verdict.status === 'pass') run.reportVerdict(testKey, verdict);
+    }
   }
   return null;
 }
 
-function hasMicrophoneTest({ microphones, testKeys }: LoopbackRun): boolean {
-  return microphones.some(({ testKey }) => testKeys.includes(testKey));
-}
-
-/** When no pair works, only a person can tell silent speakers from faulty microphones. */
-async function areSpeakersSilent(run: LoopbackRun): Promise<boolean> {
-  const isUnexplained = run.trials.every(trial => !trial.analysis.isDetected && !trial.isMuted);
-  if (!isUnexplained || !hasMicrophoneTest(run)) return false;
-  run.updateProgress({ activity: { kind: 'question' } });
-  const input = await run.waitUntimed(observeUntil(run.subscribeToInput, run.signal, () => true));
-  return input?.wereTonesAudible === false;
-}
-
-async function createBlockedVerdict(
-  services: Services,
-  reason: RecordingProblem
-): Promise<BlockedVerdict> {
-  // An accessory that took the route without being listed gives no change to wait for.
-  if (!(await hasAccessory(services.audioLoopback))) return { status: 'blocked', reason };
-  return {
-    status: 'blocked',
-    reason,
-    waitForChange: signal =>
-      waitForAccessories(services.audioLoopback, signal, accessories => accessories.length === 0),
-  };
-}
-
-function judgeTest(run: LoopbackRun, testKey: TestKey, isPlaybackInaudible: boolean): Verdict {
-  const parts = listParts(run, testKey);
+async function judgeUnprovenTest(run: LoopbackRun, testKey: TestKey): Promise<Verdict> {
   if (run.microphones.length === 0 && testKey !== 'loudspeaker') {
-    return createUnselectedVerdict(testKey === 'earpiece');
+    return createUnselectedPrompt(testKey === 'earpiece');
   }
-  const verdict = judgeParts(parts, run.trials);
-  if (verdict.status !== 'inconclusive') return verdict;
-  if (isPlaybackInaudible && typeof parts[0] !== 'string') {
-    return { ...verdict, status: 'skipped', reason: 'no_working_speaker' };
-  }
-  return { ...verdict, runDemonstration: signal => demonstrateParts(run, parts, signal) };
+  const verdict = judgeParts(listParts(run, testKey), run.trials);
+  if (verdict.status !== 'question') return verdict;
+
+  const sources = SOURCES_BY_TEST[testKey];
+  if (sources !== undefined) return createSpeakerQuestion(run, testKey, sources, verdict);
+  if (verdict.reason === 'room_too_loud') return { status: 'blocked', reason: verdict.reason };
+  return createMicrophonePrompt(run, listTestMicrophones(run, testKey), verdict);
 }
 
-async function measureLoopback(
-  context: StepContext<LoopbackProgress, LoopbackInput>
-): Promise<Verdicts> {
-  const { services, testKeys } = context;
-  let progress: LoopbackProgress = {
-    activity: { kind: 'idle' },
-    analysis: undefined,
-    verdicts: {},
+/** A wired accessory that is listed without being there is a fault, recorded against the speakers. */
+function waitForBuiltInRoute(context: StepContext, testKey: TestKey): Promise<boolean> {
+  const canRecordFault = testKey in SOURCES_BY_TEST || testKey === context.testKeys[0];
+  const checkRoute = async () => {
+    const accessories = await context.services.audioLoopback.listAccessories();
+    if (accessories.length === 0) return null;
+    const prompt = PROBLEM_PROMPTS.audio_accessory_connected;
+    return accessories.includes('wired') && canRecordFault
+      ? ({ ...prompt, status: 'suspect', faultReason: 'headphone_mode_stuck' } as const)
+      : prompt;
   };
-  const updateProgress: UpdateProgress = changes => {
-    progress = { ...progress, ...changes };
-    context.reportProgress(progress);
-  };
-  const microphones = await listMicrophones(services);
-  const run: LoopbackRun = { ...context, microphones, trials: [], updateProgress };
+  return waitForPrecondition(context, checkRoute, [testKey]);
+}
 
-  try {
-    const problem = (await hasAccessory(services.audioLoopback))
-      ? 'audio_accessory_connected'
-      : await runAtTestVolume(services, () => runTrials(run));
-    if (problem !== null) {
-      const verdict = await createBlockedVerdict(services, problem);
-      return { ...Object.fromEntries(testKeys.map(key => [key, verdict])), ...listPasses(run) };
-    }
-    const isSilent = await areSpeakersSilent(run);
-    return Object.fromEntries(testKeys.map(key => [key, judgeTest(run, key, isSilent)]));
-  } finally {
-    updateProgress({ activity: { kind: 'idle' } });
-  }
+async function createLoopbackRun(context: StepContext<LoopbackProgress>): Promise<LoopbackRun> {
+  const { services } = context;
+  let progress: LoopbackProgress = { activity: { kind: 'idle' }, analysis: undefined };
+  const canRecord = (await services.permissions.microphone.getStatus()) === 'granted';
+  return {
+    ...context,
+    microphones: canRecord ? await listMicrophones(services) : [],
+    trials: [],
+    updateProgress: changes => {
+      progress = { ...progress, ...changes };
+      context.reportProgress(progress);
+    },
+  };
 }
 
 /** Plays the tone on one speaker while one microphone records, so each recording can prove both. */
-export const loopbackStep: Step<LoopbackProgress, LoopbackInput> = {
-  id: 'audioLoopback',
-  testKeys: TEST_KEYS,
-  permissions: Object.fromEntries(TEST_KEYS.map(testKey => [testKey, 'microphone'])),
+export const loopbackStep: Step<LoopbackProgress> = {
+  id: 'loopback',
+  stage: 'still',
+  getInstruction: () => 'keepStill',
   async runProcedure(context) {
-    const { services, testKeys } = context;
-    const isStereo = async () => !(await services.audioLoopback.isMonoAudioEnabled());
-    if (!testKeys.includes('loudspeaker') || (await isStereo())) return measureLoopback(context);
+    const { services, testKeys, reportVerdict } = context;
+    await Promise.all(testKeys.map(testKey => waitForBuiltInRoute(context, testKey)));
+    if (context.signal.aborted) return;
 
     // In mono, a working speaker also sounds the channel of a dead one.
-    return {
-      ...(await measureLoopback({
-        ...context,
-        testKeys: testKeys.filter(key => key !== 'loudspeaker'),
-      })),
-      loudspeaker: blockOnSetting(services, {
-        reason: 'mono_audio',
-        page: 'main',
-        isResolved: isStereo,
-      }),
-    };
+    const isMono = await services.audioLoopback.isMonoAudioEnabled();
+    const measurableKeys = testKeys.filter(testKey => !isMono || testKey !== 'loudspeaker');
+    const run = await createLoopbackRun(context);
+    const problem = await runAtTestVolume(services, () => runTrials(run, measurableKeys));
+
+    for (const testKey of measurableKeys) {
+      const testSignal = context.getTestSignal(testKey);
+      if (testSignal.aborted) continue;
+      const verdict =
+        problem === null ? await judgeUnprovenTest(run, testKey) : PROBLEM_PROMPTS[problem];
+      reportVerdict(testKey, verdict);
+      if (problem === null && verdict.status !== 'blocked') await waitForAbort(testSignal);
+    }
+    if (isMono) {
+      const openSettings = () => services.openSystemSettings('main');
+      reportVerdict('loudspeaker', { status: 'blocked', reason: 'mono_audio', openSettings });
+    }
   },
 };

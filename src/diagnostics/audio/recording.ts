@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { raceWithAbort } from '@/utils/async';
 
 import { detectTone, RECORDING_DURATION_MS, TONE_DELAY_MS } from './detectTone';
+import { isRoomTooLoud } from './levels';
 import { runAtVolume } from './runAtVolume';
 import type { AudioPart, Pair, Trial } from './trials';
 
@@ -73,5 +74,7 @@ export async function runTrial(
   if (isRouteVerified(recording, 'output', request.speaker)) verifiedParts.push(source);
   if (isRouteVerified(recording, 'input', microphone.id)) verifiedParts.push(microphone);
   const isMuted = recording.outputVolume < MIN_AUDIBLE_VOLUME;
-  return { source, microphone, verifiedParts, isMuted, analysis: detectTone(recording) };
+  const analysis = detectTone(recording);
+  const isTooLoud = !analysis.isDetected && isRoomTooLoud(recording);
+  return { source, microphone, verifiedParts, isMuted, isRoomTooLoud: isTooLoud, analysis };
 }

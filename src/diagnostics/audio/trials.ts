@@ -16,6 +16,7 @@ export interface Trial extends Pair {
   /** The parts of the pair that the system really used. A trial says nothing about the other. */
   verifiedParts: readonly AudioPart[];
   isMuted: boolean;
+  isRoomTooLoud: boolean;
   analysis: ToneAnalysis;
 }
 

@@ -44,7 +44,7 @@ export async function checkAutofocus(session: CameraSession): Promise<Verdict> {
   const focusedPosition = await lockFocus(session);
   if (focusedPosition === null) {
     return {
-      status: 'inconclusive',
+      status: 'question',
       reason: 'focus_not_locked',
       measured: { isFocusLocked: false },
     };
@@ -54,8 +54,8 @@ export async function checkAutofocus(session: CameraSession): Promise<Verdict> {
   const restoredSharpness = await readSharpnessAt(session, focusedPosition);
 
   const ratio = Math.min(initialSharpness, restoredSharpness) / defocusedSharpness;
-  if (Number.isNaN(ratio)) return { status: 'inconclusive', measured: { isFocusLocked: true } };
+  if (Number.isNaN(ratio)) return { status: 'question', measured: { isFocusLocked: true } };
   const measured = { isFocusLocked: true, sharpnessRatio: Math.floor(10 * ratio) / 10 };
   if (ratio >= CAMERA_LIMITS.minSharpnessRatio) return { status: 'pass', measured };
-  return { status: 'inconclusive', reason: 'focus_unchanged', measured };
+  return { status: 'question', reason: 'focus_unchanged', measured };
 }

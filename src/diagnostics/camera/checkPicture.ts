@@ -7,10 +7,10 @@ import { pollFrames, type CameraSession } from './cameraSession';
 
 const REQUIRED_FRAME_COUNT = 3;
 
-/** Long enough for the exposure to settle, and short enough for five dark lenses in one timeout. */
+/** Long enough for the exposure to settle. */
 const PICTURE_TIMEOUT_MS = 2500;
 
-function explainPicture({ isDark, hasDetail }: FrameAnalysis): Reason {
+function selectPictureReason({ isDark, hasDetail }: FrameAnalysis): Reason {
   if (isDark) return 'picture_black';
   return hasDetail ? 'picture_frozen' : 'picture_flat';
 }
@@ -31,7 +31,7 @@ export async function checkPicture(session: CameraSession): Promise<Verdict> {
 
   const analysis = analyses.at(-1);
   if (analysis === undefined) {
-    return { status: 'inconclusive', reason: 'picture_missing', measured: { pictureCount: 0 } };
+    return { status: 'suspect', reason: 'picture_missing', measured: { pictureCount: 0 } };
   }
   const measured = {
     pictureCount: analyses.length,
@@ -39,5 +39,5 @@ export async function checkPicture(session: CameraSession): Promise<Verdict> {
     pictureDetail: Math.floor(10 * analysis.detail) / 10,
   };
   if (lastFrame !== null) return { status: 'pass', measured };
-  return { status: 'inconclusive', reason: explainPicture(analysis), measured };
+  return { status: 'suspect', reason: selectPictureReason(analysis), measured };
 }

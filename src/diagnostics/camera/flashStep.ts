@@ -1,9 +1,7 @@
 import type { PreviewTarget } from '@/services/camera/cameraServices';
 import { waitForDuration } from '@/utils/async';
 
-import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
-import { DemonstrationBlockedError } from '../runner/verdict';
 
 import { runWithPreview } from './cameraSession';
 import { findMainLens } from './lenses';
@@ -17,7 +15,7 @@ export interface FlashProgress {
 }
 
 async function blinkTorch(
-  { services, reportProgress }: StepContext<FlashProgress>,
+  { services, reportProgress, reportVerdict }: StepContext<FlashProgress>,
   target: PreviewTarget,
   signal: AbortSignal
 ): Promise<void> {
@@ -32,21 +30,25 @@ async function blinkTorch(
       await holdTorch(false);
     }
   });
-  if (!hasOpened && !signal.aborted) throw new DemonstrationBlockedError('needs_main_camera');
+  if (!hasOpened && !signal.aborted)
+    reportVerdict('flash', { status: 'blocked', reason: 'needs_main_camera' });
 }
 
-export const flashStep: Step<FlashProgress, never> = {
+export const flashStep: Step<FlashProgress> = {
   id: 'flash',
-  testKeys: ['flash'],
-  permissions: { flash: 'camera' },
+  stage: 'look',
+  getInstruction: () => 'lookAround',
   async runProcedure(context) {
-    const lens = await findMainLens(context.services.cameraProbe);
-    if (lens?.previewTarget == null) {
-      return { flash: { status: 'blocked', reason: 'needs_main_camera' } };
+    const { services, reportVerdict } = context;
+    const lens = await findMainLens(services.cameraProbe);
+    const previewTarget = lens?.previewTarget ?? null;
+    if (previewTarget === null) {
+      reportVerdict('flash', { status: 'blocked', reason: 'needs_main_camera' });
+    } else if (lens?.isTorchAvailable !== true) {
+      reportVerdict('flash', { status: 'suspect', reason: 'torch_unavailable' });
+    } else {
+      const playStimulus = (signal: AbortSignal) => blinkTorch(context, previewTarget, signal);
+      reportVerdict('flash', { status: 'question', playStimulus });
     }
-    if (!lens.isTorchAvailable) return { flash: askAboutFault('torch_unavailable') };
-    const { previewTarget } = lens;
-    const runDemonstration = (signal: AbortSignal) => blinkTorch(context, previewTarget, signal);
-    return { flash: { status: 'inconclusive', runDemonstration } };
   },
 };

@@ -3,6 +3,7 @@ import type {
   LensDescriptor,
   PreviewTarget,
 } from '@/services/camera/cameraServices';
+import { readWithRetries } from '@/utils/polling';
 
 export const LENS_KEYS = [
   'camera_main',
@@ -27,8 +28,8 @@ const MIN_TELEPHOTO_ZOOM = 1.5;
 /** Android numbers the default back and front cameras before all others. */
 const ANDROID_DEFAULT_CAMERA_IDS = ['0', '1'];
 
-/** Intact phones sometimes list no camera for a moment. */
-const RELIST_DELAY_MS = 500;
+/** One read a second. Intact phones sometimes list no camera for a moment. */
+const MAX_LIST_READ_COUNT = 3;
 
 function isAuxiliary({ id, hasAutofocus }: LensDescriptor): boolean {
   return !ANDROID_DEFAULT_CAMERA_IDS.includes(id) && !hasAutofocus;
@@ -83,10 +84,11 @@ export function classifyLenses(descriptors: readonly LensDescriptor[]): Lens[] {
 }
 
 export async function listLenses(cameraProbe: CameraProbeService): Promise<Lens[]> {
-  const descriptors = await cameraProbe.listLenses();
-  if (descriptors.length > 0) return classifyLenses(descriptors);
-  await new Promise(resolve => setTimeout(resolve, RELIST_DELAY_MS));
-  return classifyLenses(await cameraProbe.listLenses());
+  const isListed = (descriptors: LensDescriptor[]) => descriptors.length > 0;
+  const { signal } = new AbortController();
+  return classifyLenses(
+    await readWithRetries(cameraProbe.listLenses, isListed, signal, MAX_LIST_READ_COUNT)
+  );
 }
 
 export async function findMainLens(cameraProbe: CameraProbeService): Promise<Lens | undefined> {

@@ -10,9 +10,24 @@ import type { DeviceInfo } from '@/services/device/deviceService';
 import type { Services } from '@/services/services';
 import { raceWithTimeout, waitForDuration } from '@/utils/async';
 
-import { DIAGNOSTIC_AREAS } from '../areas';
+import { audioProbes } from '../audio/audioProbes';
+import { cameraProbes } from '../camera/cameraProbes';
+import { connectivityProbes } from '../connectivity/connectivityProbes';
+import { depthProbes } from '../depth/depthProbes';
+import { hardwareProbes } from '../hardware/hardwareProbes';
+import { sensorsProbes } from '../sensors/sensorsProbes';
 
 import { readKnownComponents } from './knownComponents';
+import type { ComponentProbes } from './probe';
+
+const PROBES: ComponentProbes = {
+  ...audioProbes,
+  ...cameraProbes,
+  ...connectivityProbes,
+  ...depthProbes,
+  ...hardwareProbes,
+  ...sensorsProbes,
+};
 
 const PROBE_TIMEOUT_MS = 3000;
 
@@ -21,7 +36,7 @@ const PROBE_RETRY_DELAY_MS = 1000;
 
 /** Null when there is no probe, or when it throws or hangs: neither is evidence of absence. */
 async function probeComponent(services: Services, component: ComponentKey) {
-  const runProbe = DIAGNOSTIC_AREAS.find(area => component in area.probes)?.probes[component];
+  const runProbe = PROBES[component];
   if (runProbe === undefined) return null;
   try {
     return await raceWithTimeout(runProbe(services), PROBE_TIMEOUT_MS);

@@ -1,6 +1,7 @@
 import { observeUntil } from '@/utils/async';
 
-import { createStoredFlag } from '../common/createStoredFlag';
+import { createStoredFlag, type StoredFlag } from '../common/createStoredFlag';
+import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { Step, StepContext } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
@@ -15,77 +16,82 @@ export interface CallProgress {
 }
 
 const VERDICTS_BY_ANSWER = {
-  connected: { status: 'pass', method: 'manual' },
-  notConnected: { status: 'fail', method: 'manual' },
-  noSim: { status: 'skipped', reason: 'call_unavailable' },
+  pass: { status: 'pass', method: 'manual' },
+  fail: { status: 'fail', method: 'manual' },
+  cannotTell: { status: 'skipped', reason: 'call_unavailable' },
 } satisfies Record<string, Verdict>;
 
 export type CallInput =
   | { type: 'edit'; phoneNumber: string }
-  | { type: 'dial' }
-  | { type: 'redial' }
+  | { type: 'dial' | 'redial' }
   | { type: 'answer'; answer: keyof typeof VERDICTS_BY_ANSWER };
 
-async function conductCall({
-  services,
-  signal,
-  reportProgress,
-  subscribeToInput,
-}: StepContext<CallProgress, CallInput>): Promise<Verdict> {
-  // The system may end the app during the call. The resumed test then starts at the question.
-  const pendingCall = createStoredFlag(services, 'callPlaced');
-  const isResumed = await pendingCall.isSet();
-  if (!isResumed) {
-    const network = await checkCellularNetwork(services);
-    if (network.status === 'blocked') return network;
-  }
+type Context = StepContext<CallProgress, CallInput>;
 
-  let progress: CallProgress = {
-    stage: isResumed ? 'question' : 'dial',
-    phoneNumber: '',
-    error: null,
-  };
+async function checkNetwork({ services, getResults, reportVerdict }: Context) {
+  const verdict = await checkCellularNetwork(services);
+  if (verdict.status !== 'suspect') return null;
+  const isAlreadyAnswered = getResults().cellular_network?.method === 'manual';
+  if (isAlreadyAnswered)
+    reportVerdict('cellular_call', { status: 'skipped', reason: verdict.reason });
+  return verdict;
+}
+
+/** Resolves when the user has answered, or when the attempt ends. */
+async function handleCallInputs(context: Context, placedCall: StoredFlag): Promise<void> {
+  const { services, signal } = context;
+  const isResumed = await placedCall.isSet();
+  if (!isResumed && !(await waitForPrecondition(context, () => checkNetwork(context)))) return;
+
+  let progress: CallProgress = { stage: 'dial', phoneNumber: '', error: null };
   const updateProgress = (changes: Partial<CallProgress>) => {
     progress = { ...progress, ...changes };
-    reportProgress(progress);
+    context.reportProgress(progress);
+    context.showInstruction(progress.stage === 'dial' ? 'placeCall' : 'judgeCall');
   };
   const returnToDialStage = () => {
     updateProgress({ stage: 'dial' });
-    return pendingCall.clearFlag();
+    return placedCall.clearFlag();
   };
   const placeCall = async () => {
-    const error = findPhoneNumberError(progress.phoneNumber);
-    if (error !== null) {
-      updateProgress({ error });
-      return;
-    }
-    await pendingCall.setFlag();
-    const isOpened = await services.cellular.openDialer(normalizePhoneNumber(progress.phoneNumber));
-    if (isOpened) updateProgress({ stage: 'question' });
+    updateProgress({ error: findPhoneNumberError(progress.phoneNumber) });
+    if (progress.error !== null) return;
+    await placedCall.setFlag();
+    const isDialerShown = await services.cellular.openDialer(
+      normalizePhoneNumber(progress.phoneNumber)
+    );
+    if (isDialerShown) updateProgress({ stage: 'question' });
     else await returnToDialStage();
   };
 
-  reportProgress(progress);
-  for (;;) {
-    const input = await observeUntil(subscribeToInput, signal, nextInput => {
+  updateProgress({ stage: isResumed ? 'question' : 'dial' });
+  while (!signal.aborted) {
+    const input = await observeUntil(context.subscribeToInput, signal, nextInput => {
       if (nextInput.type !== 'edit') return true;
       updateProgress({ phoneNumber: nextInput.phoneNumber, error: null });
       return false;
     });
-    // An abort keeps the flag: Android unmounts the runner when it destroys the activity.
-    if (input === null) return { status: 'inconclusive' };
-    if (input.type === 'answer') {
-      await pendingCall.clearFlag();
-      return VERDICTS_BY_ANSWER[input.answer];
+    if (input?.type === 'dial') await placeCall();
+    if (input?.type === 'redial') await returnToDialStage();
+    if (input?.type === 'answer') {
+      context.reportVerdict('cellular_call', VERDICTS_BY_ANSWER[input.answer]);
     }
-    await (input.type === 'dial' ? placeCall() : returnToDialStage());
   }
 }
 
 export const callStep: Step<CallProgress, CallInput> = {
   id: 'call',
-  testKeys: ['cellular_call'],
+  stage: 'accessories',
+  getInstruction: () => 'placeCall',
   async runProcedure(context) {
-    return { cellular_call: await context.waitUntimed(conductCall(context)) };
+    // The system may end the app during the call. The resumed test then starts at the question.
+    const placedCall = createStoredFlag(context.services, 'callPlaced', context.sessionId);
+    try {
+      await context.waitUntimed(handleCallInputs(context, placedCall));
+    } finally {
+      // An exit keeps the flag: Android unmounts the runner when it destroys the activity.
+      const isExit = context.signal.aborted && context.getResults().cellular_call === undefined;
+      if (!isExit) await placedCall.clearFlag();
+    }
   },
 };

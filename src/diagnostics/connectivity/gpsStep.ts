@@ -1,36 +1,30 @@
 import type { LocationFix } from '@/services/connectivity/connectivityServices';
 import type { Services } from '@/services/services';
 import { observeUntil, runInScope } from '@/utils/async';
-import { createEmitter } from '@/utils/emitter';
+import { pollUntil } from '@/utils/polling';
 
-import { blockOnSetting } from '../common/blockOnSetting';
-import type { Step } from '../runner/step';
-import type { BlockedVerdict } from '../runner/verdict';
+import { waitForPrecondition } from '../common/waitForPrecondition';
+import type { Step, StepContext } from '../runner/step';
+import type { BlockedPrompt } from '../runner/verdict';
 
-import { hasSatelliteFix, isFreshFix, judgeGps, summarizeGps, type GpsReadings } from './judgeGps';
+import { isFreshFix, judgeGps, summarizeGps, type GpsReadings } from './judgeGps';
 
 export type GpsInput = 'indoors';
 
 const NO_READINGS: GpsReadings = { fix: null, satellites: null, hasMockedFix: false };
 
-async function checkLocationSettings(services: Services): Promise<BlockedVerdict | null> {
-  const { isEnabled, isPrecise } = services.location;
-  if (!(await isEnabled())) {
-    return blockOnSetting(services, {
+async function checkLocationSettings(services: Services): Promise<BlockedPrompt | null> {
+  const { location, openSettings } = services;
+  if (!(await location.isEnabled())) {
+    return {
+      status: 'blocked',
       reason: 'location_off',
-      page: 'location',
-      isResolved: isEnabled,
-    });
+      openSettings: () => services.openSystemSettings('location'),
+    };
   }
-  if (await isPrecise()) return null;
-  return {
-    ...blockOnSetting(services, {
-      reason: 'location_approximate',
-      page: 'location',
-      isResolved: isPrecise,
-    }),
-    openSettings: services.openSettings,
-  };
+  return (await location.isPrecise())
+    ? null
+    : { status: 'blocked', reason: 'location_approximate', openSettings };
 }
 
 /** Runs the receiver until `signal` aborts. */
@@ -57,57 +51,46 @@ async function runReceiver(
   }).finally(stopFixes);
 }
 
-function waitForSatelliteFix(
-  services: Services,
-  parentSignal: AbortSignal,
-  onChange: (readings: GpsReadings) => void
-): Promise<unknown> {
-  const changes = createEmitter<GpsReadings>();
-  return runInScope(parentSignal, signal =>
-    Promise.race([
-      observeUntil(changes.subscribe, signal, readings => {
-        onChange(readings);
-        return hasSatelliteFix(readings, services.device.info.platform);
-      }),
-      runReceiver(services, signal, changes.emit),
-    ])
-  );
+/** Searches until the test has a result, or until the settings no longer allow it. */
+function searchForFix(context: StepContext<GpsReadings, GpsInput>): Promise<void> {
+  const { services, reportVerdict } = context;
+  let readings = NO_READINGS;
+  const judgeReadings = (nextReadings: GpsReadings) => {
+    readings = nextReadings;
+    const verdict = judgeGps(readings, services.device.info.platform);
+    context.reportProgress(readings);
+    if (verdict.status === 'pass') reportVerdict('gps', verdict);
+    else context.reportProvisionalVerdict('gps', verdict);
+  };
+  const skipIndoors = () => {
+    reportVerdict('gps', {
+      status: 'skipped',
+      reason: 'gps_no_fix',
+      measured: summarizeGps(readings),
+    });
+    return true;
+  };
+
+  judgeReadings(readings);
+  return runInScope(context.signal, async signal => {
+    await Promise.race([
+      runReceiver(services, signal, judgeReadings),
+      observeUntil(context.subscribeToInput, signal, skipIndoors),
+      pollUntil(async () => (await checkLocationSettings(services)) !== null, signal),
+    ]);
+  });
 }
 
 export const gpsStep: Step<GpsReadings, GpsInput> = {
   id: 'gps',
-  testKeys: ['gps'],
-  permissions: { gps: 'location' },
+  stage: 'accessories',
+  getInstruction: () => 'findSatellites',
   async startWarmUp(services, signal) {
     if ((await checkLocationSettings(services)) === null) await runReceiver(services, signal);
   },
-  async runProcedure({ services, signal, reportProgress, subscribeToInput }) {
-    const blockedVerdict = await checkLocationSettings(services);
-    if (blockedVerdict !== null) return { gps: blockedVerdict };
-
-    let readings = NO_READINGS;
-    reportProgress(readings);
-    const outcome = await runInScope(signal, scopeSignal =>
-      Promise.race([
-        observeUntil(subscribeToInput, scopeSignal, () => true),
-        waitForSatelliteFix(services, scopeSignal, nextReadings => {
-          readings = nextReadings;
-          reportProgress(readings);
-        }),
-      ])
-    );
-
-    if (outcome === 'indoors') {
-      return { gps: { status: 'skipped', reason: 'gps_no_fix', measured: summarizeGps(readings) } };
+  async runProcedure(context) {
+    while (await waitForPrecondition(context, () => checkLocationSettings(context.services))) {
+      await searchForFix(context);
     }
-    // Location may have been switched off during the countdown.
-    const settingsVerdict = signal.aborted ? await checkLocationSettings(services) : null;
-    if (settingsVerdict !== null) return { gps: settingsVerdict };
-
-    const verdict = judgeGps(readings, services.device.info.platform);
-    // A cold start can take minutes, so the search goes on while the user is asked where they are.
-    const waitForChange = (waitSignal: AbortSignal) =>
-      waitForSatelliteFix(services, waitSignal, reportProgress);
-    return { gps: verdict.status === 'blocked' ? { ...verdict, waitForChange } : verdict };
   },
 };

@@ -22,7 +22,7 @@ export function isFreshFix(fix: LocationFix, previousFix: LocationFix | null): b
   return isStreaming || Math.abs(Date.now() - fix.timestampMs) <= MAX_FIX_AGE_MS;
 }
 
-export function hasSatelliteFix(
+function hasSatelliteFix(
   { fix, satellites }: GpsReadings,
   platform: DeviceInfo['platform']
 ): boolean {
@@ -48,7 +48,12 @@ export function judgeGps(readings: GpsReadings, platform: DeviceInfo['platform']
   const measured = summarizeGps(readings);
   if (hasSatelliteFix(readings, platform)) return { status: 'pass', measured };
   if (readings.hasMockedFix) return { status: 'blocked', reason: 'gps_mocked', measured };
-  // The timeout is recorded as a failure only after the user could say that they are indoors.
-  const failure = { status: 'fail', reason: 'timeout' } as const;
-  return { status: 'blocked', reason: 'gps_no_fix', measured, failure };
+  // A cold start can take minutes, so the search goes on while the user is asked where they are.
+  return {
+    status: 'suspect',
+    reason: 'gps_no_fix',
+    faultReason: 'timeout',
+    isLive: true,
+    measured,
+  };
 }

@@ -1,15 +1,23 @@
-/** Digits only, so that a service code such as `*#21#` cannot change the line's settings. */
-const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
+const PHONE_NUMBER_PATTERN = /^\+?\d{1,15}$/;
+const INTERNATIONAL_PREFIX_PATTERN = /^(\+|0011|011|00)/;
 
-/** The numbers that 3GPP TS 22.101 has every phone treat as emergency calls. */
-const EMERGENCY_NUMBERS = ['112', '911', '000', '110', '118', '119', '999'];
+/** Emergency and service numbers have up to six digits, which can follow a country code. */
+const MIN_NATIONAL_DIGIT_COUNT = 7;
+const MIN_INTERNATIONAL_DIGIT_COUNT = 10;
 
 export function normalizePhoneNumber(text: string): string {
-  return text.replace(/[\s()./\p{Pd}\p{Cf}]/gu, '');
+  return text.normalize('NFKC').replace(/[\s()./\p{Pd}\p{Cf}]/gu, '');
+}
+
+/** Every country has its own emergency and service numbers, so all short numbers are refused. */
+function isShortNumber(phoneNumber: string): boolean {
+  const digitCount = phoneNumber.replace(/^[+0]+/, '').length;
+  const isInternational = INTERNATIONAL_PREFIX_PATTERN.test(phoneNumber);
+  return digitCount < (isInternational ? MIN_INTERNATIONAL_DIGIT_COUNT : MIN_NATIONAL_DIGIT_COUNT);
 }
 
 export function findPhoneNumberError(text: string): 'invalid' | 'emergency' | null {
   const phoneNumber = normalizePhoneNumber(text);
-  if (EMERGENCY_NUMBERS.includes(phoneNumber)) return 'emergency';
-  return PHONE_NUMBER_PATTERN.test(phoneNumber) ? null : 'invalid';
+  if (!PHONE_NUMBER_PATTERN.test(phoneNumber)) return 'invalid';
+  return isShortNumber(phoneNumber) ? 'emergency' : null;
 }

@@ -1,81 +1,75 @@
+import type { Reason } from '@probewise/core';
+
 import type { CellularStatus } from '@/services/connectivity/connectivityServices';
 import type { Services } from '@/services/services';
-import { observeUntil } from '@/utils/async';
-import { pollUntil } from '@/utils/polling';
+import { observeWithTimeout } from '@/utils/async';
 
-import { blockOnSettingOrFault } from '../common/blockOnSetting';
+import { createSettingPrompt } from '../common/createSettingPrompt';
 import type { Verdict } from '../runner/verdict';
 
-export async function checkWifi(services: Services): Promise<Verdict> {
-  const { isWifiJoined } = services.network;
-  if (await isWifiJoined()) return { status: 'pass', measured: { isWifiJoined: true } };
-  return blockOnSettingOrFault(services, {
-    reason: 'wifi_not_joined',
-    page: 'wifi',
-    isResolved: isWifiJoined,
-  });
-}
+import { isRegisteredWithSim } from './cellularStatus';
 
-const REASONS_BY_SIM_STATE = {
+const BLUETOOTH_START_TIMEOUT_MS = 8000;
+
+/** Nearby devices advertise at least once a second. */
+const BLUETOOTH_SCAN_MS = 2000;
+
+const REASONS_BY_SIM_STATE: Record<CellularStatus['simState'], Reason> = {
   absent: 'sim_absent',
   locked: 'sim_locked',
   ready: 'cellular_no_service',
   unknown: 'sim_or_service_missing',
-} as const satisfies Record<CellularStatus['simState'], string>;
+};
 
-export async function checkCellularNetwork(services: Services): Promise<Verdict> {
-  const { simState, isRegistered } = await services.cellular.getStatus();
-  // Without a usable SIM, a modem can still attach to a network for emergency calls.
-  if (isRegistered && simState !== 'absent' && simState !== 'locked') {
-    return { status: 'pass', measured: { isCellularRegistered: true, simState } };
-  }
-  return blockOnSettingOrFault(services, {
-    reason: REASONS_BY_SIM_STATE[simState],
-    page: 'mobileNetwork',
-    isResolved: async () => {
-      const status = await services.cellular.getStatus();
-      return status.simState !== simState || status.isRegistered !== isRegistered;
-    },
-  });
+export async function checkWifi(services: Services): Promise<Verdict> {
+  return (await services.network.isWifiJoined())
+    ? { status: 'pass', measured: { isWifiJoined: true } }
+    : createSettingPrompt(services, 'wifi_not_joined', 'wifi');
 }
 
-function readSettledBluetoothState({ bluetooth }: Services, signal: AbortSignal) {
-  return observeUntil(bluetooth.subscribeToState, signal, state => state !== 'unknown');
+export async function checkCellularNetwork(services: Services): Promise<Verdict> {
+  const status = await services.cellular.getStatus();
+  const simState = status.simState === 'ready' ? 'ready' : 'unknown';
+  return isRegisteredWithSim(status)
+    ? { status: 'pass', measured: { isCellularRegistered: true, simState } }
+    : createSettingPrompt(services, REASONS_BY_SIM_STATE[status.simState], 'mobileNetwork');
 }
 
 export async function checkBluetooth(services: Services, signal: AbortSignal): Promise<Verdict> {
-  const state = await readSettledBluetoothState(services, signal);
-  // Polled: Android may withhold the change broadcast from an app that cannot connect to devices.
-  const waitForChange = (waitSignal: AbortSignal) =>
-    pollUntil(
-      async () => (await readSettledBluetoothState(services, waitSignal)) !== state,
-      waitSignal
-    );
-
+  const { bluetooth, openSettings } = services;
+  const state = await observeWithTimeout(
+    bluetooth.subscribeToState,
+    signal,
+    BLUETOOTH_START_TIMEOUT_MS,
+    value => value !== 'unknown'
+  );
   switch (state) {
-    case 'on':
-      return { status: 'pass', measured: { isRadioOn: true } };
-    case 'off':
-      return {
-        ...blockOnSettingOrFault(services, { reason: 'bluetooth_off', page: 'bluetooth' }),
-        waitForChange,
-      };
+    case 'on': {
+      // Any advertisement proves the antenna. Silence proves nothing, and leaves a status-only pass.
+      const isAdvertisementHeard =
+        (await observeWithTimeout(
+          bluetooth.subscribeToAdvertisements,
+          signal,
+          BLUETOOTH_SCAN_MS
+        )) !== null;
+      const reason = isAdvertisementHeard ? 'advertisement_heard' : undefined;
+      return { status: 'pass', reason, measured: { isRadioOn: true, isAdvertisementHeard } };
+    }
     case 'unauthorized':
-      return {
-        status: 'blocked',
-        reason: 'permission_denied',
-        openSettings: services.openSettings,
-        waitForChange,
-      };
+      return { status: 'blocked', reason: 'permission_denied', openSettings };
     case 'unsupported':
-      return { status: 'fail', reason: 'not_detected' };
+      return { status: 'suspect', reason: 'not_detected', canBeAbsent: true, isPartSpecific: true };
+    case 'off':
+      return createSettingPrompt(services, 'bluetooth_off', 'bluetooth');
     default:
-      return { status: 'inconclusive' };
+      return createSettingPrompt(services, 'bluetooth_not_started', 'bluetooth');
   }
 }
 
 export async function checkNfc(services: Services): Promise<Verdict> {
-  const { isEnabled } = services.nfc;
-  if (await isEnabled()) return { status: 'pass', measured: { isRadioOn: true } };
-  return blockOnSettingOrFault(services, { reason: 'nfc_off', page: 'nfc', isResolved: isEnabled });
+  // iOS has no switch and no state to read: it only lists the chip.
+  if (services.device.info.platform === 'ios') return { status: 'pass' };
+  return (await services.nfc.isEnabled())
+    ? { status: 'pass', measured: { isRadioOn: true } }
+    : createSettingPrompt(services, 'nfc_off', 'nfc');
 }

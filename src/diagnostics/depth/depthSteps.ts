@@ -1,35 +1,30 @@
-import type { TestKey } from '@probewise/core';
-
 import type { DepthCameraSide } from '@/services/depth/depthServices';
-import { observeUntil, waitForDuration } from '@/utils/async';
+import { observeUntil } from '@/utils/async';
 
-import { askAboutFault } from '../common/askAboutFault';
 import type { Step, StepContext } from '../runner/step';
-import type { Verdict } from '../runner/verdict';
 
 import { computeObservedShare, type DepthAssessment } from './assessment';
 import { createAnalyzer } from './createAnalyzer';
-import type { DepthAnalyzer } from './DepthAnalyzer';
 import { createDotField, type DotField } from './dotField';
 import { streamFrames } from './streamFrames';
 import { summarizeAnalysis } from './summarizeAnalysis';
 import { LIVE_LIMITS } from './thresholds';
-import { validateFrame } from './validateFrame';
 
 export interface DepthProgress {
   /** Null while no frames arrive. */
   dotField: DotField | null;
-  /** Null during the manual prompt, when the person judges. */
-  assessment: DepthAssessment | null;
+  assessment: DepthAssessment;
 }
 
 /** The progress is null while the camera is not open. */
 type DepthContext = StepContext<DepthProgress | null>;
 
-const REOPEN_DELAY_MS = 1000;
+const TEST_KEYS = { rear: 'depth_sensor', front: 'face_mapping' } as const;
 
-/** Streams into `analyzer` until it has seen enough for a pass, or a failure has lasted. */
-function analyzeStream(context: DepthContext, side: DepthCameraSide, analyzer: DepthAnalyzer) {
+/** Analyzes frames until the sensor has passed, or a failure has lasted. */
+function analyzeStream(context: DepthContext, side: DepthCameraSide) {
+  const testKey = TEST_KEYS[side];
+  const analyzer = createAnalyzer(side);
   let hasStreamStarted = false;
   let failureStartTimeMs: number | null = null;
   return streamFrames(context.services, side, context.signal, frame => {
@@ -38,77 +33,60 @@ function analyzeStream(context: DepthContext, side: DepthCameraSide, analyzer: D
     hasStreamStarted ||= frame !== null;
 
     const assessment = analyzer.getAssessment();
-    context.reportProgress({ dotField: frame && createDotField(frame, side), assessment });
-
     const { verdict, frameProblem, figures } = assessment;
-    if (verdict === 'fail') {
-      failureStartTimeMs ??= Date.now();
-      return Date.now() - failureStartTimeMs >= LIVE_LIMITS.failureConfirmationMs;
+    const reason = assessment.reason ?? 'too_few_frames';
+    const measured = summarizeAnalysis(analyzer);
+    context.reportProgress({ dotField: frame && createDotField(frame, side), assessment });
+    context.reportProvisionalVerdict(testKey, {
+      status: 'suspect',
+      isLive: true,
+      reason,
+      measured,
+    });
+
+    if (verdict !== 'fail' || failureStartTimeMs === null) failureStartTimeMs = Date.now();
+    if (Date.now() - failureStartTimeMs >= LIVE_LIMITS.failureConfirmationMs) {
+      context.reportVerdict(testKey, { status: 'fail', reason, measured });
     }
-    failureStartTimeMs = null;
     const isObserved = frameProblem === null && computeObservedShare(figures) >= 1;
-    return verdict === 'pass' && isObserved;
+    if (verdict === 'pass' && isObserved)
+      context.reportVerdict(testKey, { status: 'pass', measured });
+    return context.signal.aborted;
   });
 }
 
-/** Reopens the camera after an interruption, so that the person never judges a paused view. */
-async function showLiveView(context: DepthContext, side: DepthCameraSide, signal: AbortSignal) {
+async function testSensor(context: DepthContext, side: DepthCameraSide): Promise<void> {
+  const { services, signal, reportVerdict } = context;
+  const testKey = TEST_KEYS[side];
   while (!signal.aborted) {
+    context.withdrawPrompt(testKey);
     context.reportProgress(null);
-    const streamEnd = await streamFrames(context.services, side, signal, frame => {
-      if (frame !== null) validateFrame(frame);
-      context.reportProgress({ dotField: frame && createDotField(frame, side), assessment: null });
-      return false;
-    });
-    if (streamEnd === 'aborted') return;
-    context.reportProgress(null);
-    await waitForDuration(REOPEN_DELAY_MS, signal);
+    const streamEnd = await analyzeStream(context, side);
+    if (streamEnd === 'failed')
+      reportVerdict(testKey, { status: 'suspect', reason: 'depth_camera_error' });
+    if (streamEnd !== 'interrupted') return;
+
+    reportVerdict(testKey, { status: 'blocked', reason: 'interrupted' });
+    await observeUntil(
+      services.lifecycle.subscribeToForeground,
+      signal,
+      isForeground => isForeground
+    );
   }
 }
 
-async function testSensor(context: DepthContext, side: DepthCameraSide): Promise<Verdict> {
-  const { lifecycle } = context.services;
-  const analyzer = createAnalyzer(side);
-  context.reportProgress(null);
-  const streamEnd = await analyzeStream(context, side, analyzer);
-  const { reason } = analyzer.getAssessment();
-  const measured = summarizeAnalysis(analyzer);
+export const depthSensorStep: Step<DepthProgress | null> = {
+  id: 'depthSensor',
+  stage: 'look',
+  passDisplayMs: 2000,
+  getInstruction: () => 'lookAround',
+  runProcedure: context => testSensor(context, 'rear'),
+};
 
-  switch (streamEnd) {
-    case 'complete':
-      return reason === null ? { status: 'pass', measured } : { status: 'fail', reason, measured };
-    case 'aborted':
-      return {
-        status: 'inconclusive',
-        reason: reason ?? 'too_few_frames',
-        measured,
-        runDemonstration: signal => showLiveView(context, side, signal),
-      };
-    case 'interrupted':
-      return {
-        status: 'blocked',
-        reason: 'interrupted',
-        measured,
-        waitForChange: signal =>
-          observeUntil(lifecycle.subscribeToForeground, signal, isForeground => isForeground),
-      };
-    case 'failed':
-      return { ...askAboutFault('depth_camera_error'), measured };
-  }
-}
-
-function createDepthStep(
-  id: string,
-  testKey: TestKey,
-  side: DepthCameraSide
-): Step<DepthProgress | null, never> {
-  return {
-    id,
-    testKeys: [testKey],
-    permissions: { [testKey]: 'camera' },
-    runProcedure: async context => ({ [testKey]: await testSensor(context, side) }),
-  };
-}
-
-export const depthSensorStep = createDepthStep('depthSensor', 'depth_sensor', 'rear');
-export const faceMappingStep = createDepthStep('faceMapping', 'face_mapping', 'front');
+export const faceMappingStep: Step<DepthProgress | null> = {
+  id: 'faceMapping',
+  stage: 'face',
+  passDisplayMs: 2000,
+  getInstruction: () => 'faceScreen',
+  runProcedure: context => testSensor(context, 'front'),
+};

@@ -15,7 +15,6 @@ export async function checkBatteryLevel(
   signal: AbortSignal
 ): Promise<Verdict> {
   const level = await readWithRetries(battery.getLevel, isValidLevel, signal);
-  if (signal.aborted) return { status: 'inconclusive' };
   if (!isValidLevel(level)) return { status: 'fail', reason: 'battery_unreadable' };
 
   const { health, cycleCount } = await battery.getCondition();
@@ -45,7 +44,6 @@ export async function checkChargingState(
   signal: AbortSignal
 ): Promise<Verdict> {
   const status = await readWithRetries(battery.getPowerStatus, isStateKnown, signal);
-  if (signal.aborted) return { status: 'inconclusive' };
   return isStateKnown(status)
     ? { status: 'pass', measured: summarizePowerStatus(status) }
     : { status: 'fail', reason: 'charge_state_unknown' };

@@ -1,52 +1,54 @@
 import type { TestKey } from '@probewise/core';
 
-import type { Services } from '@/services/services';
+import { observeUntil } from '@/utils/async';
 
-import type { Step } from '../runner/step';
-import type { Verdicts } from '../runner/verdict';
+import type { Step, StepContext } from '../runner/step';
 
-import { detectScreenLock } from './detectScreenLock';
-import { detectVolumeKey } from './detectVolumeKey';
+import { watchPowerButton } from './watchPowerButton';
+import { watchVolumeKeys, type VolumeKeyProgress } from './watchVolumeKeys';
 
 export const BUTTON_TEST_KEYS = [
+  'button_power',
   'button_volume_up',
   'button_volume_down',
-  'button_power',
   'button_mute',
   'button_camera',
 ] as const;
 
 export type ButtonTestKey = (typeof BUTTON_TEST_KEYS)[number];
 
-/** The step is sequential, so `testKeys` holds one button. */
-export function getActiveButton(testKeys: readonly TestKey[]): ButtonTestKey {
-  const button = BUTTON_TEST_KEYS.find(testKey => testKeys.includes(testKey));
-  if (button === undefined) throw new RangeError(`testKeys [${testKeys.join()}] has no button`);
-  return button;
+/** A change of the silent mode that is reported sooner happened before the test. */
+const STALE_CHANGE_MS = 1500;
+
+export function findFirstButton(testKeys: readonly TestKey[]): ButtonTestKey | undefined {
+  return BUTTON_TEST_KEYS.find(testKey => testKeys.includes(testKey));
 }
 
-async function detectPress(button: ButtonTestKey, services: Services, signal: AbortSignal) {
-  switch (button) {
-    case 'button_volume_up':
-      return detectVolumeKey(services.volume, 'up', signal);
-    case 'button_volume_down':
-      return detectVolumeKey(services.volume, 'down', signal);
-    case 'button_power':
-      return detectScreenLock(services, signal);
-    // The system reports neither of these to apps, so their prompt opens at once.
-    case 'button_mute':
-    case 'button_camera':
-      return false;
-  }
+/** An Action button may be set to another action, so no change is not adverse. */
+async function watchRingSwitch(context: StepContext): Promise<void> {
+  const signal = context.getTestSignal('button_mute');
+  const startTimeMs = Date.now();
+  const isRecent = () => Date.now() - startTimeMs >= STALE_CHANGE_MS;
+  context.reportProvisionalVerdict('button_mute', { status: 'question' });
+  await observeUntil(context.services.subscribeToSilentModeChanges, signal, isRecent);
+  if (!signal.aborted) context.reportVerdict('button_mute', { status: 'pass' });
 }
 
-export const buttonsStep: Step<never, never> = {
+/** Watches every button at once, so that a press counts in any order. */
+export const buttonsStep: Step<VolumeKeyProgress> = {
   id: 'buttons',
-  testKeys: BUTTON_TEST_KEYS,
+  stage: 'buttons',
   isSequential: true,
-  async runProcedure({ services, testKeys, signal }): Promise<Verdicts> {
-    const button = getActiveButton(testKeys);
-    const isPressed = await detectPress(button, services, signal);
-    return { [button]: { status: isPressed ? 'pass' : 'inconclusive' } };
+  getInstruction: testKeys =>
+    (testKeys.length === 1 ? findFirstButton(testKeys) : undefined) ?? 'pressButtons',
+  async runProcedure(context) {
+    const { testKeys } = context;
+    // The system does not report this button to apps.
+    context.reportVerdict('button_camera', { status: 'question' });
+    await Promise.all([
+      testKeys.includes('button_power') && watchPowerButton(context),
+      testKeys.includes('button_mute') && watchRingSwitch(context),
+      watchVolumeKeys(context),
+    ]);
   },
 };

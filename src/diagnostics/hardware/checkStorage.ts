@@ -10,6 +10,7 @@ const MIN_FREE_BYTES = 50e6;
 /** About 64 KB of text, which spans several flash pages. */
 const TEST_FILE_REPEAT_COUNT = 1820;
 
+/** The result holds no free space, which Apple's rules forbid sending off the device. */
 export async function checkStorage({ disk, createUuid }: Services): Promise<Verdict> {
   const space = disk.getSpace();
   if (space === null) throw new Error('disk.getSpace() returned null');
@@ -17,13 +18,12 @@ export async function checkStorage({ disk, createUuid }: Services): Promise<Verd
   const capacity = {
     advertisedGb: estimateAdvertisedGb(space.totalBytes),
     usableGb: convertToGb(space.totalBytes),
-    freeGb: convertToGb(space.freeBytes),
   };
-  const content = createUuid().repeat(TEST_FILE_REPEAT_COUNT);
-  const isFileIntact = (await disk.writeAndReadBack(content).catch(() => null)) === content;
-  if (!isFileIntact && space.freeBytes < MIN_FREE_BYTES) {
+  if (space.freeBytes < MIN_FREE_BYTES) {
     return { status: 'blocked', reason: 'storage_full', measured: capacity };
   }
+  const content = createUuid().repeat(TEST_FILE_REPEAT_COUNT);
+  const isFileIntact = (await disk.writeAndReadBack(content)) === content;
   const measured = { ...capacity, isFileIntact };
   return isFileIntact
     ? { status: 'pass', measured }

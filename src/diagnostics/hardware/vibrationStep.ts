@@ -5,7 +5,7 @@ import {
 } from '@/services/hardware/hardwareServices';
 import { waitForDuration } from '@/utils/async';
 
-import { blockOnSetting } from '../common/blockOnSetting';
+import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { Step } from '../runner/step';
 
 export const VIBRATION_PATTERN: readonly VibrationPulse[] = ['buzz', 'tap', 'tap', 'buzz'];
@@ -36,27 +36,24 @@ async function playPattern(
   }
 }
 
-export const vibrationStep: Step<VibrationProgress, never> = {
+export const vibrationStep: Step<VibrationProgress> = {
   id: 'vibration',
-  testKeys: ['vibration'],
-  async runProcedure({ services, reportProgress }) {
-    const { battery, device, vibrator } = services;
-    const areHapticsAllowed = async () =>
-      device.info.platform !== 'ios' || !(await battery.isLowPowerMode());
-    if (!(await areHapticsAllowed())) {
-      return {
-        vibration: blockOnSetting(services, {
-          reason: 'low_power_mode',
-          page: 'main',
-          isResolved: areHapticsAllowed,
-        }),
-      };
-    }
-    return {
-      vibration: {
-        status: 'inconclusive',
-        runDemonstration: signal => playPattern(vibrator, reportProgress, signal),
-      },
-    };
+  stage: 'still',
+  getInstruction: () => 'keepStill',
+  async runProcedure(context) {
+    const { battery, device, vibrator, openSystemSettings } = context.services;
+    await waitForPrecondition(context, async () =>
+      device.info.platform === 'ios' && (await battery.isLowPowerMode())
+        ? {
+            status: 'blocked',
+            reason: 'low_power_mode',
+            openSettings: () => openSystemSettings('main'),
+          }
+        : null
+    );
+    context.reportVerdict('vibration', {
+      status: 'question',
+      playStimulus: signal => playPattern(vibrator, context.reportProgress, signal),
+    });
   },
 };

@@ -36,6 +36,12 @@ export class RunnerChannel {
     if (this.acceptTap()) this.inputs.emit(input);
   };
 
+  /** Like `sendTap`, for a button that is meant to be pressed in quick succession. */
+  readonly sendRepeatableTap = (input: unknown): void => {
+    this.lastTapTimeMs = Date.now();
+    this.inputs.emit(input);
+  };
+
   setPaused(isPaused: boolean): void {
     this.isPaused = isPaused;
   }

@@ -1,14 +1,11 @@
 import { getTestDefinition, type TestKey } from '@probewise/core';
 
-import type { Unsubscribe } from '@/utils/emitter';
-
 const TICK_MS = 100;
 
 /** A longer gap between two ticks means that the process was suspended, which does not count. */
 const MAX_TICK_MS = 1000;
 
 interface CountdownOptions {
-  durationSec: number;
   isPaused: () => boolean;
   /** Called when the number of whole seconds left changes, down to 0. */
   onChange: (remainingSec: number) => void;
@@ -18,8 +15,9 @@ export function getTimeoutSec(testKeys: readonly TestKey[]): number {
   return Math.max(...testKeys.map(testKey => getTestDefinition(testKey).timeoutSec));
 }
 
-export function startCountdown({ durationSec, isPaused, onChange }: CountdownOptions): Unsubscribe {
-  let remainingMs = durationSec * 1000;
+/** The countdown has nothing to count until `resetCountdown` is called. */
+export function startCountdown({ isPaused, onChange }: CountdownOptions) {
+  let remainingMs = 0;
   let previousTickTimeMs = Date.now();
 
   const timer = setInterval(() => {
@@ -33,5 +31,11 @@ export function startCountdown({ durationSec, isPaused, onChange }: CountdownOpt
     if (remainingSec !== previousSec) onChange(remainingSec);
   }, TICK_MS);
 
-  return () => clearInterval(timer);
+  return {
+    resetCountdown: (durationSec: number) => {
+      remainingMs = durationSec * 1000;
+      onChange(durationSec);
+    },
+    stopCountdown: () => clearInterval(timer),
+  };
 }

@@ -1,113 +1,79 @@
-import { getTestDefinition, type TestKey } from '@probewise/core';
+import type { TestKey } from '@probewise/core';
 
-import { raceWithAbort } from '@/utils/async';
+import { raceWithTimeout, waitForAbort } from '@/utils/async';
 
-import { isComponentMissing } from '../capabilities/detectCapabilities';
-import { readKnownComponents } from '../capabilities/knownComponents';
+import { judgeMissingComponent } from '../capabilities/judgeMissingComponent';
 
-import { getTimeoutSec, startCountdown } from './countdown';
-import type { StepContext } from './step';
-import { RELEASE_GRACE_MS, showPhase, throwIfAborted, type StepRun } from './stepRun';
-import type { Verdict, Verdicts } from './verdict';
+import { Attempt } from './Attempt';
+import type { CheckupRun } from './CheckupRun';
+import { obtainPermissions } from './permissions';
+import type { Step, StepContext } from './step';
 
-const TIMEOUT_VERDICT: Verdict = { status: 'inconclusive', reason: 'timeout' };
+/** How long an attempt may take to release the hardware and to save before the runner moves on. */
+const RELEASE_GRACE_MS = 3000;
 
-/** Null when the test can run. */
-async function judgeMissingComponent(
-  { services, signal }: StepContext<unknown, unknown>,
-  testKey: TestKey
-): Promise<Verdict | null> {
-  const { component, mode } = getTestDefinition(testKey);
-  if (!(await isComponentMissing(services, component, signal))) return null;
-  const isExpected = (await readKnownComponents(services.device))[component] === true;
-  if (isExpected) return { status: 'fail', reason: 'not_detected' };
-  // Its probe gave no answer when the session began. Without a prompt, the timeout would fail it.
-  return mode === 'auto' ? { status: 'unsupported' } : null;
+function createContext(
+  run: CheckupRun,
+  attempt: Attempt,
+  testKeys: readonly TestKey[]
+): StepContext<unknown> {
+  const { channel, services, sessionId } = run;
+  const { signal } = attempt;
+  return {
+    services,
+    sessionId,
+    testKeys,
+    signal,
+    getTestSignal: attempt.getTestSignal,
+    getResults: () => run.results,
+    reportVerdict: attempt.reportVerdict,
+    reportProvisionalVerdict: attempt.reportProvisionalVerdict,
+    withdrawPrompt: attempt.withdrawPrompt,
+    waitUntimed: attempt.waitUntimed,
+    subscribeToInput: channel.subscribeToInput,
+    showInstruction: instruction => {
+      const isChanged = channel.getState()?.instruction !== instruction;
+      if (isChanged && !signal.aborted) channel.updateState({ instruction });
+    },
+    reportProgress: progress => {
+      if (!signal.aborted) channel.setProgress(progress);
+    },
+  };
 }
 
-/** Settles the tests whose component is missing, and runs the procedure for the others. */
-async function measureTests(run: StepRun, context: StepContext<unknown, unknown>) {
-  const verdicts: Verdicts = {};
-  await Promise.all(
-    context.testKeys.map(async testKey => {
-      const verdict = await judgeMissingComponent(context, testKey);
-      if (verdict !== null) verdicts[testKey] = verdict;
+/** Reports the tests whose component the system does not list, and resolves to the others. */
+async function listPresentKeys(run: CheckupRun, attempt: Attempt, testKeys: readonly TestKey[]) {
+  const keyLists = await Promise.all(
+    run.listPendingKeys(testKeys).map(async testKey => {
+      const verdict = await judgeMissingComponent(run.services, testKey, attempt.signal);
+      if (verdict === null) return [testKey];
+      attempt.reportVerdict(testKey, verdict);
+      return [];
     })
   );
-
-  const testKeys = context.testKeys.filter(testKey => !(testKey in verdicts));
-  if (testKeys.length === 0 || context.signal.aborted) return verdicts;
-  showPhase(run, { kind: 'measuring' }, testKeys);
-  return { ...(await run.step.runProcedure({ ...context, testKeys })), ...verdicts };
+  return run.listPendingKeys(keyLists.flat());
 }
 
-function applySkip(verdict: Verdict): Verdict {
-  if (verdict.status === 'error') return { status: 'skipped' };
-  if (verdict.status === 'inconclusive') return { status: 'skipped', measured: verdict.measured };
-  if (verdict.status !== 'blocked') return verdict;
-  return { status: 'skipped', measured: verdict.measured, reason: verdict.reason };
-}
+/** Runs the step's procedure once. Resolves when `testKeys` have results, on retry and on exit. */
+export async function runAttempt(run: CheckupRun, step: Step, testKeys: readonly TestKey[]) {
+  const attempt = new Attempt(run, step, testKeys);
+  const measureTests = async () => {
+    await obtainPermissions(run, attempt, testKeys);
+    const presentKeys = await listPresentKeys(run, attempt, testKeys);
+    if (presentKeys.length === 0 || attempt.signal.aborted) return;
 
-/** A test without a manual prompt fails when its automatic attempt settles nothing. */
-function applyTimeout(testKey: TestKey, verdict: Verdict): Verdict {
-  return verdict.status === 'inconclusive' && getTestDefinition(testKey).mode === 'auto'
-    ? { status: 'fail', reason: 'timeout', measured: verdict.measured }
-    : verdict;
-}
+    attempt.startMeasuring();
+    await step.runProcedure(createContext(run, attempt, presentKeys));
+    attempt.applyProvisionalVerdicts(presentKeys);
+  };
+  const measurement = measureTests().catch((error: unknown) =>
+    attempt.reportError(error, testKeys)
+  );
 
-/** Runs the step's procedure once, under the timeout and the Skip button. */
-export async function runAttempt(
-  run: StepRun,
-  testKeys: readonly TestKey[]
-): Promise<Map<TestKey, Verdict>> {
-  const { services, channel } = run;
-  const timeoutController = new AbortController();
-  const skipController = new AbortController();
-  const signal = AbortSignal.any([run.signal, timeoutController.signal, skipController.signal]);
-  const timeoutSec = getTimeoutSec(testKeys);
-  let untimedWaitCount = 0;
-
-  showPhase(run, { kind: 'starting' }, testKeys);
-  channel.updateState({ remainingSec: timeoutSec });
-  const stopCountdown = startCountdown({
-    durationSec: timeoutSec,
-    isPaused: () => untimedWaitCount > 0 || channel.isPaused || !services.lifecycle.isForeground(),
-    onChange: remainingSec => {
-      channel.updateState({ remainingSec });
-      if (remainingSec === 0) timeoutController.abort();
-    },
-  });
-  const unsubscribeFromCommands = channel.subscribeToCommands(command => {
-    if (command === 'skip') skipController.abort();
-  });
-
-  try {
-    const measurement = measureTests(run, {
-      services,
-      testKeys,
-      signal,
-      subscribeToInput: channel.subscribeToInput,
-      reportProgress: progress => {
-        if (!run.signal.aborted) channel.setProgress(progress);
-      },
-      waitUntimed: promise => {
-        untimedWaitCount += 1;
-        return promise.finally(() => (untimedWaitCount -= 1));
-      },
-    });
-    const verdicts = await raceWithAbort(measurement, signal, RELEASE_GRACE_MS);
-    throwIfAborted(run.signal);
-    return new Map(
-      testKeys.map(testKey => {
-        const verdict = verdicts?.[testKey] ?? TIMEOUT_VERDICT;
-        const isSkipped = skipController.signal.aborted;
-        return [testKey, isSkipped ? applySkip(verdict) : applyTimeout(testKey, verdict)];
-      })
-    );
-  } finally {
-    stopCountdown();
-    unsubscribeFromCommands();
-    // Ends whatever the procedure left subscribed.
-    timeoutController.abort();
-  }
+  await waitForAbort(attempt.signal);
+  const release = Promise.all([measurement, attempt.stimulusPlayer.playback]);
+  await raceWithTimeout(
+    release.then(() => run.pendingWrites),
+    RELEASE_GRACE_MS
+  );
 }

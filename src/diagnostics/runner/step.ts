@@ -1,59 +1,85 @@
-import type { ComponentKey, TestKey } from '@probewise/core';
+import type { TestKey } from '@probewise/core';
 
-import type { PermissionKind } from '@/services/permissions/permissionService';
+import type { InstructionId } from '@/i18n/en/instructions';
+import type { DeviceInfo } from '@/services/device/deviceService';
 import type { Services } from '@/services/services';
 import type { Subscribe } from '@/utils/emitter';
 
-import type { Verdict, Verdicts } from './verdict';
+import type { ResultUpdate, Verdict } from './verdict';
 
-export interface StepContext<Progress = never, Input = never> {
+/** A stage groups the steps for which the device is held the same way. */
+export const STAGES = ['still', 'look', 'face', 'buttons', 'screen', 'accessories'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export type StepId =
+  | 'quickChecks'
+  | 'vibration'
+  | 'loopback'
+  | 'depthSensor'
+  | 'rearLenses'
+  | 'flash'
+  | 'motion'
+  | 'faceMapping'
+  | 'frontLens'
+  | 'cover'
+  | 'biometrics'
+  | 'buttons'
+  | 'touchGrid'
+  | 'multitouch'
+  | 'display'
+  | 'headphones'
+  | 'cable'
+  | 'pad'
+  | 'call'
+  | 'gps';
+
+export type RunResults = Partial<Record<TestKey, ResultUpdate>>;
+
+export interface StepContext<Progress = never, Input = unknown> {
+  /** Each call rejects when it does not settle in time. */
   services: Services;
-  /** The tests to measure in this attempt. A retest requests a single one. */
+  sessionId: string;
+  /** The tests to measure in this attempt, in the order of the checkup. */
   testKeys: readonly TestKey[];
   /**
-   * Aborts on timeout, skip and exit. The procedure then releases the hardware and returns what it
-   * has measured so far.
+   * Aborts when every test has a result, on retry and on exit, but not on timeout. The procedure
+   * then releases the hardware and returns; what it still reports is ignored.
    */
   signal: AbortSignal;
+  /** Like `signal`, and also aborts when `testKey` has a result. */
+  getTestSignal: (testKey: TestKey) => AbortSignal;
+  /** The results of this run so far, from all of its steps. */
+  getResults: () => RunResults;
+  /** Saves a final verdict at once, or shows a prompt. A later verdict replaces the prompt. */
+  reportVerdict: (testKey: TestKey, verdict: Verdict) => void;
+  /**
+   * Sets the verdict that applies when the time runs out or the procedure returns; a test without
+   * one then shows an app error. If the test already shows a prompt, a new prompt replaces it.
+   */
+  reportProvisionalVerdict: (testKey: TestKey, verdict: Verdict) => void;
+  withdrawPrompt: (testKey: TestKey) => void;
+  /** Replaces the headline. All text that tells the user what to do goes through it or a prompt. */
+  showInstruction: (instruction: InstructionId) => void;
   reportProgress: (progress: Progress) => void;
   subscribeToInput: Subscribe<Input>;
   /** Stops the timeout clock until `promise` settles, for waits that depend on the user. */
   waitUntimed: <Result>(promise: Promise<Result>) => Promise<Result>;
 }
 
-export type TestPermissions = Partial<Record<TestKey, PermissionKind>>;
-
-/** One screen of the checkup, and the procedure that measures its tests. */
+/** One view of the checkup, and the procedure that measures its tests. */
 export interface Step<Progress = unknown, Input = unknown> {
-  id: string;
-  testKeys: readonly TestKey[];
-  /** Requests one test per attempt, each with its own timeout, while the view stays mounted. */
+  id: StepId;
+  stage: Stage;
+  /** The name, the prompt, Skip and the timeout then concern only the first pending test. */
   isSequential?: boolean;
-  permissions?: TestPermissions;
+  /** How long the view stays after a pass. Without it, the next step starts at once. */
+  passDisplayMs?: number;
+  /** Consecutive steps that return the same id share one instruction. */
+  getInstruction(testKeys: readonly TestKey[], device: DeviceInfo): InstructionId;
   /**
-   * Starts slow hardware at the beginning of the run, if the step's permissions are already
-   * granted. `signal` aborts when the step ends.
+   * Starts slow hardware at the beginning of the run, if the step's permissions are granted.
+   * `signal` aborts when the run ends.
    */
   startWarmUp?(services: Services, signal: AbortSignal): Promise<void>;
-  runProcedure(context: StepContext<Progress, Input>): Promise<Verdicts>;
-}
-
-/** A test that needs no person. All of them run concurrently in the first step. */
-export interface AutomaticCheck {
-  testKey: TestKey;
-  permission?: PermissionKind;
-  runCheck: (services: Services, signal: AbortSignal) => Promise<Verdict>;
-}
-
-/**
- * Whether the system lists a component; null when no API can tell. A probe never shows a dialog,
- * and a denied permission or a radio that is switched off never makes it false.
- */
-export type ComponentProbe = (services: Services) => Promise<boolean | null>;
-
-export interface DiagnosticArea {
-  steps: readonly Step[];
-  automaticChecks?: readonly AutomaticCheck[];
-  /** A component without a probe is present, unless the model is known to lack it. */
-  probes: Partial<Record<ComponentKey, ComponentProbe>>;
+  runProcedure(context: StepContext<Progress, Input>): Promise<void>;
 }

@@ -1,87 +1,69 @@
 import type { Measured, Reason, ResultContent, TestKey, TestResult } from '@probewise/core';
 
-/** A result as the runner hands it over for saving. */
-export type ResultUpdate = ResultContent & { testKey: TestKey };
+import type { PermissionKind } from '@/services/permissions/permissionService';
 
-interface Evidence {
+export interface Evidence {
+  reason?: Reason;
   measured?: Measured;
 }
 
-interface PassVerdict extends Evidence {
-  status: 'pass';
-  /** `manual` when a person judged it in the step's own view. Defaults to `auto`. */
+/** Becomes the test's result. A failure needs evidence against the part. */
+export interface FinalVerdict extends Evidence {
+  status: 'pass' | 'fail' | 'skipped' | 'unsupported';
+  /** `manual` when a person decided. Defaults to `manual` for a skip and to `auto` otherwise. */
   method?: TestResult['method'];
 }
 
-/** Needs evidence against the part. A procedure that is cut short returns `inconclusive`. */
-export interface FailVerdict extends Evidence {
-  status: 'fail';
-  reason?: Reason;
-  method?: TestResult['method'];
-}
-
-/** The user's own answer in the step's view, such as "I don't have a charger". */
-interface DeclinedVerdict extends Evidence {
-  status: 'skipped' | 'unsupported';
-  reason?: Reason;
-}
-
-/** Leads to the manual prompt, or to a failure with the reason `timeout` if the test has none. */
-export interface InconclusiveVerdict extends Evidence {
-  status: 'inconclusive';
-  reason?: Reason;
-  /**
-   * Drives the hardware while the manual prompt is open: plays a tone, streams a live view. It runs
-   * again for each replay, and must release the hardware and return when `signal` aborts. It
-   * rejects with `DemonstrationBlockedError` when the user would not be judging the part itself.
-   */
-  runDemonstration?: (signal: AbortSignal) => Promise<void>;
-}
-
-/** A precondition is unmet, which says nothing about the part. */
-export interface BlockedVerdict extends Evidence {
-  status: 'blocked';
+interface Obstacle extends Evidence {
   reason: Reason;
-  /** Opens the settings that can clear the precondition. */
-  openSettings?: () => Promise<void>;
-  /** Resolves when the precondition has changed, or when `signal` aborts. The runner then retries. */
-  waitForChange?: (signal: AbortSignal) => Promise<unknown>;
-  /** Recorded if the user says that the part itself is the cause ("It won't work"). */
-  failure?: FailVerdict;
-  /** Tests with the same `reason` share one screen and one answer, unless this is true. */
+  /** True when the procedure goes on measuring, so that the prompt needs no retry button. */
+  isLive?: boolean;
+  /** Tests with the same `reason` share one prompt and one answer, unless this is true. */
   isPartSpecific?: boolean;
+  openSettings?: () => Promise<void>;
 }
 
-/** Replaces a manual prompt with the blocked screen for `reason`. */
-export class DemonstrationBlockedError extends Error {
-  constructor(readonly reason: Reason) {
-    super(`demonstration is blocked with reason "${reason}"`);
-  }
+/** A precondition is unmet, and no fault of the part can be the cause. */
+export interface BlockedPrompt extends Obstacle {
+  status: 'blocked';
 }
 
-/** An unexpected exception, which is not a hardware verdict. */
-export interface ErrorVerdict {
-  status: 'error';
-  error: unknown;
+/** A fault is one possible cause of the readings. The person can record it, but cannot pass. */
+export interface SuspectPrompt extends Obstacle {
+  status: 'suspect';
+  /** The reason of a recorded fault. Defaults to `reason`. */
+  faultReason?: Reason;
+  /** Lets the person state that the device has no such part. */
+  canBeAbsent?: boolean;
 }
 
-export type FinalVerdict = PassVerdict | FailVerdict | DeclinedVerdict;
-export type Verdict = FinalVerdict | InconclusiveVerdict | BlockedVerdict | ErrorVerdict;
+/** The person judges what the app cannot sense, or cannot be sure of. */
+export interface QuestionPrompt extends Evidence {
+  status: 'question';
+  /**
+   * Plays what the person judges; the answers are enabled once it has ended. It must release the
+   * hardware when `signal` aborts, and may replace the question by reporting another verdict.
+   */
+  playStimulus?: (signal: AbortSignal) => Promise<void>;
+}
 
-/** A requested test without an entry has timed out. */
+export interface PermissionPrompt extends Evidence {
+  status: 'permission';
+  permission: PermissionKind;
+  /** False while the system's dialog is still due. */
+  isDenied: boolean;
+}
+
+export type Prompt = BlockedPrompt | SuspectPrompt | QuestionPrompt | PermissionPrompt;
+export type Verdict = FinalVerdict | Prompt;
 export type Verdicts = Partial<Record<TestKey, Verdict>>;
+
+/** A result as the runner passes it on for saving. */
+export type ResultUpdate = ResultContent & { testKey: TestKey };
+
+/** An exception or a call that timed out, which says nothing about the hardware. */
+export const APP_ERROR_PROMPT: BlockedPrompt = { status: 'blocked', reason: 'internal_error' };
 
 export function isFinalVerdict(verdict: Verdict): verdict is FinalVerdict {
   return ['pass', 'fail', 'skipped', 'unsupported'].includes(verdict.status);
-}
-
-export function createResultUpdate(testKey: TestKey, verdict: FinalVerdict): ResultUpdate {
-  const isMeasured = verdict.status === 'pass' || verdict.status === 'fail';
-  return {
-    testKey,
-    outcome: verdict.status,
-    method: isMeasured ? (verdict.method ?? 'auto') : 'manual',
-    measured: verdict.measured,
-    reason: verdict.status === 'pass' ? undefined : verdict.reason,
-  };
 }

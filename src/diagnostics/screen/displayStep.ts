@@ -1,7 +1,11 @@
 import { observeUntil } from '@/utils/async';
 
-import type { Step } from '../runner/step';
-import type { Verdict } from '../runner/verdict';
+import type { Step, StepContext } from '../runner/step';
+
+import { waitForFullScreen } from './waitForFullScreen';
+
+/** One question answers both, so a run always includes both. */
+export const DISPLAY_TEST_KEYS = ['dead_pixels', 'display_uniformity'] as const;
 
 export const DISPLAY_COLORS = ['red', 'green', 'blue', 'white', 'black', 'grey'] as const;
 
@@ -14,34 +18,52 @@ const DISPLAY_PAGES = ['introduction', ...DISPLAY_COLORS, 'question', 'defect'] 
 export type DisplayPage = (typeof DISPLAY_PAGES)[number];
 
 export type DisplayInput =
-  { type: 'advance' } | { type: 'repeatColors' } | { type: 'answer'; defect: DisplayDefect };
+  { type: 'advance' | 'repeatColors' } | { type: 'answer'; defect: DisplayDefect | 'cannotTell' };
 
-function createVerdict(isDefective: boolean): Verdict {
-  return { status: isDefective ? 'fail' : 'pass', method: 'manual' };
+const DEFECTS_BY_TEST = { dead_pixels: 'spots', display_uniformity: 'uneven' } as const;
+
+function getPageInstruction(page: DisplayPage) {
+  if (page === 'question') return 'judgeColors';
+  return page === 'defect' ? 'nameDefect' : 'viewColors';
+}
+
+/** Resolves to null when the attempt ends before an answer. */
+async function showPages(context: StepContext<DisplayPage, DisplayInput>) {
+  let page: DisplayPage = 'introduction';
+  context.reportProgress(page);
+  const lastInput = await observeUntil(context.subscribeToInput, context.signal, input => {
+    if (input.type === 'answer') return page === 'question' || page === 'defect';
+    const nextPage = DISPLAY_PAGES[DISPLAY_PAGES.indexOf(page) + 1] ?? page;
+    page = input.type === 'repeatColors' ? DISPLAY_COLORS[0] : nextPage;
+    context.reportProgress(page);
+    context.showInstruction(getPageInstruction(page));
+    return false;
+  });
+  return lastInput?.type === 'answer' ? lastInput.defect : null;
 }
 
 export const displayStep: Step<DisplayPage, DisplayInput> = {
   id: 'display',
-  testKeys: ['dead_pixels', 'display_uniformity'],
-  async runProcedure({ signal, reportProgress, subscribeToInput, waitUntimed }) {
-    let page: DisplayPage = 'introduction';
-    reportProgress(page);
-
-    const lastInput = await waitUntimed(
-      observeUntil(subscribeToInput, signal, input => {
-        if (input.type === 'answer') return page === 'question' || page === 'defect';
-        const nextPage = DISPLAY_PAGES[DISPLAY_PAGES.indexOf(page) + 1] ?? page;
-        page = input.type === 'repeatColors' ? DISPLAY_COLORS[0] : nextPage;
-        reportProgress(page);
-        return false;
-      })
-    );
-    if (lastInput?.type !== 'answer') return {};
-
-    const { defect } = lastInput;
-    return {
-      dead_pixels: createVerdict(defect === 'spots' || defect === 'both'),
-      display_uniformity: createVerdict(defect === 'uneven' || defect === 'both'),
-    };
+  stage: 'screen',
+  getInstruction: () => 'viewColors',
+  async runProcedure(context) {
+    const { screen } = context.services;
+    if (!(await waitForFullScreen(context))) return;
+    try {
+      await screen.setFullBrightness(true);
+      const defect = await context.waitUntimed(showPages(context));
+      if (defect === null) return;
+      for (const testKey of DISPLAY_TEST_KEYS) {
+        const isDefective = defect === 'both' || defect === DEFECTS_BY_TEST[testKey];
+        context.reportVerdict(
+          testKey,
+          defect === 'cannotTell'
+            ? { status: 'skipped', reason: 'cannot_tell' }
+            : { status: isDefective ? 'fail' : 'pass', method: 'manual' }
+        );
+      }
+    } finally {
+      await screen.setFullBrightness(false);
+    }
   },
 };

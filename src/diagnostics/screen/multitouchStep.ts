@@ -3,7 +3,12 @@ import { observeUntil } from '@/utils/async';
 
 import type { Step } from '../runner/step';
 
-import type { TouchPoint } from './touchGridStep';
+import {
+  judgeTouchTimeout,
+  startClockAtFirstTouch,
+  type TouchesInput,
+  type TouchPoint,
+} from './touches';
 
 export interface MultitouchProgress {
   points: readonly TouchPoint[];
@@ -11,8 +16,7 @@ export interface MultitouchProgress {
   requiredTouchCount: number;
 }
 
-export type MultitouchInput =
-  { type: 'touches'; points: readonly TouchPoint[] } | { type: 'cancel' };
+export type MultitouchInput = TouchesInput | { type: 'cancel' };
 
 /** Five, or the most that an Android device declares. */
 async function readRequiredTouchCount(device: DeviceService): Promise<number> {
@@ -24,26 +28,37 @@ async function readRequiredTouchCount(device: DeviceService): Promise<number> {
 
 export const multitouchStep: Step<MultitouchProgress, MultitouchInput> = {
   id: 'multitouch',
-  testKeys: ['multitouch'],
-  async runProcedure({ services, signal, reportProgress, subscribeToInput }) {
+  stage: 'screen',
+  getInstruction: () => 'restFingers',
+  async runProcedure(context) {
+    const { services, signal, reportVerdict } = context;
     const requiredTouchCount = await readRequiredTouchCount(services.device);
-    let points: readonly TouchPoint[] = [];
-    let peakTouchCount = 0;
-    reportProgress({ points, peakTouchCount, requiredTouchCount });
+    let measured = { peakTouchCount: 0, requiredTouchCount };
+    // React Native reports an empty list before a cancellation, so this keeps the last count above 0.
+    let lastTouchCount = 0;
 
-    const lastInput = await observeUntil(subscribeToInput, signal, input => {
+    const handleTouches = (points: readonly TouchPoint[]) => {
+      if (points.length > 0) lastTouchCount = points.length;
+      measured = { ...measured, peakTouchCount: Math.max(measured.peakTouchCount, points.length) };
+      const fraction = measured.peakTouchCount / requiredTouchCount;
+      context.reportProgress({ points, ...measured });
+      context.reportProvisionalVerdict('multitouch', judgeTouchTimeout(fraction, measured));
+      if (fraction >= 1) reportVerdict('multitouch', { status: 'pass', measured });
+    };
+
+    handleTouches([]);
+    startClockAtFirstTouch(context);
+    const cancellation = await observeUntil(context.subscribeToInput, signal, input => {
+      if (input.type === 'touches') handleTouches(input.points);
       // One cancelled finger is an edge swipe or a dialog; several are a system gesture.
-      const isSystemGesture = input.type === 'cancel' && points.length > 1;
-      points = input.type === 'touches' ? input.points : [];
-      peakTouchCount = Math.max(peakTouchCount, points.length);
-      reportProgress({ points, peakTouchCount, requiredTouchCount });
-      return isSystemGesture || peakTouchCount >= requiredTouchCount;
+      return input.type === 'cancel' && lastTouchCount > 1;
     });
-
-    const measured = { peakTouchCount, requiredTouchCount };
-    if (lastInput === null) return { multitouch: { status: 'inconclusive', measured } };
-    if (lastInput.type === 'touches') return { multitouch: { status: 'pass', measured } };
-    const { openSettings } = services;
-    return { multitouch: { status: 'blocked', reason: 'system_gesture', measured, openSettings } };
+    if (cancellation === null) return;
+    reportVerdict('multitouch', {
+      status: 'blocked',
+      reason: 'system_gesture',
+      measured,
+      openSettings: () => services.openSystemSettings('main'),
+    });
   },
 };

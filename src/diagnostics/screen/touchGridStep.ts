@@ -1,73 +1,98 @@
-import { observeUntil } from '@/utils/async';
+import { TOUCH_LIMITS } from '@probewise/core';
 
-import type { Step } from '../runner/step';
+import { observeUntil, waitForAbort, waitForDuration } from '@/utils/async';
 
-/** A touch, as fractions of the touch surface's width and height. */
-export interface TouchPoint {
-  x: number;
-  y: number;
-}
+import type { Step, StepContext } from '../runner/step';
+import type { Verdict } from '../runner/verdict';
 
-export interface TouchGrid {
-  columnCount: number;
-  /** Row-major; true once a touch was reported inside the cell. */
-  touchedCells: readonly boolean[];
+import { judgeTouchTimeout, startClockAtFirstTouch, type TouchesInput } from './touches';
+import { applyTouches, createEmptyGrid, measureGrid, type TouchGrid } from './touchGrid';
+import { TouchTracker } from './TouchTracker';
+import { waitForFullScreen } from './waitForFullScreen';
+
+/** The time to read the instruction and lift the hand. */
+const HANDS_OFF_DELAY_MS = 2500;
+
+export interface TouchGridProgress extends TouchGrid {
+  /** `finishing` follows the report of a dead area, while the user fills the other cells. */
+  stage: 'filling' | 'finishing' | 'handsOff';
 }
 
 export type TouchGridInput =
-  | { type: 'touches'; points: readonly TouchPoint[] }
-  | { type: 'rotate' }
-  | { type: 'reportDeadArea' };
+  TouchesInput | { type: 'rotate' | 'reportDeadArea' | 'confirmDeadArea' };
 
-/** About 9 mm a cell on a phone. The tablet's grid is square, to suit both orientations. */
-const PHONE_GRID = { columnCount: 7, rowCount: 14 };
-const TABLET_GRID = { columnCount: 14, rowCount: 14 };
+type Context = StepContext<TouchGridProgress, TouchGridInput>;
 
-/** Only reported points fill cells: joining them with lines would paint over a dead strip. */
-function applyTouches(grid: TouchGrid, points: readonly TouchPoint[]): TouchGrid {
-  const { columnCount, touchedCells } = grid;
-  const rowCount = touchedCells.length / columnCount;
-  const newIndexes = points
-    .filter(({ x, y }) => x >= 0 && x < 1 && y >= 0 && y < 1)
-    .map(({ x, y }) => Math.floor(y * rowCount) * columnCount + Math.floor(x * columnCount))
-    .filter(index => touchedCells[index] === false);
-  if (newIndexes.length === 0) return grid;
-  return {
-    columnCount,
-    touchedCells: touchedCells.map((isTouched, index) => isTouched || newIndexes.includes(index)),
+/** Counts the points that are down, or land, while the user is asked to touch nothing. */
+async function countGhostTouches(context: Context, tracker: TouchTracker): Promise<number> {
+  let touchCount = 0;
+  const unsubscribe = context.subscribeToInput(input => {
+    if (input.type !== 'touches') return;
+    touchCount += Math.max(0, input.points.length - tracker.points.length);
+    tracker.addEvent(input.points);
+  });
+  context.showInstruction('handsOff');
+  await waitForDuration(HANDS_OFF_DELAY_MS, context.signal);
+  touchCount = tracker.points.length;
+  await waitForDuration(1000 * TOUCH_LIMITS.handsOffSec, context.signal);
+  unsubscribe();
+  return touchCount;
+}
+
+/** Resolves to the grid when it is full, when the user confirms a dead area, or on abort. */
+async function fillGrid(context: Context, tracker: TouchTracker): Promise<TouchGrid> {
+  const { services, signal } = context;
+  const emptyGrid = createEmptyGrid(services.device.info.isTablet);
+  let progress: TouchGridProgress = { ...emptyGrid, stage: 'filling' };
+  const updateProgress = (changes: Partial<TouchGridProgress>) => {
+    progress = { ...progress, ...changes };
+    const measured = measureGrid(progress);
+    const touchedFraction = 1 - measured.missedCellCount / measured.cellCount;
+    context.reportProgress(progress);
+    context.reportProvisionalVerdict('touch_grid', judgeTouchTimeout(touchedFraction, measured));
   };
-}
 
-function measureGrid({ columnCount, touchedCells }: TouchGrid) {
-  const missedCellCount = touchedCells.filter(isTouched => !isTouched).length;
-  const counts = { cellCount: touchedCells.length, missedCellCount };
-  if (missedCellCount === 0) return counts;
-  return { ...counts, columnCount, touchedCellMap: touchedCells.map(Number).join('') };
-}
-
-export const touchGridStep: Step<TouchGrid, TouchGridInput> = {
-  id: 'touchGrid',
-  testKeys: ['touch_grid'],
-  async runProcedure({ services, signal, reportProgress, subscribeToInput }) {
-    const { columnCount, rowCount } = services.device.info.isTablet ? TABLET_GRID : PHONE_GRID;
-    const touchedCells = new Array<boolean>(columnCount * rowCount).fill(false);
-    const emptyGrid: TouchGrid = { columnCount, touchedCells };
-    let grid = emptyGrid;
-    reportProgress(grid);
-
-    const lastInput = await observeUntil(subscribeToInput, signal, input => {
-      if (input.type === 'reportDeadArea') return true;
-      // After a rotation the cells lie over other parts of the screen, so the grid starts again.
-      grid = input.type === 'rotate' ? emptyGrid : applyTouches(grid, input.points);
-      reportProgress(grid);
-      return !grid.touchedCells.includes(false);
-    });
-
-    const measured = measureGrid(grid);
-    if (lastInput === null) return { touch_grid: { status: 'inconclusive', measured } };
-    if (lastInput.type === 'reportDeadArea') {
-      return { touch_grid: { status: 'fail', method: 'manual', measured } };
+  updateProgress({});
+  startClockAtFirstTouch(context);
+  await observeUntil(context.subscribeToInput, signal, input => {
+    if (input.type === 'touches') {
+      const grid = applyTouches(progress, tracker.addEvent(input.points));
+      if (grid !== progress) updateProgress(grid);
     }
-    return { touch_grid: { status: 'pass', measured } };
+    // After a rotation the cells lie over other parts of the screen, so the grid starts again.
+    if (input.type === 'rotate') updateProgress(emptyGrid);
+    if (input.type === 'reportDeadArea') {
+      void context.waitUntimed(waitForAbort(signal));
+      context.showInstruction('finishGrid');
+      updateProgress({ stage: 'finishing' });
+    }
+    const isConfirmed = input.type === 'confirmDeadArea' && progress.stage === 'finishing';
+    return isConfirmed || !progress.touchedCells.includes(false);
+  });
+  return progress;
+}
+
+async function testTouchGrid(context: Context): Promise<Verdict> {
+  const tracker = new TouchTracker();
+  const grid = await fillGrid(context, tracker);
+  const counts = measureGrid(grid);
+  if (counts.missedCellCount > 0) return { status: 'fail', method: 'manual', measured: counts };
+  if (!tracker.hasExtraPoints) return { status: 'pass', measured: counts };
+
+  const suspicion = { status: 'suspect', reason: 'ghost_touches', measured: counts } as const;
+  context.reportProvisionalVerdict('touch_grid', suspicion);
+  context.reportProgress({ ...grid, stage: 'handsOff' });
+  const ghostTouchCount = await context.waitUntimed(countGhostTouches(context, tracker));
+  const measured = { ...counts, ghostTouchCount };
+  return ghostTouchCount === 0 ? { status: 'pass', measured } : { ...suspicion, measured };
+}
+
+export const touchGridStep: Step<TouchGridProgress, TouchGridInput> = {
+  id: 'touchGrid',
+  stage: 'screen',
+  getInstruction: () => 'fillGrid',
+  async runProcedure(context) {
+    if (!(await waitForFullScreen(context))) return;
+    context.reportVerdict('touch_grid', await testTouchGrid(context));
   },
 };

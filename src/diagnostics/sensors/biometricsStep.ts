@@ -4,16 +4,17 @@ import type { AuthenticationOutcome, BiometricKind } from '@/services/sensors/se
 import type { Services } from '@/services/services';
 import { observeUntil, raceWithAbort } from '@/utils/async';
 
-import { blockOnSettingOrFault } from '../common/blockOnSetting';
+import { createSettingPrompt } from '../common/createSettingPrompt';
 import { createStoredFlag } from '../common/createStoredFlag';
+import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { Step } from '../runner/step';
-import type { Verdict } from '../runner/verdict';
+import type { SuspectPrompt } from '../runner/verdict';
 
 export interface BiometricsProgress {
   /** `several` where Android has more than one kind, because it does not say which one matched. */
   kind: BiometricKind | 'several';
   /** `reminder` follows a match when the user enrolled for this test. */
-  stage: 'scanning' | 'matched' | 'reminder';
+  stage: 'scanning' | 'reminder';
 }
 
 export type BiometricsInput = 'dismissReminder';
@@ -34,52 +35,59 @@ async function authenticateUser(
   signal: AbortSignal
 ): Promise<AuthenticationOutcome | null> {
   if (!(await biometrics.isAvailable())) return 'unavailable';
-  if (!(await biometrics.isEnrolled())) return 'notEnrolled';
   if (signal.aborted) return null;
   const outcome = await raceWithAbort(biometrics.authenticateUser(), signal, 0);
   if (outcome === null) await biometrics.cancelAuthentication();
   return outcome;
 }
 
-function blockOnObstacle(
+function createObstaclePrompt(
   services: Services,
   obstacle: Obstacle,
   kind: BiometricsProgress['kind']
-): Verdict {
+): SuspectPrompt {
   // iOS reports a refused Face ID permission as missing hardware. Touch ID needs no permission.
   const isFaceId = services.device.info.platform === 'ios' && kind !== 'fingerprint';
-  return blockOnSettingOrFault(services, {
-    reason:
-      obstacle === 'unavailable' && isFaceId ? 'face_id_denied' : REASONS_BY_OBSTACLE[obstacle],
-    page: 'security',
-    isResolved:
-      obstacle === 'notEnrolled'
-        ? async () => services.lifecycle.isForeground() && services.biometrics.isEnrolled()
-        : undefined,
-  });
+  const isDenied = obstacle === 'unavailable' && isFaceId;
+  const reason = isDenied ? 'face_id_denied' : REASONS_BY_OBSTACLE[obstacle];
+  return createSettingPrompt(services, reason, 'security');
 }
 
 export const biometricsStep: Step<BiometricsProgress, BiometricsInput> = {
   id: 'biometrics',
-  testKeys: ['biometrics'],
-  async runProcedure({ services, signal, reportProgress, subscribeToInput, waitUntimed }) {
-    const [firstKind = 'face', ...otherKinds] = await services.biometrics.listKinds();
+  stage: 'face',
+  getInstruction: () => 'unlockDevice',
+  async runProcedure(context) {
+    const { services, signal, reportProgress, waitUntimed } = context;
+    const { biometrics, lifecycle } = services;
+    const [firstKind = 'face', ...otherKinds] = await biometrics.listKinds();
     const kind = otherKinds.length === 0 ? firstKind : 'several';
     const enrolmentRequest = createStoredFlag(services, 'enrolmentRequested');
     reportProgress({ kind, stage: 'scanning' });
 
+    if ((await biometrics.isAvailable()) && !(await biometrics.isEnrolled())) {
+      await enrolmentRequest.setFlag();
+      await waitForPrecondition(context, async () =>
+        lifecycle.isForeground() && (await biometrics.isEnrolled())
+          ? null
+          : createObstaclePrompt(services, 'notEnrolled', kind)
+      );
+    }
+
     // The system prompt has its own timeout, and covers the runner's buttons.
     const outcome = await waitUntimed(authenticateUser(services, signal));
-    if (outcome === null) return {};
-    if (outcome === 'notEnrolled') await enrolmentRequest.setFlag();
-    if (outcome !== 'matched') return { biometrics: blockOnObstacle(services, outcome, kind) };
+    if (outcome === null) return;
+    if (outcome !== 'matched') {
+      context.reportVerdict('biometrics', createObstaclePrompt(services, outcome, kind));
+      return;
+    }
 
+    const pass = { status: 'pass', measured: { biometricKind: kind } } as const;
+    context.reportProvisionalVerdict('biometrics', pass);
     if (await enrolmentRequest.isSet()) {
       reportProgress({ kind, stage: 'reminder' });
-      await waitUntimed(observeUntil(subscribeToInput, signal, () => true));
+      await waitUntimed(observeUntil(context.subscribeToInput, signal, () => true));
       await enrolmentRequest.clearFlag();
     }
-    reportProgress({ kind, stage: 'matched' });
-    return { biometrics: { status: 'pass', measured: { biometricKind: kind } } };
   },
 };

@@ -5,6 +5,7 @@ import { observeUntil } from '@/utils/async';
 
 import type { Verdict } from '../runner/verdict';
 
+import { checkSensorAccess, SILENT_SENSOR_VERDICT } from './sensorAccess';
 /** A sensor that has just powered up can report 0 for its first samples. */
 const MAX_SAMPLE_COUNT = 5;
 
@@ -12,17 +13,21 @@ function isPlausible(pressureHpa: number): boolean {
   return pressureHpa >= SENSOR_LIMITS.minPressureHpa && pressureHpa <= SENSOR_LIMITS.maxPressureHpa;
 }
 
-export async function checkBarometer(
-  { barometer }: Services,
-  signal: AbortSignal
-): Promise<Verdict> {
+export async function checkBarometer(services: Services, signal: AbortSignal): Promise<Verdict> {
+  const blockedPrompt = await checkSensorAccess(services, signal);
+  if (blockedPrompt !== null) return blockedPrompt;
+
   let sampleCount = 0;
-  const pressureHpa = await observeUntil(barometer.subscribeToReadings, signal, reading => {
-    if (!Number.isFinite(reading)) return false;
-    sampleCount += 1;
-    return isPlausible(reading) || sampleCount >= MAX_SAMPLE_COUNT;
-  });
-  if (pressureHpa === null) return { status: 'inconclusive' };
+  const pressureHpa = await observeUntil(
+    services.barometer.subscribeToReadings,
+    signal,
+    reading => {
+      if (!Number.isFinite(reading)) return false;
+      sampleCount += 1;
+      return isPlausible(reading) || sampleCount >= MAX_SAMPLE_COUNT;
+    }
+  );
+  if (pressureHpa === null) return SILENT_SENSOR_VERDICT;
 
   const measured = { pressureHpa: Math.round(pressureHpa) };
   return isPlausible(pressureHpa)

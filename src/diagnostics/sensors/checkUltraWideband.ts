@@ -1,18 +1,17 @@
 import type { Services } from '@/services/services';
 import { readWithRetries } from '@/utils/polling';
 
-import { blockOnSettingOrFault } from '../common/blockOnSetting';
+import { createSettingPrompt } from '../common/createSettingPrompt';
 import type { Verdict } from '../runner/verdict';
 
 export async function checkUltraWideband(
   services: Services,
   signal: AbortSignal
 ): Promise<Verdict> {
-  const { loadSession } = services.ultraWideband;
-  const outcome = await readWithRetries(loadSession, value => value !== 'failed', signal);
-  if (signal.aborted) return { status: 'inconclusive' };
+  const { openSession } = services.ultraWideband;
+  const outcome = await readWithRetries(openSession, value => value !== 'failed', signal);
   if (outcome === 'unavailable') {
-    return blockOnSettingOrFault(services, { reason: 'uwb_off', page: 'main' });
+    return createSettingPrompt(services, 'uwb_off', 'main');
   }
   const measured = { isUwbSessionOpened: outcome === 'opened' };
   return outcome === 'opened'

@@ -2,11 +2,10 @@ import { SENSOR_LIMITS } from '@probewise/core';
 
 import type { Unsubscribe } from '@/utils/emitter';
 
-import { askAboutFault } from '../common/askAboutFault';
 import type { Step } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
-import { judgeUntilSettled } from './judgeUntilSettled';
+import { monitorSensors } from './monitorSensors';
 
 export interface CoverProgress {
   /** Null before the first reading. */
@@ -23,29 +22,32 @@ export function isLightCovered(lux: number, roomLux: number): boolean {
 }
 
 function judgeLight(light: CoverProgress['light']): Verdict {
-  if (light === null) return { status: 'inconclusive' };
+  if (light === null) return { status: 'question', reason: 'cover_not_detected' };
   const measured = { brightestLux: Math.round(light.maxLux), darkestLux: Math.round(light.minLux) };
   if (isLightCovered(light.minLux, light.maxLux)) return { status: 'pass', measured };
-  if (light.maxLux >= SENSOR_LIMITS.minRoomLux) return { status: 'inconclusive', measured };
+  if (light.maxLux >= SENSOR_LIMITS.minRoomLux)
+    return { status: 'question', reason: 'cover_not_detected', measured };
 
-  return askAboutFault('room_too_dark', 'light_sensor_dark', measured);
+  return { status: 'suspect', reason: 'room_too_dark', faultReason: 'light_sensor_dark', measured };
 }
 
 function judgeProximity(proximity: CoverProgress['proximity'], name: string | null): Verdict {
   const hasProximityFlipped = proximity?.hasFlipped === true;
   const measured = { hasProximityFlipped, ...(name !== null && { proximitySensorName: name }) };
-  return { status: hasProximityFlipped ? 'pass' : 'inconclusive', measured };
+  return hasProximityFlipped
+    ? { status: 'pass', measured }
+    : { status: 'question', reason: 'cover_not_detected', measured };
 }
 
-export const coverStep: Step<CoverProgress, never> = {
+export const coverStep: Step<CoverProgress> = {
   id: 'cover',
-  testKeys: ['proximity', 'ambient_light'],
-  async runProcedure({ services, testKeys, signal, reportProgress }) {
-    const { device, lightSensor, proximitySensor } = services;
+  stage: 'face',
+  getInstruction: () => 'coverSensors',
+  async runProcedure(context) {
+    const { testKeys, reportProgress } = context;
+    const { device, lightSensor, proximitySensor } = context.services;
     // iOS gives apps no light reading, so that test goes to its prompt.
-    const readableKeys = testKeys.filter(
-      testKey => testKey === 'proximity' || device.info.platform === 'android'
-    );
+    const hasLightReading = device.info.platform === 'android';
     const sensorName = await proximitySensor.getName();
     const readings: CoverProgress = { proximity: null, light: null };
 
@@ -67,21 +69,23 @@ export const coverStep: Step<CoverProgress, never> = {
     };
 
     const subscribers: (() => Unsubscribe)[] = [];
-    if (readableKeys.includes('proximity')) {
+    if (testKeys.includes('proximity')) {
       subscribers.push(() => proximitySensor.subscribeToReadings(handleProximity));
     }
-    if (readableKeys.includes('ambient_light')) {
+    if (testKeys.includes('ambient_light') && hasLightReading) {
       subscribers.push(() => lightSensor.subscribeToReadings(handleLight));
     }
-    return judgeUntilSettled({
-      testKeys: readableKeys,
-      signal,
+    await monitorSensors(context, {
       subscribers,
       judgeReadings: () => {
         reportProgress({ ...readings });
+        const isProximitySettled =
+          !testKeys.includes('proximity') || context.getResults().proximity !== undefined;
+        if (!hasLightReading && isProximitySettled)
+          context.reportVerdict('ambient_light', { status: 'question' });
         return {
           proximity: judgeProximity(readings.proximity, sensorName),
-          ambient_light: judgeLight(readings.light),
+          ambient_light: hasLightReading ? judgeLight(readings.light) : { status: 'question' },
         };
       },
     });

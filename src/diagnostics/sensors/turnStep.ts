@@ -2,7 +2,7 @@ import type { Step } from '../runner/step';
 
 import { HeadingTracker } from './HeadingTracker';
 import { judgeCompass, judgeGyroscope } from './judgeTurn';
-import { judgeUntilSettled } from './judgeUntilSettled';
+import { monitorSensors } from './monitorSensors';
 import { RotationTracker } from './RotationTracker';
 
 export interface TurnProgress {
@@ -12,15 +12,15 @@ export interface TurnProgress {
   compassTurnDeg: number;
 }
 
-export const turnStep: Step<TurnProgress, never> = {
-  id: 'turn',
-  testKeys: ['gyroscope', 'compass'],
-  runProcedure({ services, testKeys, signal, reportProgress }) {
+export const turnStep: Step<TurnProgress> = {
+  id: 'motion',
+  stage: 'look',
+  getInstruction: () => 'turnDevice',
+  runProcedure(context) {
+    const { services, reportProgress } = context;
     const gyroscope = new RotationTracker();
     const compass = new HeadingTracker();
-    return judgeUntilSettled({
-      testKeys,
-      signal,
+    return monitorSensors(context, {
       // Both run even for a single test: each is the evidence that the other was turned.
       subscribers: [
         () => services.gyroscope.subscribeToReadings(sample => gyroscope.addSample(sample)),

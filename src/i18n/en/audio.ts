@@ -1,7 +1,5 @@
 export const audio = {
   loopback: {
-    title: 'Speakers and mics',
-    instruction: 'Leave the top and bottom edges uncovered.',
     sources: { left: 'Left speaker', right: 'Right speaker', earpiece: 'Earpiece' },
     idle: 'What the microphone heard',
     trial: '{{source}} → {{microphone}}',
@@ -14,10 +12,6 @@ export const audio = {
     noTone: 'Tone not picked up',
     passLine: 'Pass',
     kilohertz: '{{value}} kHz',
-    question: 'Could you hear any of the tones?',
-    questionHint: 'No microphone picked one up. That can happen in a noisy place.',
-    audible: 'Yes, I could',
-    inaudible: 'No, nothing',
   },
   speakerPrompt: {
     question: 'Did you hear the tone clearly?',
@@ -26,14 +20,12 @@ export const audio = {
   },
   microphonePrompt: {
     question: 'Did you hear your voice?',
-    hint: 'This microphone missed the tone. Say a few words now, then listen to them.',
-    replay: 'Record again',
+    hint: 'This is what the microphone just recorded.',
   },
   yes: 'Yes, clearly',
   no: 'No',
   playAgain: 'Play it again',
   headphones: {
-    instruction: 'Plug in wired headphones and put them on.',
     drawing: 'Headphones',
     sides: { left: 'L', right: 'R' },
     hints: {
@@ -47,5 +39,20 @@ export const audio = {
     waiting: 'No headphones found yet',
     noPort: 'It has no headphone port',
     question: 'Did you hear it in each ear?',
+  },
+} as const;
+
+export const audioInstructions = {
+  keepStill: {
+    title: 'Keep it still for a moment',
+    detail: 'Rest it on your palm or a table. It may beep and buzz.',
+  },
+  speak: {
+    title: 'Say a few words',
+    detail: 'This microphone missed the tone, so it listens for your voice.',
+  },
+  connectHeadphones: {
+    title: 'Plug in the headphones',
+    detail: 'Put them on. A tone plays left, then right.',
   },
 } as const;

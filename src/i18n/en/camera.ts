@@ -1,12 +1,7 @@
 export const camera = {
   lenses: {
-    title: 'Cameras',
-    instruction: 'Hold it up and aim at something with detail.',
     viewfinder: 'Live picture',
     focusing: 'Checking the focus',
-    question: 'Is the picture clear and live?',
-    hint: 'Uncover the lens, aim at something well lit and move a little.',
-    pass: 'Yes, it’s fine',
   },
   autofocus: {
     question: 'Does it focus near and far?',
@@ -14,7 +9,6 @@ export const camera = {
     pass: 'Yes, both',
   },
   flash: {
-    instruction: 'Point the back at your hand, away from eyes.',
     drawing: 'The back of the device, with its flash',
     on: 'Light on',
     off: 'Light off',
@@ -23,4 +17,11 @@ export const camera = {
     replay: 'Blink again',
   },
   no: 'No',
+} as const;
+
+export const cameraInstructions = {
+  lookAround: {
+    title: 'Look around slowly',
+    detail: 'Point the back at the room, and keep sweeping from side to side.',
+  },
 } as const;

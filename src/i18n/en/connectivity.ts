@@ -1,17 +1,15 @@
 export const connectivity = {
   call: {
-    instruction: 'Call any number, hang up once it connects, and come back.',
     drawing: 'A call from this device to a mobile mast',
     numberLabel: 'Number to call',
     privacy: 'The number is not saved. Normal call charges apply.',
     errors: {
       invalid: 'Enter a phone number, using digits only.',
-      emergency: 'Please don’t test with an emergency number.',
+      emergency:
+        'Use a full phone number. Short service and emergency numbers can’t be called from here.',
     },
     dial: 'Open the dialer',
     noSim: 'No SIM or credit',
-    question: 'Did the call connect?',
-    hint: 'Ringing, voicemail or a voice all count.',
     pass: 'Yes, it did',
     fail: 'No, it didn’t',
     redial: 'Call again',
@@ -19,31 +17,23 @@ export const connectivity = {
   charging: {
     drawing: 'The device and its charger',
     level: '{{percent}}%',
-    disconnect: 'Disconnect the charger first',
-    detect: 'Waiting for power',
-    done: 'Power connected',
-    cablePassed: 'The cable works. Now unplug it',
+    connections: {
+      none: 'No power yet',
+      other: 'Power from an earlier charger',
+      requested: 'Power is arriving',
+    },
     noCoil: 'It has no wireless charging',
     cable: {
-      instruction: 'Connect a charging cable that you know works.',
-      connect: 'Plug in the cable',
-      confirm: 'Power is on. Is it from the cable?',
       connected: 'The cable is in',
       noCharger: 'I don’t have a charger',
     },
     wireless: {
-      instruction: 'Take off the case and use a charging pad.',
-      connect: 'Centre the device on the pad',
-      confirm: 'Power is on. Is it from the pad?',
       connected: 'It’s on the pad',
       noCharger: 'I don’t have a pad',
     },
   },
   gps: {
-    instruction: 'Works best outdoors or by a window. Your position is not saved.',
     drawing: 'A circle that shrinks as the position gets more accurate',
-    searching: 'Looking for satellites',
-    done: 'Position found',
     accuracy: 'Accuracy',
     accuracyValue: '± {{metres}}',
     metres: 'm',
@@ -51,5 +41,36 @@ export const connectivity = {
     satellitesHeard: 'of {{visibleCount}}',
     altitudeAccuracy: 'Altitude',
     indoors: 'I’m indoors',
+  },
+} as const;
+
+export const connectivityInstructions = {
+  connectCable: {
+    title: 'Plug in the cable',
+    detail: 'Then wiggle the plug gently until the ring closes.',
+    detail_ios: 'Then tap below, and wiggle the plug gently until the ring closes.',
+  },
+  reconnectCable: {
+    title: 'Unplug it, then plug it in',
+    detail: 'The test needs to see the power arrive. Then wiggle the plug gently.',
+    detail_ios:
+      'The test needs to see the power arrive. Then tap below, and wiggle the plug gently.',
+  },
+  connectPad: {
+    title: 'Put it on the charging pad',
+    detail: 'Unplug any cable first, and centre the device.',
+    detail_ios: 'Unplug any cable first. Centre the device, then tap below.',
+  },
+  placeCall: {
+    title: 'Make a short call',
+    detail: 'Call any number, hang up once it connects, and come back.',
+  },
+  judgeCall: {
+    title: 'Did the call connect?',
+    detail: 'Ringing, voicemail or a voice all count.',
+  },
+  findSatellites: {
+    title: 'Looking for satellites',
+    detail: 'Works best outdoors or by a window. Your position is not saved.',
   },
 } as const;

@@ -14,9 +14,7 @@ const commonHints = {
 
 export const depth = {
   rear: {
-    instruction: 'Point the rear cameras at the floor or a wall.',
     view: 'Live view of the distances that the depth sensor measures',
-    position: 'Indoors, aim at a plain wall about 1 m away.',
     onTrack: 'Good. Keep moving slowly',
     hints: {
       ...commonHints,
@@ -25,9 +23,7 @@ export const depth = {
     },
   },
   front: {
-    instruction: 'Your face is measured here and never saved.',
     view: 'Live 3D view of your face, inside an oval guide',
-    position: 'Put your face in the oval, about 30 cm away.',
     onTrack: 'Good. Hold it there',
     hints: {
       ...commonHints,
@@ -64,24 +60,17 @@ export const depth = {
     noise: '± {{value}} mm',
     relief: '{{value}} mm deep',
   },
-  prompt: {
-    pass: 'Yes',
-    fail: 'No',
-    questions: {
-      rear: 'Do dots fill most of the picture?',
-      front: 'Is your whole face there, with the nose standing out?',
-      frozen: 'Does the picture follow every move you make?',
-      dead_zone: 'Does every gap fill with dots as you move?',
-      excess_noise: 'Are the colours smooth, with no speckle?',
-      intermittent: 'Do the dots stay on for ten seconds without blinking?',
-      static_depth: 'Do the distances under the dots drop as you move closer?',
-      wrong_scale: 'Does the number on the left match how far away your nose is?',
-    },
-  },
   coverage: {
     title: 'Sensor coverage',
     map: 'Map of the sensor’s view. {{missed}} of {{total}} areas never gave a reading.',
     measured: 'Measured',
     missed: 'No reading',
+  },
+} as const;
+
+export const depthInstructions = {
+  faceScreen: {
+    title: 'Face the screen',
+    detail: 'Hold it about 30 cm away. Your face is measured here and never saved.',
   },
 } as const;

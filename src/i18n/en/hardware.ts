@@ -5,37 +5,31 @@ export const hardware = {
     fail: 'No, nothing',
     button_volume_up: {
       label: 'Volume up',
-      instruction: 'Press the volume up button once.',
       question: 'Does the volume go up when you press it?',
-      hint: 'No press was detected. Look for the volume slider on the screen.',
+      hint: 'No press was detected. Try it on the home screen, and look for the volume slider.',
     },
     button_volume_down: {
       label: 'Volume down',
-      instruction: 'Press the volume down button once.',
       question: 'Does the volume go down when you press it?',
-      hint: 'No press was detected. Look for the volume slider on the screen.',
+      hint: 'No press was detected. Try it on the home screen, and look for the volume slider.',
     },
     button_power: {
       label: 'Power',
-      instruction: 'Press it to lock the screen, then unlock. You may need the passcode.',
       question: 'Does the screen switch off when you press it?',
       hint: 'The system doesn’t always tell apps about this button.',
     },
     button_mute: {
       label: 'Ring or Action',
-      instruction: 'Flip the switch and back, or hold the Action button.',
       question: 'Did the device react?',
-      hint: 'A notice such as “Silent Mode” appears, or the chosen action runs.',
+      hint: 'Flip the switch, or hold the Action button. A notice such as “Silent Mode” appears, or the chosen action runs.',
     },
     button_camera: {
       label: 'Camera',
-      instruction: 'Click Camera Control, then come back here.',
       question: 'Did the camera open?',
-      hint: 'It can be set to need a double click, or be switched off in Settings.',
+      hint: 'Click Camera Control, then come back. It can be set to need a double click, or be switched off in Settings.',
     },
   },
   vibration: {
-    instruction: 'Hold the device and feel for four pulses.',
     drawing: 'The device shakes with each pulse',
     question: 'Did you feel it vibrate?',
     hints: {
@@ -45,5 +39,32 @@ export const hardware = {
     pass: 'Yes, I felt it',
     fail: 'No, nothing',
     replay: 'Vibrate again',
+  },
+} as const;
+
+export const hardwareInstructions = {
+  pressButtons: {
+    title: 'Press each button',
+    detail: 'Follow the highlight. After the power button, unlock and carry on.',
+  },
+  button_power: {
+    title: 'Press the power button',
+    detail: 'Lock the screen, then unlock it. You may need the passcode.',
+  },
+  button_volume_up: {
+    title: 'Press volume up',
+    detail: 'Then let go of it.',
+  },
+  button_volume_down: {
+    title: 'Press volume down',
+    detail: 'Then let go of it.',
+  },
+  button_mute: {
+    title: 'Change silent mode',
+    detail: 'Flip the ring switch, or hold the Action button.',
+  },
+  button_camera: {
+    title: 'Click Camera Control',
+    detail: 'Then come back here.',
   },
 } as const;

@@ -1,37 +1,19 @@
 export const sensors = {
   biometrics: {
-    instruction: 'Use a face or finger that is set up on this device.',
     systemPrompt: 'Test the sensor',
     drawing: 'Scanner',
-    hints: {
-      face: 'Look at the screen',
-      iris: 'Look at the screen',
-      fingerprint: 'Touch the sensor',
-      several: 'Touch the sensor or look at the screen',
-    },
-    matched: 'Recognised',
     reminder: {
       title: 'Added your face or finger for this test?',
       message: 'If the device isn’t yours, remove it in Settings now.',
     },
   },
   turn: {
-    title: 'Gyroscope and compass',
-    instruction: 'Hold the device flat and turn it like a plate.',
     drawing: 'A dial that turns with the device',
-    start: 'Start turning, either way',
-    keepTurning: 'Keep turning',
-    done: 'That’s enough',
     angle: '{{degrees}}°',
     target: 'of {{degrees}}°',
   },
   cover: {
-    title: 'Proximity and light',
-    instruction: 'Cover the top of the screen with your hand, then lift it.',
     drawing: 'The sensors at the top of the screen',
-    coverHint: 'Cover the top of the screen',
-    liftHint: 'Now lift your hand',
-    done: 'Your hand was noticed',
     proximity: 'Proximity',
     near: 'Near',
     far: 'Far',
@@ -47,5 +29,20 @@ export const sensors = {
       question: 'Does the screen brightness follow the light?',
       hint: 'Auto-Brightness must be on. Cover the top edge, then hold it to a bright light.',
     },
+  },
+} as const;
+
+export const sensorInstructions = {
+  turnDevice: {
+    title: 'Turn it like a plate',
+    detail: 'Hold the device flat and turn it, either way.',
+  },
+  coverSensors: {
+    title: 'Cover the top of the screen',
+    detail: 'Hold your hand there for a moment, then lift it.',
+  },
+  unlockDevice: {
+    title: 'Let its owner unlock it',
+    detail: 'Use a face or finger that is set up on this device.',
   },
 } as const;

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { Screen } from '@/components/common/Screen';
-import { getStepPresentation } from '@/components/presentations';
+import { STEP_PRESENTATIONS } from '@/components/presentations';
 import { PassBadge } from '@/components/runner/PassBadge';
 import { PermissionView } from '@/components/runner/PermissionView';
 import { PhaseFooter } from '@/components/runner/PhaseFooter';
@@ -17,17 +17,18 @@ interface StepScreenProps {
 }
 
 export function StepScreen({ state }: StepScreenProps) {
-  const { phase, step } = state;
-  const presentation = getStepPresentation(step);
-  const { Overlay, isOverlayOpen } = presentation;
+  const { phase, step, previousPassKeys } = state;
+  const presentation = STEP_PRESENTATIONS[step.id];
+  const { Overlay } = presentation;
   const { subscribeToChanges, getProgress } = useRuntime().runnerChannel;
   const needsOverlay = useSyncExternalStore(
     subscribeToChanges,
-    () => isOverlayOpen?.(getProgress()) ?? true
+    () => getProgress() !== null && (presentation.needsOverlay?.(getProgress()) ?? true)
   );
   const isCovered = Overlay !== undefined && phase.kind === 'measuring' && needsOverlay;
-  // A prompt with a reason asks about the live view, which large text pushes below the heading.
-  const isViewPinned = useIsLargeText() && phase.kind === 'prompt' && phase.reason !== undefined;
+  const prompt = phase.kind === 'prompt' ? phase.prompt : null;
+  // A prompt with a reason concerns the live view, which large text pushes below the heading.
+  const isViewPinned = useIsLargeText() && prompt?.reason !== undefined;
   return (
     <>
       <Screen
@@ -38,14 +39,14 @@ export function StepScreen({ state }: StepScreenProps) {
         isEndPinned={isViewPinned}
       >
         <StepHeading state={state} presentation={presentation} />
-        {phase.kind === 'permission' ? (
-          <PermissionView {...phase} />
+        {prompt?.status === 'permission' ? (
+          <PermissionView {...prompt} />
         ) : (
           <StepSlot Component={presentation.View} state={state} />
         )}
       </Screen>
       {isCovered && <StepSlot Component={Overlay} state={state} />}
-      {phase.kind === 'passed' && <PassBadge />}
+      {previousPassKeys.length > 0 && <PassBadge key={step.id} testKeys={previousPassKeys} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { BleManager, type State } from 'react-native-ble-plx';
+import { BleManager, ScanMode, type State } from 'react-native-ble-plx';
 
 import { convertSubscription } from '@/utils/convertSubscription';
 
@@ -19,4 +19,15 @@ export const bluetoothAdapter: BluetoothService = {
     convertSubscription(
       new BleManager().onStateChange(state => listener(BLUETOOTH_STATES[state]), true)
     ),
+  subscribeToAdvertisements: listener => {
+    const manager = new BleManager();
+    // Before Android 12 a scan is refused without location. That equals hearing nothing.
+    const ignoreRefusal = () => undefined;
+    manager
+      .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (_error, device) => {
+        if (device !== null) listener();
+      })
+      .catch(ignoreRefusal);
+    return () => void manager.stopDeviceScan().catch(ignoreRefusal);
+  },
 };

@@ -28,6 +28,8 @@ export type BluetoothState = 'unknown' | 'on' | 'off' | 'unauthorized' | 'unsupp
 export interface BluetoothService {
   /** Reports the current state, then each change. Shows the iOS permission dialog if it is due. */
   subscribeToState: Subscribe<BluetoothState>;
+  /** Scans while it has a listener. No name or address leaves the adapter. */
+  subscribeToAdvertisements: Subscribe<void>;
 }
 
 export interface NfcService {

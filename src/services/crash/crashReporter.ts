@@ -24,8 +24,21 @@ const KEY_PREFIX = 'crash:';
 const MAX_RECORD_COUNT = 20;
 const MAX_TEXT_LENGTH = 4000;
 
-/** Keeps the newest errors in the app's own storage. It has no network access. */
-export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporter {
+/** The message with a native module's `code`, followed by each `cause`. */
+function describeError(error: Error): string {
+  const message = 'code' in error ? `[${String(error.code)}] ${error.message}` : error.message;
+  if (error.cause === undefined) return message;
+  return `${message}\nCaused by: ${describeError(convertToError(error.cause))}`;
+}
+
+/**
+ * Keeps the newest errors in the app's own storage. It has no network access. A development build
+ * passes `logError`, which receives every error whatever the setting.
+ */
+export function createLocalCrashReporter(
+  storage: KeyValueStorage,
+  logError?: (message: string, error: unknown) => void
+): CrashReporter {
   let isEnabled = false;
 
   async function listKeys(): Promise<string[]> {
@@ -40,7 +53,7 @@ export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporte
   async function saveRecord(error: Error, context: string): Promise<void> {
     const record = {
       context,
-      message: error.message.slice(0, MAX_TEXT_LENGTH),
+      message: describeError(error).slice(0, MAX_TEXT_LENGTH),
       stack: error.stack?.slice(0, MAX_TEXT_LENGTH),
     };
     await storage.setItem(`${KEY_PREFIX}${new Date().toISOString()}`, JSON.stringify(record));
@@ -53,6 +66,7 @@ export function createLocalCrashReporter(storage: KeyValueStorage): CrashReporte
       isEnabled = value;
     },
     reportError: (error, context) => {
+      logError?.(`${context}: ${describeError(convertToError(error))}`, error);
       if (!isEnabled) return;
       // A failure to record an error has nowhere left to be reported.
       saveRecord(convertToError(error), context).catch(() => undefined);

@@ -3,6 +3,7 @@ import { convertSubscription } from '@/utils/convertSubscription';
 import { DeviceHardware } from '../../../modules/device-hardware';
 
 import { batteryAdapter } from './batteryAdapter';
+import { setVolumeKeysIntercepted, subscribeToSilentModeChanges } from './buttonsAdapter';
 import { diskAdapter } from './diskAdapter';
 import type { HardwareServices } from './hardwareServices';
 import { openSystemSettings } from './openSystemSettings';
@@ -13,6 +14,12 @@ export function createHardwareServices(): HardwareServices {
     disk: diskAdapter,
     battery: batteryAdapter,
     vibrator: vibratorAdapter,
+    screen: {
+      isAppFullScreen: () => DeviceHardware.isAppFullScreen(),
+      setFullBrightness: isEnabled => DeviceHardware.setFullBrightness(isEnabled),
+    },
+    setVolumeKeysIntercepted,
+    subscribeToSilentModeChanges,
     subscribeToScreenLock: listener =>
       convertSubscription(DeviceHardware.addListener('onScreenLock', listener)),
     openSystemSettings,

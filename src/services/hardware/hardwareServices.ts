@@ -47,6 +47,13 @@ export interface VibratorService {
   stopPulse: () => void;
 }
 
+export interface ScreenService {
+  /** False in split screen and in a window. */
+  isAppFullScreen: () => Promise<boolean>;
+  /** False restores the user's own brightness. */
+  setFullBrightness: (isEnabled: boolean) => Promise<void>;
+}
+
 export type SettingsPage =
   'wifi' | 'mobileNetwork' | 'bluetooth' | 'nfc' | 'location' | 'security' | 'main';
 
@@ -54,6 +61,11 @@ export interface HardwareServices {
   disk: DiskService;
   battery: BatteryService;
   vibrator: VibratorService;
+  screen: ScreenService;
+  /** Android can spend the first press on showing its slider, unless the app handles the keys. */
+  setVolumeKeysIntercepted: (isIntercepted: boolean) => Promise<void>;
+  /** iOS only. Within the first second, it can report a change from before the subscription. */
+  subscribeToSilentModeChanges: Subscribe<void>;
   /** The screen went off (Android), or the device locked with a passcode set (iOS). */
   subscribeToScreenLock: Subscribe<void>;
   /** iOS lets an app open only its own page, whatever `page` is. */

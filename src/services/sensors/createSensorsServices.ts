@@ -83,7 +83,7 @@ export function createSensorsServices(): SensorsServices {
     biometrics: biometricsAdapter,
     ultraWideband: {
       isAvailable: () => DeviceHardware.hasUltraWideband(),
-      loadSession: () => DeviceHardware.openUltraWidebandSession(),
+      openSession: () => DeviceHardware.openUltraWidebandSession(),
     },
   };
 }

@@ -38,7 +38,7 @@ export interface BiometricsService {
 export interface UltraWidebandService {
   isAvailable: () => Promise<boolean>;
   /** `unavailable` covers a switch that is off, airplane mode and a country that bans the radio. */
-  loadSession: () => Promise<'opened' | 'unavailable' | 'failed'>;
+  openSession: () => Promise<'opened' | 'unavailable' | 'failed'>;
 }
 
 export interface SensorsServices {

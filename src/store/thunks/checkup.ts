@@ -1,7 +1,13 @@
-import type { DeviceProfile, TestKey } from '@probewise/core';
+import {
+  isKnownResult,
+  TEST_KEYS,
+  type DeviceProfile,
+  type SessionRecord,
+  type TestKey,
+} from '@probewise/core';
 
-import { CHECKUP_STEPS } from '@/diagnostics/areas';
 import { detectDeviceProfile } from '@/diagnostics/capabilities/detectCapabilities';
+import { addLinkedTests, planCheckup } from '@/diagnostics/checkupPlan';
 import { runCheckup } from '@/diagnostics/runner/runCheckup';
 import type { ResultUpdate } from '@/diagnostics/runner/verdict';
 
@@ -16,6 +22,7 @@ import { firstRunFinished } from '../slices/settingsSlice';
 import { deviceProfileDetected } from '../slices/statusSlice';
 
 import type { AppThunk } from './appThunk';
+import { deleteSessionIfEmpty } from './deletion';
 import { saveRecord, updateRecord } from './sessionStorage';
 
 export interface RunRequest {
@@ -36,41 +43,73 @@ export function detectDevice(): AppThunk<Promise<DeviceProfile>> {
 export function createSession(testKeys: readonly TestKey[]): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { services }) => {
     const deviceProfile = await dispatch(detectDevice());
-    const record = createSessionRecord(testKeys, deviceProfile, services.createUuid);
+    const record = createSessionRecord(
+      addLinkedTests(testKeys),
+      deviceProfile,
+      services.createUuid
+    );
     dispatch(firstRunFinished());
     await dispatch(saveRecord(record));
     return record.session.id;
   };
 }
 
-/** Runs an open session until its tests have results or `signal` aborts. */
+/** The options of a session's first run, or of its resumption. */
+function planPendingTests(record: SessionRecord) {
+  const pendingKeys = listPendingKeys(record);
+  const settledTestKeys = record.results
+    .filter(isKnownResult)
+    .filter(
+      ({ outcome, method }) =>
+        outcome !== 'pending' && (outcome !== 'unsupported' || method === 'manual')
+    )
+    .map(({ testKey }) => testKey);
+  return {
+    plan: planCheckup(pendingKeys),
+    settledTestKeys,
+    hasPreparation: settledTestKeys.length === 0 && pendingKeys.length > 1,
+    hasCheckpoint: record.results.length >= TEST_KEYS.length,
+  };
+}
+
+/** Runs a loaded session until its tests have results or `signal` aborts. */
 export function runSession({ sessionId, retestKeys }: RunRequest, signal: AbortSignal): AppThunk {
-  return (dispatch, getState, { services, runnerChannel, enqueueRun }) => {
+  return (dispatch, getState, { services, runnerChannel: channel, enqueueRun }) => {
+    // Not awaited: a call that hangs must hold up neither the run nor the exit.
     const setKeepAwake = (isEnabled: boolean) =>
-      services
+      void services
         .setKeepAwake(isEnabled)
         .catch((error: unknown) => services.crashReporter.reportError(error, 'setKeepAwake'));
-
-    const saveResult = async (update: ResultUpdate) => {
-      if (retestKeys !== undefined && update.outcome === 'skipped') return;
-      await dispatch(updateRecord(sessionId, record => applyResultUpdate(record, update)));
-    };
+    const saveResult = (update: ResultUpdate) =>
+      dispatch(updateRecord(sessionId, record => applyResultUpdate(record, update)));
+    const saveStatus = (status: 'in_progress' | 'incomplete') =>
+      dispatch(updateRecord(sessionId, record => setOpenStatus(record, status)));
 
     return enqueueRun(async () => {
-      const openRecord = selectRecord(getState(), sessionId);
-      if (openRecord === undefined) throw new Error(`session ${sessionId} is not open`);
-      const testKeys = retestKeys ?? listPendingKeys(openRecord);
+      const record = selectRecord(getState(), sessionId);
+      if (record === undefined) throw new Error(`session ${sessionId} is not loaded`);
+      const options =
+        retestKeys === undefined
+          ? planPendingTests(record)
+          : { plan: planCheckup(addLinkedTests(retestKeys)) };
 
-      await setKeepAwake(true);
-      await dispatch(updateRecord(sessionId, record => setOpenStatus(record, 'in_progress')));
+      setKeepAwake(true);
+      await saveStatus('in_progress');
       try {
-        const steps = CHECKUP_STEPS;
-        await runCheckup({ steps, testKeys, services, channel: runnerChannel, signal, saveResult });
+        await runCheckup({ ...options, sessionId, services, channel, signal, saveResult });
       } finally {
-        runnerChannel.replaceState(null);
-        await dispatch(updateRecord(sessionId, record => setOpenStatus(record, 'incomplete')));
-        await setKeepAwake(false);
+        channel.replaceState(null);
+        setKeepAwake(false);
+        await saveStatus('incomplete');
       }
     });
   };
+}
+
+/** For an exit by the user. An unmount alone keeps the session, which may be waiting for a call. */
+export function leaveSession(sessionId: string): AppThunk<Promise<unknown>> {
+  return (dispatch, _getState, { services, enqueueRun }) =>
+    enqueueRun(() => dispatch(deleteSessionIfEmpty(sessionId))).catch((error: unknown) =>
+      services.crashReporter.reportError(error, 'leaveSession')
+    );
 }

@@ -1,5 +1,5 @@
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest } from '../../../../test/support/simulateTests';
+import { simulateAffirmedTest, simulateTest } from '../../../../test/support/simulateTests';
 import { startRun } from '../../../../test/support/startRun';
 
 describe.each(['iphone-pro', 'android-tof'])('%s', deviceId => {
@@ -15,7 +15,10 @@ describe.each(['iphone-pro', 'android-tof'])('%s', deviceId => {
     const simulator = createSimulator(deviceId);
     Object.assign(simulator.connectivity.location, condition);
 
-    expect(await simulateTest(simulator, 'gps')).toMatchObject({ outcome: 'skipped', reason });
+    expect(await simulateAffirmedTest(simulator, 'gps')).toMatchObject({
+      outcome: 'skipped',
+      reason,
+    });
   });
 
   it('fails a dead receiver despite an accurate network fix', async () => {

@@ -1,6 +1,10 @@
 import { simulateCheckup } from '../../../../dev/simulateCheckup';
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
+import {
+  simulateAffirmedTest,
+  simulateTest,
+  simulateTests,
+} from '../../../../test/support/simulateTests';
 
 const TEST_KEYS = { rear: 'depth_sensor', front: 'face_mapping' };
 const AUTOMATIC_PASS = { outcome: 'pass', method: 'auto' };
@@ -24,10 +28,10 @@ describe.each(Object.values(TEST_KEYS))('%s', testKey => {
     expect(await simulateTest(createSimulator(deviceId), testKey)).toMatchObject(AUTOMATIC_PASS);
   });
 
-  test('takes a healthy sensor between 3 s and 4.5 s', async () => {
+  test('takes a healthy sensor between 5 s and 6.5 s, with the display of its pass', async () => {
     const { durationSec } = await simulateCheckup(createSimulator('iphone-pro'), [testKey]);
-    expect(durationSec).toBeGreaterThan(3);
-    expect(durationSec).toBeLessThan(4.5);
+    expect(durationSec).toBeGreaterThan(5);
+    expect(durationSec).toBeLessThan(6.5);
   });
 
   test('fails as not_detected when the model should have the sensor', async () => {
@@ -124,7 +128,7 @@ test.each([
   ['failed', 'depth_camera_error'],
 ])('blocks the test when the camera is %s', async (cameraState, reason) => {
   const simulator = createScriptedSimulator(() => ({ cameraState }));
-  expect(await simulateTest(simulator, 'depth_sensor')).toMatchObject({
+  expect(await simulateAffirmedTest(simulator, 'depth_sensor')).toMatchObject({
     outcome: 'skipped',
     reason,
   });

@@ -29,12 +29,12 @@ describe('storage', () => {
     });
   });
 
-  it('fails a write error on a disk with free space', async () => {
+  it('takes a rejected write for an app error', async () => {
     simulator.services.disk.writeAndReadBack = () => Promise.reject(new Error('EIO'));
 
     expect(await simulateTest(simulator, 'storage')).toMatchObject({
-      outcome: 'fail',
-      reason: 'storage_corrupt',
+      outcome: 'skipped',
+      reason: 'internal_error',
     });
   });
 });

@@ -1,5 +1,5 @@
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest } from '../../../../test/support/simulateTests';
+import { simulateAffirmedTest, simulateTest } from '../../../../test/support/simulateTests';
 
 let simulator;
 beforeEach(() => {
@@ -20,7 +20,7 @@ it.each([
 it('does not fail the accelerometer of a device that is being shaken', async () => {
   simulator.sensors.motion.accelerationNoiseG = 0.5;
 
-  expect(await simulateTest(simulator, 'accelerometer')).toMatchObject({
+  expect(await simulateAffirmedTest(simulator, 'accelerometer')).toMatchObject({
     outcome: 'skipped',
     reason: 'device_moving',
   });
@@ -31,13 +31,13 @@ it('does not pass an accelerometer with one stuck axis', async () => {
   simulator.services.accelerometer.subscribeToReadings = listener =>
     subscribeToReadings(sample => listener({ ...sample, x: 0 }));
 
-  expect((await simulateTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
+  expect((await simulateAffirmedTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
 });
 
 it('asks for a tilt before failing a coarse accelerometer that lies on a table', async () => {
   simulator.sensors.motion.accelerationNoiseG = 0;
 
-  expect((await simulateTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
+  expect((await simulateAffirmedTest(simulator, 'accelerometer')).reason).toBe('tilt_needed');
 });
 
 it.each(['accelerometer', 'barometer'])('times out a silent %s', async testKey => {

@@ -1,5 +1,9 @@
 import { createSimulator } from '../../../../dev/simulator';
-import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
+import {
+  simulateAffirmedTest,
+  simulateTest,
+  simulateTests,
+} from '../../../../test/support/simulateTests';
 
 let simulator;
 beforeEach(() => {
@@ -24,7 +28,7 @@ describe.each([
   it('does not fail when the user never turns the device', async () => {
     simulator.sensors.motion.isUserTurning = false;
 
-    expect(await simulateTest(simulator, testKey)).toMatchObject({
+    expect(await simulateAffirmedTest(simulator, testKey)).toMatchObject({
       outcome: 'skipped',
       reason: 'turn_not_detected',
     });
@@ -108,7 +112,7 @@ it('passes a compass that follows the turn inside a weakly magnetic case', async
 it('asks to remove the case before failing a saturated compass', async () => {
   simulator.sensors.motion.isMagnetometerSaturated = true;
 
-  expect(await simulateTest(simulator, 'compass')).toMatchObject({
+  expect(await simulateAffirmedTest(simulator, 'compass')).toMatchObject({
     outcome: 'skipped',
     reason: 'magnetic_interference',
   });
@@ -117,5 +121,5 @@ it('asks to remove the case before failing a saturated compass', async () => {
 it('asks for calibration before failing a compass that reads zero', async () => {
   distortSamples('magnetometer', () => ({ x: 0, y: 0, z: 0 }));
 
-  expect((await simulateTest(simulator, 'compass')).reason).toBe('magnetic_interference');
+  expect((await simulateAffirmedTest(simulator, 'compass')).reason).toBe('magnetic_interference');
 });

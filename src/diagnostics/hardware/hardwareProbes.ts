@@ -1,0 +1,5 @@
+import type { ComponentProbes } from '../capabilities/probe';
+
+export const hardwareProbes: ComponentProbes = {
+  vibration: ({ vibrator }) => vibrator.isAvailable(),
+};

@@ -1,0 +1,86 @@
+import { isAdverseReason, type TestKey } from '@probewise/core';
+
+import type { PermissionKind, PermissionStatus } from '@/services/permissions/permissionService';
+import type { Services } from '@/services/services';
+import { observeUntil } from '@/utils/async';
+
+import { addCallTimeouts } from './addCallTimeouts';
+import type { RunnerChannel } from './RunnerChannel';
+import type { RunnerCommand, RunnerPhase } from './runnerState';
+import type { RunResults } from './step';
+import type { Evidence, FinalVerdict, ResultUpdate } from './verdict';
+
+export interface RunOptions {
+  sessionId: string;
+  testKeys: readonly TestKey[];
+  services: Services;
+  channel: RunnerChannel;
+  /** Aborts when the user leaves the runner. */
+  signal: AbortSignal;
+  saveResult: (update: ResultUpdate) => Promise<void>;
+}
+
+/** The state that the steps of one run share. */
+export class CheckupRun {
+  readonly sessionId: string;
+  readonly services: Services;
+  readonly channel: RunnerChannel;
+  readonly signal: AbortSignal;
+  /** The status that each permission had after the user refused it in this run. */
+  readonly refusedStatuses = new Map<PermissionKind, PermissionStatus>();
+  results: RunResults = {};
+  /** Settles when the results so far have been written. */
+  pendingWrites: Promise<unknown> = Promise.resolve();
+  private readonly adverseEvidence = new Map<TestKey, Evidence>();
+
+  constructor(private readonly options: RunOptions) {
+    this.sessionId = options.sessionId;
+    this.services = addCallTimeouts(options.services);
+    this.channel = options.channel;
+    this.signal = options.signal;
+  }
+
+  listPendingKeys(testKeys = this.options.testKeys): TestKey[] {
+    return testKeys.filter(testKey => this.results[testKey] === undefined);
+  }
+
+  /** Keeps adverse readings for a later skip, so that a retry or a change of scene hides none. */
+  retainEvidence(testKey: TestKey, { reason, measured }: Evidence): void {
+    if (isAdverseReason(reason)) this.adverseEvidence.set(testKey, { reason, measured });
+  }
+
+  recordVerdict(testKey: TestKey, verdict: FinalVerdict): void {
+    const { status, reason, measured, method = status === 'skipped' ? 'manual' : 'auto' } = verdict;
+    const update = { testKey, outcome: status, method, reason, measured };
+    if (status === 'skipped') {
+      this.retainEvidence(testKey, verdict);
+      Object.assign(update, this.adverseEvidence.get(testKey));
+    }
+    this.pendingWrites = Promise.all([this.pendingWrites, this.options.saveResult(update)]);
+    this.setResults({ ...this.results, [testKey]: update });
+  }
+
+  /** Makes `testKeys` pending in this run. Their saved results stay until others replace them. */
+  resetResults(testKeys: readonly TestKey[]): void {
+    const updates = Object.values(this.results).filter(
+      ({ testKey }) => !testKeys.includes(testKey)
+    );
+    this.setResults(Object.fromEntries(updates.map(update => [update.testKey, update])));
+  }
+
+  showPhase(phase: RunnerPhase, activeTestKeys: readonly TestKey[]): void {
+    if (!this.signal.aborted) this.channel.updateState({ phase, activeTestKeys });
+  }
+
+  /** Resolves to the first of `commands` that the user sends, or to null when `signal` aborts. */
+  waitForCommand(commands: readonly RunnerCommand[], signal = this.signal) {
+    return observeUntil(this.channel.subscribeToCommands, signal, command =>
+      commands.includes(command)
+    );
+  }
+
+  private setResults(results: RunResults): void {
+    this.results = results;
+    this.channel.updateState({ results });
+  }
+}
