@@ -2,6 +2,10 @@
   display: flex;
   gap: 8px;
 }
+::placeholder {
+  color: var(--muted);
+  opacity: 0.75;
+}
 .search .button {
   flex: none;
 }
@@ -123,6 +127,10 @@
   padding-left: 20px;
   columns: 300px;
 }
+.versions .button {
+  min-width: 48px;
+  padding-inline: 0;
+}
 .versions [aria-current='true'] {
   border-color: var(--accent);
   color: var(--accent);
@@ -136,5 +144,16 @@
   .headline ~ span {
     flex-basis: 100%;
     padding-left: 64px;
+  }
+}
+
+@media print {
+  .versions {
+    gap: 0;
+    padding: 8px 0;
+    border: 0;
+  }
+  .outdated {
+    margin-top: 8px;
   }
 }

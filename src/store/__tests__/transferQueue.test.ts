@@ -203,6 +203,18 @@ it('keeps the record of a sent transfer when a newer one is cancelled', async ()
   expect(listTransfers()).toMatchObject([{ status: 'sent' }]);
 });
 
+it('marks a sent transfer as outdated by a later retest that has no revision', async () => {
+  await sendAndWait(2000);
+  const results = record.results.map(result => ({
+    ...result,
+    updatedAt: new Date().toISOString(),
+  }));
+
+  await store.dispatch(saveRecord({ ...record, results }));
+
+  expect(listTransfers()).toMatchObject([{ status: 'sent', isOutdated: true }]);
+});
+
 it('sends nothing once cancelled', async () => {
   await queueOffline();
   await store.dispatch(cancelTransfer(listTransfers()[0]));

@@ -1,4 +1,9 @@
-import { shopTransferSchema, type ShopTransfer } from '@probewise/core';
+import {
+  getLastChangeTime,
+  shopTransferSchema,
+  type SessionRecord,
+  type ShopTransfer,
+} from '@probewise/core';
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -8,6 +13,16 @@ import { allDataDeleted, sessionDeleted } from './sharedActions';
 export const transfersSchema = z.object({ items: z.array(shopTransferSchema) });
 
 const initialState: z.infer<typeof transfersSchema> = { items: [] };
+
+function isOutdatedBy(
+  { sessionId, revision, sentAt }: ShopTransfer,
+  record: SessionRecord
+): boolean {
+  if (sessionId !== record.session.id) return false;
+  if (record.session.revision !== undefined) return revision !== record.session.revision;
+  // Version 1.0.0 did not number its changes.
+  return sentAt !== undefined && Date.parse(sentAt) < Date.parse(getLastChangeTime(record));
+}
 
 /** Newest first. Each payload is an entry of its own, while its transfer is queued. */
 export const transfersSlice = createSlice({
@@ -27,13 +42,12 @@ export const transfersSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(recordStored, (state, { payload: { session } }) => {
+      .addCase(recordStored, (state, action) => {
         // Searching the plain state spares a proxy for every transfer on every saved result.
         current(state).items.forEach((transfer, index) => {
-          const hasChanged =
-            transfer.sessionId === session.id && transfer.revision !== session.revision;
-          if (hasChanged && transfer.isOutdated !== true)
+          if (transfer.isOutdated !== true && isOutdatedBy(transfer, action.payload)) {
             state.items[index] = { ...transfer, isOutdated: true };
+          }
         });
       })
       .addCase(sessionDeleted, (state, action) => {
