@@ -60,12 +60,6 @@ export function describeCoverage(t: ResultTranslator, { counts }: SessionSummary
   });
 }
 
-export function describeProblemCount(t: ResultTranslator, { counts }: SessionSummary): string {
-  return countAnswered(counts) === 0
-    ? t('grade.nothingTested')
-    : t('grade.problems', { count: counts.fail });
-}
-
 /** The number of passes and failures of each kind, without the kinds that have none. */
 export function countResultKinds({ results }: SessionRecord) {
   return RESULT_KINDS.map(kind => ({

@@ -12,6 +12,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
 import { SessionOverview } from '../results/SessionOverview';
+import { TransferBadge } from '../shop/TransferBadge';
 
 const ACTION_WIDTH = 104;
 
@@ -87,7 +88,9 @@ export const HistoryRow = memo(function HistoryRow({
           }
           onPress={showResults}
           onLongPress={requestDeletion}
-        />
+        >
+          <TransferBadge sessionId={summary.id} />
+        </SessionOverview>
         {summary.status !== 'complete' && (
           <Button
             variant="link"

@@ -28,7 +28,7 @@ import { GradeRulesDialog } from '@/components/results/GradeRulesDialog';
 import { HeadlineCard } from '@/components/results/HeadlineCard';
 import type { ResultRowContext } from '@/components/results/ResultRow';
 import { ExportDataButton, ShareReportButton } from '@/components/results/ShareButtons';
-import { StationBanner } from '@/components/shop/StationBanner';
+import { TransferPanel } from '@/components/shop/TransferPanel';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useStation } from '@/hooks/useStation';
 import { useAppSelector } from '@/hooks/useStore';
@@ -95,7 +95,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         </WrappingRow>
       }
     >
-      <StationBanner record={record} />
+      <TransferPanel record={record} />
       <HeadlineCard record={record} findings={findings} onGradePress={showRules} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {[

@@ -1,1 +1,0 @@
-export { TransferPanel as StationBanner } from './TransferPanel';
