@@ -14,7 +14,7 @@ export const home = {
   depthArea: '3D sensors',
   depthParts: {
     ios: { depth_sensor: 'LiDAR', face_mapping: 'Face ID' },
-    android: { depth_sensor: 'Depth', face_mapping: 'Face map' },
+    android: { depth_sensor: 'Depth', face_mapping: 'Face' },
   },
   runAll_one: 'Run 1 test',
   runAll_other: 'Run all {{count}} tests',
