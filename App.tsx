@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -36,6 +37,8 @@ export function App({ runtime }: AppProps) {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
+              {/* Without an entry here, the bar stays hidden after a full-screen test. */}
+              <NavigationBar hidden={false} />
               <ErrorBoundary crashReporter={runtime.services.crashReporter}>
                 <AppContent />
               </ErrorBoundary>

@@ -14,10 +14,11 @@ const PURPOSES = {
     'Probewise checks how accurate a GPS position is. Where you are is never saved or sent.',
   motion: 'Probewise reads the air pressure to test the barometer. It reads no fitness data.',
   faceId: 'Probewise asks for one Face ID match to check that Face ID works.',
-  bluetooth: 'Probewise checks that Bluetooth powers on. It doesn’t look for other devices.',
+  bluetooth:
+    'Probewise listens for any nearby device to test the Bluetooth antenna. No name or address is saved or sent.',
   nfc: 'Probewise checks that the NFC chip is available. It reads no cards or tags.',
   nearbyInteraction:
-    'Probewise checks that the ultra-wideband chip answers. It contacts no other device.',
+    'Probewise checks that the ultra-wideband chip is available. It contacts no other device.',
 };
 
 const ANDROID_PERMISSIONS = [
@@ -25,6 +26,7 @@ const ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  'BLUETOOTH_CONNECT',
   'CAMERA',
   // Without it, expo-sensors gives about five motion samples a second from Android 12 on.
   'HIGH_SAMPLING_RATE_SENSORS',
@@ -41,9 +43,6 @@ const ANDROID_PERMISSIONS = [
 /** Declared by the app template or by a library, for features that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   'ACTIVITY_RECOGNITION',
-  'BLUETOOTH_ADMIN',
-  'BLUETOOTH_CONNECT',
-  'BLUETOOTH_SCAN',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
@@ -112,6 +111,7 @@ const config: ExpoConfig = {
     ],
     ['expo-sensors', { motionPermission: PURPOSES.motion }],
     ['react-native-nfc-manager', { nfcPermission: PURPOSES.nfc, includeNdefEntitlement: false }],
+    './plugins/withBluetoothScan',
     './plugins/withOptionalHardware',
     './plugins/withLocalStorage',
     './plugins/withStationUsb',

@@ -3,7 +3,7 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import { Camera } from 'expo-camera';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Pedometer } from 'expo-sensors';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission as AndroidPermission } from 'react-native';
 
 import { DeviceHardware } from '../../../modules/device-hardware';
 
@@ -14,14 +14,23 @@ const ALWAYS_GRANTED: Permission = {
   requestAccess: () => Promise.resolve(true),
 };
 
-const UWB_PERMISSION = 'android.permission.UWB_RANGING';
+/** The API level of Android 12, which introduced the "Nearby devices" permissions. */
+const NEARBY_DEVICES_API_LEVEL = 31;
 
 /** Android does not say whether it will show the dialog again; a request then fails at once. */
-const ANDROID_NEARBY_DEVICES: Permission = {
-  getStatus: async () =>
-    (await PermissionsAndroid.check(UWB_PERMISSION)) ? 'granted' : 'undetermined',
-  requestAccess: async () => (await PermissionsAndroid.request(UWB_PERMISSION)) === 'granted',
-};
+function adaptNearbyPermissions(names: AndroidPermission[]): Permission {
+  if (Number(Platform.Version) < NEARBY_DEVICES_API_LEVEL) return ALWAYS_GRANTED;
+  return {
+    getStatus: async () => {
+      const grants = await Promise.all(names.map(name => PermissionsAndroid.check(name)));
+      return grants.every(Boolean) ? 'granted' : 'undetermined';
+    },
+    requestAccess: async () => {
+      const answers = await PermissionsAndroid.requestMultiple(names);
+      return names.every(name => answers[name] === 'granted');
+    },
+  };
+}
 
 function adaptExpoPermission(
   getPermission: () => Promise<PermissionResponse>,
@@ -50,14 +59,19 @@ export function createPermissionService(): PermissionService {
     motion: isIos
       ? adaptExpoPermission(Pedometer.getPermissionsAsync, Pedometer.requestPermissionsAsync)
       : ALWAYS_GRANTED,
-    // Android reads the adapter's power state without a runtime permission.
+    // react-native-ble-plx reads the name of each device that it hears, which needs BLUETOOTH_CONNECT.
     bluetooth: isIos
       ? adaptExpoPermission(
           () => DeviceHardware.getBluetoothPermission(),
           () => DeviceHardware.requestBluetoothPermission()
         )
-      : ALWAYS_GRANTED,
+      : adaptNearbyPermissions([
+          'android.permission.BLUETOOTH_SCAN',
+          'android.permission.BLUETOOTH_CONNECT',
+        ]),
     // iOS asks only when a session starts ranging, which the test never does.
-    nearbyDevices: isIos ? ALWAYS_GRANTED : ANDROID_NEARBY_DEVICES,
+    nearbyDevices: isIos
+      ? ALWAYS_GRANTED
+      : adaptNearbyPermissions(['android.permission.UWB_RANGING']),
   };
 }

@@ -1,0 +1,19 @@
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+
+const SCAN_PERMISSION = {
+  'android:name': 'android.permission.BLUETOOTH_SCAN',
+  'android:usesPermissionFlags': 'neverForLocation',
+};
+
+/** The plugin of react-native-ble-plx would also limit the location permissions to Android 11. */
+const withBluetoothScan: ConfigPlugin = config =>
+  withAndroidManifest(config, manifestConfig => {
+    const { manifest } = manifestConfig.modResults;
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      permission => permission.$['android:name'] !== SCAN_PERMISSION['android:name']
+    );
+    manifest['uses-permission'] = [...otherPermissions, { $: SCAN_PERMISSION }];
+    return manifestConfig;
+  });
+
+export default withBluetoothScan;
