@@ -4,8 +4,11 @@ import { ZodError } from 'zod';
 
 import { isDatabaseReachable, type Database } from './database/connection';
 
-/** Socket errors, and PostgreSQL's classes for connection failure, lack of resources and shutdown. */
+/** Socket errors, and PostgreSQL's classes for connection failure, lack of resources and cancellation. */
 const OUTAGE_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57)/;
+
+/** pg's error for a pool whose connections all stay busy. It has no code. */
+const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
 
 export class HttpError extends Error {
   constructor(
@@ -25,7 +28,8 @@ async function classifyError(database: Database, error: FastifyError): Promise<H
   if (statusCode === 413)
     return new HttpError(413, `The request body is over ${MAX_MESSAGE_BYTES} bytes.`);
   if (statusCode < 500) return new HttpError(statusCode, message);
-  if (OUTAGE_ERROR_CODE.test(code) || !(await isDatabaseReachable(database))) {
+  const isOutage = OUTAGE_ERROR_CODE.test(code) || message === POOL_TIMEOUT_MESSAGE;
+  if (isOutage || !(await isDatabaseReachable(database))) {
     return new HttpError(503, 'The database is unavailable. Try again in a moment.');
   }
   return new HttpError(500, 'The server failed to handle the request.');

@@ -62,12 +62,12 @@ it('uses at most the pool’s 10 connections while a table stays locked past the
     server.inject({ method: 'POST', url: '/codes/validate', body: { code: 'ABC23XYZ' } });
 
   const responses = [];
-  for (let round = 0; round < 3; round += 1)
-    responses.push(...(await Promise.all(Array.from({ length: 10 }, validateCode))));
+  for (let round = 0; round < 2; round += 1)
+    responses.push(...(await Promise.all(Array.from({ length: 30 }, validateCode))));
   const { rowCount } = await lockHolder.query(`select from pg_stat_activity
     where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
   await lockHolder.end();
 
-  expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(30).fill(503));
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(60).fill(503));
   expect(rowCount).toBeLessThanOrEqual(10);
 });
