@@ -8,6 +8,8 @@ const ANY = { ios: 'any', android: 'any' } as const;
 const ACCEPTED_AFFIRMING_OUTCOMES: Partial<
   Record<ComponentKey, Fault['acceptedAffirmingOutcomes']>
 > = {
+  accelerometer: SKIP,
+  compass: SKIP,
   wifi: SKIP,
   cellular: SKIP,
   bluetooth: SKIP,

@@ -1,6 +1,7 @@
 import { COMPONENT_KEYS, TEST_KEYS } from '@probewise/core';
 import fc from 'fast-check';
 
+import { ACCESSORIES } from '@/diagnostics/runner/accessories';
 import { PERMISSION_KINDS } from '@/services/permissions/permissionService';
 
 import { DEVICE_IDS } from '../../dev/devices';
@@ -15,6 +16,15 @@ const ACTIONS = {
   doubleAnswer: driver => driver.sendCommands('pass', 'pass'),
   retry: driver => driver.sendCommands('retry'),
   replay: driver => driver.sendCommands('replay'),
+  continue: driver => driver.sendCommands('continue'),
+  finishHere: driver => driver.sendCommands('finish'),
+  removeAccessory: ({ runnerChannel }, index) => {
+    if (runnerChannel.getState()?.phase.kind !== 'preparation') return;
+    runnerChannel.sendInput({
+      accessory: ACCESSORIES[index % ACCESSORIES.length],
+      answer: 'missing',
+    });
+  },
   exit: driver => driver.exitRunner(),
   resume: driver => driver.startRunner(),
   retest: (driver, index) => driver.startRetest(index),

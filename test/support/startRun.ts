@@ -14,7 +14,7 @@ export function startPlan(simulator, plan, options = {}) {
   const results = {};
   const savedOutcomes = [];
   attachSimulatedUser(simulator, channel, 'gestures');
-  runCheckup({
+  const completion = runCheckup({
     ...options,
     plan,
     sessionId: 'session',
@@ -36,6 +36,7 @@ export function startPlan(simulator, plan, options = {}) {
     results,
     savedOutcomes,
     channel,
+    completion,
     advanceTime,
     getState: channel.getState,
     getPrompt: () => channel.getState().phase.prompt,

@@ -14,6 +14,7 @@ export const AUDIO_REASONS = {
   room_too_loud: 'neutral',
   tone_not_detected: 'adverse',
   no_voice: 'adverse',
+  wired_accessory_listed: 'adverse',
   headphone_mode_stuck: 'adverse',
   recorder_refused: 'adverse',
 } as const satisfies ReasonEvidence;

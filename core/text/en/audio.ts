@@ -108,6 +108,11 @@ export const audioTexts = {
       advice:
         'Take off the case and clear the microphone’s hole. Then try again, and speak while it records.',
     },
+    wired_accessory_listed: {
+      summary: 'The device says that headphones are plugged in',
+      advice:
+        'Unplug any headphones or adapter. If there are none, clear the port of lint and let it dry.',
+    },
     headphone_mode_stuck: {
       summary: 'The device senses headphones that are not there',
       advice: 'Clear any lint from the port and let it dry. If that doesn’t help, it needs repair.',

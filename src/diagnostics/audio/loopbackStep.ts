@@ -77,10 +77,11 @@ function waitForBuiltInRoute(context: StepContext, testKey: TestKey): Promise<bo
   const checkRoute = async () => {
     const accessories = await context.services.audioLoopback.listAccessories();
     if (accessories.length === 0) return null;
-    const prompt = PROBLEM_PROMPTS.audio_accessory_connected;
-    return accessories.includes('wired') && canRecordFault
-      ? ({ ...prompt, status: 'suspect', faultReason: 'headphone_mode_stuck' } as const)
-      : prompt;
+    if (!accessories.includes('wired')) return PROBLEM_PROMPTS.audio_accessory_connected;
+    const reason = 'wired_accessory_listed';
+    return canRecordFault
+      ? ({ status: 'suspect', reason, faultReason: 'headphone_mode_stuck' } as const)
+      : ({ status: 'blocked', reason } as const);
   };
   return waitForPrecondition(context, checkRoute, [testKey]);
 }

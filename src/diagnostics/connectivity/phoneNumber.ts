@@ -1,5 +1,5 @@
 const PHONE_NUMBER_PATTERN = /^\+?\d{1,15}$/;
-const INTERNATIONAL_PREFIX_PATTERN = /^(\+|0011|011|00)/;
+const INTERNATIONAL_PREFIX_PATTERN = /^(\+|00|011)/;
 
 /** Emergency and service numbers have up to six digits, which can follow a country code. */
 const MIN_NATIONAL_DIGIT_COUNT = 7;
@@ -11,7 +11,7 @@ export function normalizePhoneNumber(text: string): string {
 
 /** Every country has its own emergency and service numbers, so all short numbers are refused. */
 function isShortNumber(phoneNumber: string): boolean {
-  const digitCount = phoneNumber.replace(/^[+0]+/, '').length;
+  const digitCount = phoneNumber.replace(/^(0011|[+0]+)/, '').length;
   const isInternational = INTERNATIONAL_PREFIX_PATTERN.test(phoneNumber);
   return digitCount < (isInternational ? MIN_INTERNATIONAL_DIGIT_COUNT : MIN_NATIONAL_DIGIT_COUNT);
 }

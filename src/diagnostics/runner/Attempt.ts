@@ -74,6 +74,7 @@ export class Attempt {
   };
 
   readonly withdrawPrompt = (testKey: TestKey): void => {
+    this.run.discardEvidence(testKey, this.prompts.get(testKey)?.reason);
     if (this.prompts.delete(testKey)) this.updatePhase();
   };
 

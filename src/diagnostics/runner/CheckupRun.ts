@@ -49,6 +49,11 @@ export class CheckupRun {
     if (isAdverseReason(reason)) this.adverseEvidence.set(testKey, { reason, measured });
   }
 
+  /** For a `reason` that later readings have disproved. */
+  discardEvidence(testKey: TestKey, reason: Evidence['reason']): void {
+    if (this.adverseEvidence.get(testKey)?.reason === reason) this.adverseEvidence.delete(testKey);
+  }
+
   recordVerdict(testKey: TestKey, verdict: FinalVerdict): void {
     const { status, reason, measured, method = status === 'skipped' ? 'manual' : 'auto' } = verdict;
     const update = { testKey, outcome: status, method, reason, measured };

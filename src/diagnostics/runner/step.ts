@@ -57,6 +57,7 @@ export interface StepContext<Progress = never, Input = unknown> {
    * one then shows an app error. If the test already shows a prompt, a new prompt replaces it.
    */
   reportProvisionalVerdict: (testKey: TestKey, verdict: Verdict) => void;
+  /** For a prompt that later readings have disproved. A skip then no longer keeps its reason. */
   withdrawPrompt: (testKey: TestKey) => void;
   /** Replaces the headline. All text that tells the user what to do goes through it or a prompt. */
   showInstruction: (instruction: InstructionId) => void;

@@ -11,7 +11,7 @@ import { TouchTracker } from './TouchTracker';
 import { waitForFullScreen } from './waitForFullScreen';
 
 /** The time to read the instruction and lift the hand. */
-const HANDS_OFF_DELAY_MS = 2500;
+const HANDS_OFF_DELAY_MS = 3000;
 
 export interface TouchGridProgress extends TouchGrid {
   /** `finishing` follows the report of a dead area, while the user fills the other cells. */

@@ -1,5 +1,5 @@
 import { createTestRecord } from '../../../test/support/records';
-import { applyResultUpdate } from '../sessionRecord';
+import { applyResultUpdate, canReplaceResult } from '../sessionRecord';
 
 function applyOutcome(record, outcome) {
   return applyResultUpdate(record, { testKey: 'touch_grid', outcome, method: 'auto' });
@@ -11,7 +11,7 @@ it.each(['pass', 'fail'])('keeps a %s when a later attempt is skipped', outcome 
   expect(applyOutcome(record, 'skipped')).toEqual(record);
 });
 
-it('keeps a failure when the user later says that the part is not fitted', () => {
+it('keeps a measured failure when the user later says that the part is not fitted', () => {
   const record = createTestRecord({ outcomes: { charging_wireless: 'fail' } });
   const update = { testKey: 'charging_wireless', outcome: 'unsupported', method: 'manual' };
 
@@ -39,4 +39,29 @@ it('drops a figure that JSON cannot store', () => {
   expect(results.find(({ testKey }) => testKey === 'battery_level').measured).toEqual({
     batteryPercent: 78,
   });
+});
+
+const RESULTS = {
+  'a measured pass': { outcome: 'pass', method: 'auto' },
+  'a manual pass': { outcome: 'pass', method: 'manual' },
+  'a measured failure': { outcome: 'fail', method: 'auto' },
+  'a manual failure': { outcome: 'fail', method: 'manual' },
+  'a plain skip': { outcome: 'skipped', method: 'manual', reason: 'no_face' },
+  'an unconfirmed skip': { outcome: 'skipped', method: 'manual', reason: 'no_signal' },
+  'a declared absence': { outcome: 'unsupported', method: 'manual' },
+};
+
+it.each([
+  ['a measured pass', 'a measured failure', true],
+  ['a manual pass', 'a measured failure', false],
+  ['a plain skip', 'a measured failure', false],
+  ['a declared absence', 'a measured failure', false],
+  ['a manual pass', 'a manual failure', true],
+  ['a declared absence', 'a manual failure', true],
+  ['a plain skip', 'a plain skip', true],
+  ['a plain skip', 'an unconfirmed skip', false],
+  ['a plain skip', 'a measured pass', false],
+  ['an unconfirmed skip', 'a measured pass', true],
+])('%s replaces %s: %s', (update, result, expected) => {
+  expect(canReplaceResult(RESULTS[result], RESULTS[update])).toBe(expected);
 });

@@ -8,6 +8,7 @@ import {
 
 import { detectDeviceProfile } from '@/diagnostics/capabilities/detectCapabilities';
 import { addLinkedTests, planCheckup } from '@/diagnostics/checkupPlan';
+import { addCallTimeouts } from '@/diagnostics/runner/addCallTimeouts';
 import { runCheckup } from '@/diagnostics/runner/runCheckup';
 import type { ResultUpdate } from '@/diagnostics/runner/verdict';
 
@@ -33,7 +34,7 @@ export interface RunRequest {
 
 export function detectDevice(): AppThunk<Promise<DeviceProfile>> {
   return async (dispatch, _getState, { services }) => {
-    const deviceProfile = await detectDeviceProfile(services);
+    const deviceProfile = await detectDeviceProfile(addCallTimeouts(services));
     dispatch(deviceProfileDetected(deviceProfile));
     return deviceProfile;
   };

@@ -113,13 +113,16 @@ describe('volume', () => {
 });
 
 describe('routes', () => {
-  it.each(['wired', 'wireless'])('plays no tone into a %s accessory', async accessory => {
+  it.each([
+    ['wired', 'wired_accessory_listed'],
+    ['wireless', 'audio_accessory_connected'],
+  ])('plays no tone into a %s accessory', async (accessory, reason) => {
     const simulator = createPhone();
     simulator.audio.hardware.setAccessories([accessory]);
 
     const result = await simulateAffirmedTest(simulator, 'loudspeaker');
 
-    expect(result).toMatchObject({ outcome: 'skipped', reason: 'audio_accessory_connected' });
+    expect(result).toMatchObject({ outcome: 'skipped', reason });
     expect(simulator.audio.hardware.audibility).toEqual({});
   });
 

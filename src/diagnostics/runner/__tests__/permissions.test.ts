@@ -45,3 +45,36 @@ it('asks again when the user chose "Ask every time" in Settings', async () => {
 
   expect(run.getPrompt()).toMatchObject({ status: 'permission', isDenied: false });
 });
+
+it('skips every test that needs a denied permission with one tap', async () => {
+  simulator.phone.permissions.camera = 'denied';
+  const run = startRun(simulator, ['depth_sensor', 'camera_main', 'flash', 'face_mapping']);
+  await run.advanceTime(1000);
+
+  await run.sendCommand('skip');
+
+  expect(Object.values(run.results).map(({ reason }) => reason)).toEqual(
+    new Array(4).fill('permission_denied')
+  );
+});
+
+it('does not ask again for a permission that Android lets the user refuse twice', async () => {
+  simulator.phone.permissions.camera = 'undetermined';
+  simulator.services.permissions.camera.requestAccess = async () => false;
+  const run = startRun(simulator, ['camera_main', 'flash'], { hasPreparation: true });
+  await run.advanceTime(1000);
+
+  await run.sendCommand('continue');
+
+  expect(run.getPrompt()).toMatchObject({ status: 'permission', isDenied: true });
+});
+
+it('lets the loudspeaker be judged by ear without the microphone', async () => {
+  simulator.phone.permissions.microphone = 'denied';
+  const run = startRun(simulator, ['loudspeaker', 'microphone_bottom']);
+  await run.advanceTime(1000);
+
+  await run.sendCommand('skip');
+
+  expect(run.getPrompt().status).toBe('question');
+});

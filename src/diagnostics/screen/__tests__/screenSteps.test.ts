@@ -1,11 +1,12 @@
 import { DEVICE_SPECS } from '../../../../dev/devices';
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
 
 function createTouches(count) {
   return {
     type: 'touches',
-    points: Array.from({ length: count }, (_, index) => ({ x: index / 10, y: 0.8 })),
+    points: Array.from({ length: count }, (_, index) => ({ id: index, x: index / 10, y: 0.8 })),
   };
 }
 
@@ -75,10 +76,8 @@ it('passes multitouch on the peak count when a sixth finger cancels all touches'
 });
 
 it('blocks multitouch when a system gesture cancels the third finger', async () => {
-  const simulator = replaceGestures(createSimulator('android-tof'), 'multitouch', [
-    createTouches(2),
-    { type: 'cancel' },
-  ]);
+  const simulator = createSimulator('android-tof');
+  simulator.screen.state.gestureFingerCount = 3;
 
   expect(await simulateTest(simulator, 'multitouch')).toMatchObject({
     outcome: 'skipped',
@@ -104,5 +103,86 @@ it('fails only the display test whose defect the user saw', async () => {
   expect(await simulateTests(simulator, ['dead_pixels', 'display_uniformity'])).toMatchObject({
     dead_pixels: { outcome: 'fail' },
     display_uniformity: { outcome: 'pass' },
+  });
+});
+
+it('records uneven areas that are seen in a run of the dead pixel test alone', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.brokenComponents.add('display');
+  simulator.screen.state.brokenDisplayDefect = 'uneven';
+
+  expect((await simulateTests(simulator, ['dead_pixels'])).display_uniformity.outcome).toBe('fail');
+});
+
+describe.each(['touch_grid', 'multitouch'])('%s', testKey => {
+  function startIdleRun() {
+    const simulator = createSimulator('iphone-pro');
+    simulator.userScripts.length = 0;
+    return startRun(simulator, [testKey]);
+  }
+
+  it('waits while nobody touches the screen', async () => {
+    const run = startIdleRun();
+
+    await run.advanceTime(600_000);
+
+    expect(run.getPhase().kind).toBe('measuring');
+  });
+
+  it('asks before it fails a user who stops after one touch', async () => {
+    const run = startIdleRun();
+    await run.advanceTime(1000);
+
+    await run.sendInput(createTouches(1));
+    await run.advanceTime(60_000);
+
+    expect(run.getPrompt().reason).toBe('touch_unfinished');
+  });
+});
+
+it('records only the cells that stay empty after a dead area is reported', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.brokenComponents.add('touchscreen');
+  const run = startRun(simulator, ['touch_grid']);
+  await run.advanceTime(3900);
+
+  await run.sendInput({ type: 'reportDeadArea' });
+  await run.advanceTime(120_000);
+  await run.sendInput({ type: 'confirmDeadArea' });
+
+  expect(run.results.touch_grid).toMatchObject({
+    outcome: 'fail',
+    measured: { missedCellCount: 7 },
+  });
+});
+
+it('lets no stray point fill a cell of a dead strip', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.phone.brokenComponents.add('touchscreen');
+  simulator.screen.state.ghostEventInterval = 2;
+
+  expect((await simulateTest(simulator, 'touch_grid')).measured.missedCellCount).toBe(7);
+});
+
+it('passes a user who fills the grid with a second finger down', async () => {
+  const run = startRun(createSimulator('iphone-pro'), ['touch_grid']);
+  await run.advanceTime(1000);
+
+  for (let index = 0; index < 3; index += 1) await run.sendInput(createTouches(2));
+  await run.advanceTime(20_000);
+
+  expect(run.results.touch_grid).toMatchObject({
+    outcome: 'pass',
+    measured: { ghostTouchCount: 0 },
+  });
+});
+
+it.each(['touch_grid', 'dead_pixels'])('blocks %s while the app is in a window', async testKey => {
+  const simulator = createSimulator('tablet-wifi');
+  simulator.screen.state.isAppFullScreen = false;
+
+  expect(await simulateTest(simulator, testKey)).toMatchObject({
+    outcome: 'skipped',
+    reason: 'app_in_window',
   });
 });
