@@ -6,11 +6,9 @@ import { RESULT_TEXTS } from './resultTexts';
 
 export type ResultTranslator = TFunction<'result'>;
 
-/** Adds the formats that `RESULT_TEXTS` names. A missing value stays a placeholder. */
+/** Adds the formats that `RESULT_TEXTS` names. */
 export function addResultFormatters(instance: i18n): void {
-  instance.services.formatter?.add('capacity', (value: unknown) =>
-    typeof value === 'number' ? formatCapacity(value) : '{{}}'
-  );
+  instance.services.formatter?.add('capacity', formatCapacity);
 }
 
 /** A translator for code outside React. Its output is plain text, to be escaped by the caller. */

@@ -77,3 +77,13 @@ it('lets a checkup that was damaged before it was listed be deleted', async () =
   expect(screen.queryByText('Damaged checkup')).toBeNull();
   expect(storage.values.has(`session:${SESSION_ID}`)).toBe(false);
 });
+
+it('has no row for a run that was left before any result', async () => {
+  await openHistory([]);
+  await pressButton('Run your first checkup');
+
+  await pressButton('Leave checkup');
+  await pressButton('Leave');
+
+  expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+});
