@@ -69,7 +69,8 @@ body {
     sans-serif;
 }
 
-#simulator h3 {
+#simulator h3,
+#simulator summary {
   margin: 18px 0 6px;
   font:
     12px DMSans_600SemiBold,

@@ -22,6 +22,15 @@ import { turnStep } from './sensors/turnStep';
 
 /** The step that measures each test, in the order of a full checkup. */
 export const STEPS_BY_TEST: Record<TestKey, Step> = {
+  loudspeaker: loopbackStep,
+  earpiece: loopbackStep,
+  microphone_bottom: loopbackStep,
+  microphone_back: loopbackStep,
+  microphone_front: loopbackStep,
+  microphone_extra: loopbackStep,
+  // Before the ring switch test, which can leave the device in a mode that suppresses vibration.
+  vibration: vibrationStep,
+  // These run in the background from the start, so the step is shown only for what has not passed.
   storage: quickChecksStep,
   battery_level: quickChecksStep,
   charging_state: quickChecksStep,
@@ -32,14 +41,6 @@ export const STEPS_BY_TEST: Record<TestKey, Step> = {
   ultra_wideband: quickChecksStep,
   barometer: quickChecksStep,
   accelerometer: quickChecksStep,
-  // Before the ring switch test, which can leave the device in a mode that suppresses vibration.
-  vibration: vibrationStep,
-  loudspeaker: loopbackStep,
-  earpiece: loopbackStep,
-  microphone_bottom: loopbackStep,
-  microphone_back: loopbackStep,
-  microphone_front: loopbackStep,
-  microphone_extra: loopbackStep,
 
   depth_sensor: depthSensorStep,
   camera_main: rearLensesStep,

@@ -66,6 +66,8 @@ export const quickChecksStep: Step<never> = {
   id: 'quickChecks',
   stage: 'still',
   getInstruction: () => 'keepStill',
+  measureInBackground: async (services, testKey, signal) =>
+    QUICK_CHECKS.find(check => check.testKey === testKey)?.runCheck(services, signal),
   async runProcedure(context) {
     const checks = QUICK_CHECKS.filter(({ testKey }) => context.testKeys.includes(testKey));
     await Promise.all(checks.map(check => repeatCheck(context, check)));

@@ -14,7 +14,7 @@ import { home } from './en/home';
 import { instructions } from './en/instructions';
 import { privacy } from './en/privacy';
 import { results } from './en/results';
-import { checkpoint, preparation, runner } from './en/runner';
+import { preparation, runner } from './en/runner';
 import { screen } from './en/screen';
 import { sensors } from './en/sensors';
 import { settings } from './en/settings';
@@ -25,7 +25,6 @@ const ENGLISH_RESOURCES = {
     audio,
     buyerGuide,
     camera,
-    checkpoint,
     common,
     connectivity,
     cosmetic,

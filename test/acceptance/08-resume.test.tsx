@@ -29,5 +29,5 @@ it('resumes the last checkup from Home, and goes on counting', async () => {
   await pressButton('Resume checkup');
 
   expect(screen.getByText('Show the colours')).toBeOnTheScreen();
-  expect(screen.getByText('36 of 41')).toBeOnTheScreen();
+  expect(screen.getByText('37 of 41')).toBeOnTheScreen();
 });

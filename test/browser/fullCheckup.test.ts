@@ -1,8 +1,5 @@
-import { findButton, pressButton, startPreview } from '../support/browser';
-
-/** Every button that a person with a healthy phone presses to go on. */
-const FORWARD_BUTTON =
-  /^(Continue|Show the colours|\w+ · tap to go on|No, all clear|Yes\b.*|Open the dialer|The cable is in|It’s on the pad)$/;
+import { startPreview } from '../support/browser';
+import { finishCheckup, startFullCheckup } from '../support/finishCheckup';
 
 let preview;
 
@@ -16,13 +13,9 @@ it('finishes a full checkup on iphone-pro with only a mouse', async () => {
     { device: 'iphone-pro' },
     { viewport: { width: 1280, height: 900 } }
   );
-  const resultsHeading = page.getByRole('heading', { name: 'Results' });
 
-  await pressButton(page, 'Start full checkup');
-  while (!(await resultsHeading.isVisible())) {
-    if (await findButton(page, FORWARD_BUTTON).isVisible()) await pressButton(page, FORWARD_BUTTON);
-    await page.waitForTimeout(500);
-  }
+  await startFullCheckup(page);
+  await finishCheckup(page);
 
   expect(await page.getByText('41 of 41 tested').last().isVisible()).toBe(true);
   expect(await page.getByText('No problems found').last().isVisible()).toBe(true);

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 const LABEL_STYLES = {
   primary: { color: 'onAccent', variant: 'callout' },
   secondary: { color: 'text', variant: 'callout' },
+  answer: { color: 'text', variant: 'bodyStrong' },
   danger: { color: 'onAccent', variant: 'callout' },
   pill: { color: 'text', variant: 'captionStrong' },
   link: { color: 'accent', variant: 'bodyStrong' },
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  answer: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.borderStrong },
   danger: { backgroundColor: colors.danger },
   pill: {
     minHeight: MIN_TOUCH_SIZE,

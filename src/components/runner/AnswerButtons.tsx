@@ -23,7 +23,7 @@ export function AnswerButtons({ isDisabled, onAnswer, ...labels }: AnswerButtons
       {buttons.map(({ answer, label }) => (
         <Button
           key={answer}
-          variant="secondary"
+          variant="answer"
           label={label}
           isDisabled={isDisabled}
           onPress={() => onAnswer(answer)}

@@ -5,14 +5,14 @@ import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 interface FaultButtonProps {
-  variant?: 'secondary' | 'link';
+  variant?: 'answer' | 'link';
   /** The confirmation's question, and what to rule out before the part is blamed. */
   title: string;
   advice: string;
   onConfirm: () => void;
 }
 
-export function FaultButton({ variant = 'secondary', title, advice, onConfirm }: FaultButtonProps) {
+export function FaultButton({ variant = 'answer', title, advice, onConfirm }: FaultButtonProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -33,7 +33,7 @@ export function ObstaclePanel({ prompt, faultTestKeys }: ObstaclePanelProps) {
     >
       <WrappingRow>
         <Button
-          variant="secondary"
+          variant="answer"
           label={skipLabel ?? t('runner.skipForNow')}
           onPress={() => sendCommand('skip')}
         />
@@ -48,14 +48,14 @@ export function ObstaclePanel({ prompt, faultTestKeys }: ObstaclePanelProps) {
         )}
         {prompt.status === 'suspect' && prompt.canBeAbsent === true && (
           <Button
-            variant="secondary"
+            variant="answer"
             label={t('runner.partAbsent')}
             onPress={() => sendCommand('absent')}
           />
         )}
         {prompt.openSettings !== undefined && (
           <SettingsButton
-            variant={isLive ? 'primary' : 'secondary'}
+            variant={isLive ? 'primary' : 'answer'}
             openSettings={prompt.openSettings}
           />
         )}

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -14,16 +13,15 @@ import { Icon } from '../common/Icon';
 
 import { useTestTitle } from './useTestTitle';
 
-const DISPLAY_MS = 1400;
+const DISPLAY_MS = 1200;
 
-/** Floats over the header for a moment, while the next instruction is already on screen. */
+/** Floats over the live view for a moment, while the user reads the next instruction above it. */
 export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { playSelectionHaptic, crashReporter } = useServices();
   const [isVisible, setIsVisible] = useState(true);
-  const title = useTestTitle(testKeys);
-  useAnnouncement(t('runner.passed', { tests: title }));
+  const text = t('runner.passed', { tests: useTestTitle(testKeys) });
+  useAnnouncement(text);
   useEffect(() => {
     playSelectionHaptic().catch((error: unknown) => crashReporter.reportError(error, 'haptic'));
     const timer = setTimeout(() => setIsVisible(false), DISPLAY_MS);
@@ -32,19 +30,10 @@ export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
 
   if (!isVisible) return null;
   return (
-    <Animated.View
-      aria-hidden
-      entering={ZoomIn.duration(durationsMs.fast)}
-      style={[styles.badge, { top: insets.top + spacing.ms }]}
-    >
-      <Icon name="checkmark-circle" size={20} color="onAccent" />
-      <AppText
-        variant="captionStrong"
-        color="onAccent"
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontScales.confined}
-      >
-        {title}
+    <Animated.View aria-hidden entering={ZoomIn.duration(durationsMs.fast)} style={styles.badge}>
+      <Icon name="checkmark-circle" size={22} color="onAccent" />
+      <AppText variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={maxFontScales.confined}>
+        {text}
       </AppText>
     </Animated.View>
   );
@@ -53,13 +42,14 @@ export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
+    top: '40%',
     alignSelf: 'center',
-    maxWidth: '64%',
-    minHeight: 34,
+    maxWidth: '88%',
+    minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.ms,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
     pointerEvents: 'none',

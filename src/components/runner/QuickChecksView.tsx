@@ -1,22 +1,33 @@
-import { getTestName } from '@probewise/core';
+import { getTestName, type TestKey } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { ProgressRing } from '../common/ProgressRing';
 import { Stage } from '../common/Stage';
 import { OUTCOME_ICONS } from '../results/icons';
 
 import { Checklist } from './Checklist';
 import type { StepViewProps } from './stepPresentation';
-import { getTestIcon } from './testIcons';
 
 const COLUMN_COUNT = 3;
 const MAX_RING_SIZE = 64;
 const LABEL_HEIGHT = 30;
+
+const TEST_ICONS: Partial<Record<TestKey, IconName>> = {
+  storage: 'server-outline',
+  battery_level: 'battery-half-outline',
+  charging_state: 'flash-outline',
+  wifi: 'wifi',
+  cellular_network: 'cellular-outline',
+  bluetooth: 'bluetooth',
+  nfc: 'card-outline',
+  ultra_wideband: 'radio-outline',
+  barometer: 'speedometer-outline',
+};
 
 /** A ring for each check, which closes when the check has a result. */
 export function QuickChecksView({ state }: StepViewProps<never>) {
@@ -44,7 +55,7 @@ export function QuickChecksView({ state }: StepViewProps<never>) {
                     fraction={Number(outcome !== 'pending')}
                     color={OUTCOME_ICONS[outcome].color}
                   >
-                    <Icon name={getTestIcon(testKey)} size={0.42 * size} color="text" />
+                    <Icon name={TEST_ICONS[testKey] ?? 'pulse'} size={0.42 * size} color="text" />
                   </ProgressRing>
                   <AppText
                     variant="caption"

@@ -55,7 +55,7 @@ export function RunnerHeader({ state }: RunnerHeaderProps) {
   const position = Math.min(total, total - listPendingKeys(state).length + Number(!hasVerdict));
   // App Review allows only "Continue" on a screen that leads to a permission dialog.
   const canLeave = services.device.info.platform !== 'ios' || !isPermissionDialogDue(state.phase);
-  const canSkip = canLeave && !hasVerdict && kind !== 'preparation' && kind !== 'checkpoint';
+  const canSkip = canLeave && !hasVerdict && kind !== 'preparation';
 
   return (
     <View>

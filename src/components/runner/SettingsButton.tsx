@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { Button } from '../common/Button';
 
 interface SettingsButtonProps {
-  variant: 'primary' | 'secondary';
+  variant: 'primary' | 'answer';
   openSettings: () => Promise<void>;
 }
 

@@ -39,7 +39,7 @@ export function DisplayActions({
           {(['spots', 'uneven', 'both'] as const).map(defect => (
             <Button
               key={defect}
-              variant="secondary"
+              variant="answer"
               label={t(`screen.display.defects.${defect}`)}
               onPress={() => sendTap({ type: 'answer', defect })}
             />

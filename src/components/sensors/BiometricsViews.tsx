@@ -68,7 +68,7 @@ export function BiometricsActions({ progress, sendTap }: BiometricsProps) {
       message={t('sensors.biometrics.reminder.message')}
     >
       <WrappingRow>
-        <SettingsButton variant="secondary" openSettings={() => openSystemSettings('security')} />
+        <SettingsButton variant="answer" openSettings={() => openSystemSettings('security')} />
         <Button label={t('common.continue')} onPress={() => sendTap('dismissReminder')} />
       </WrappingRow>
     </ActionPanel>

@@ -34,7 +34,7 @@ function hasSatelliteFix(
     : (fix.verticalAccuracyM ?? Infinity) <= GPS_LIMITS.maxVerticalErrorM;
 }
 
-export function summarizeGps({ fix, satellites }: GpsReadings): Measured {
+function summarizeGps({ fix, satellites }: GpsReadings): Measured {
   return {
     ...(fix?.horizontalAccuracyM != null && { gpsAccuracyM: Math.ceil(fix.horizontalAccuracyM) }),
     ...(satellites !== null && {

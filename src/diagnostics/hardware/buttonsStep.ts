@@ -39,8 +39,10 @@ export const buttonsStep: Step<VolumeKeyProgress> = {
   id: 'buttons',
   stage: 'buttons',
   isSequential: true,
-  getInstruction: testKeys =>
-    (testKeys.length === 1 ? findFirstButton(testKeys) : undefined) ?? 'pressButtons',
+  getInstruction(testKeys, _device, runTestKeys) {
+    if (runTestKeys.includes('biometrics')) return 'unlockAndPressButtons';
+    return (testKeys.length === 1 ? findFirstButton(testKeys) : undefined) ?? 'pressButtons';
+  },
   async runProcedure(context) {
     const { testKeys } = context;
     // The system does not report this button to apps.

@@ -23,6 +23,7 @@ export interface RunOptions {
 /** The state that the steps of one run share. */
 export class CheckupRun {
   readonly sessionId: string;
+  readonly testKeys: readonly TestKey[];
   readonly services: Services;
   readonly channel: RunnerChannel;
   readonly signal: AbortSignal;
@@ -35,12 +36,13 @@ export class CheckupRun {
 
   constructor(private readonly options: RunOptions) {
     this.sessionId = options.sessionId;
+    this.testKeys = options.testKeys;
     this.services = addCallTimeouts(options.services);
     this.channel = options.channel;
     this.signal = options.signal;
   }
 
-  listPendingKeys(testKeys = this.options.testKeys): TestKey[] {
+  listPendingKeys(testKeys = this.testKeys): TestKey[] {
     return testKeys.filter(testKey => this.results[testKey] === undefined);
   }
 

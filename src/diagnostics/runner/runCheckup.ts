@@ -1,8 +1,5 @@
 import type { TestKey } from '@probewise/core';
 
-import { runInScope } from '@/utils/async';
-
-import { ACCESSORY_DEFINITIONS } from './accessories';
 import { CheckupRun, type RunOptions } from './CheckupRun';
 import { listPermissions } from './permissions';
 import { prepareRun } from './prepareRun';
@@ -21,87 +18,103 @@ interface CheckupOptions extends Omit<RunOptions, 'testKeys'> {
   settledTestKeys?: readonly TestKey[];
   /** Begins with the questions about accessories and permissions. */
   hasPreparation?: boolean;
-  /** Offers to finish before the first step that needs an accessory. */
-  hasCheckpoint?: boolean;
+  /** Accepts `finish` during the stage with the accessories. */
+  canFinishEarly?: boolean;
 }
 
-async function startWarmUp({ services, signal }: CheckupRun, { step, testKeys }: PlannedStep) {
-  if (step.startWarmUp === undefined) return;
-  for (const permission of listPermissions(testKeys)) {
-    if ((await services.permissions[permission].getStatus()) !== 'granted') return;
+/** The first step with pending tests, and those tests. */
+function findNextStep(run: CheckupRun, plan: readonly PlannedStep[]): PlannedStep | undefined {
+  return plan
+    .map(({ step, testKeys }) => ({ step, testKeys: run.listPendingKeys(testKeys) }))
+    .find(({ testKeys }) => testKeys.length > 0 && !run.signal.aborted);
+}
+
+function showNextStep(
+  run: CheckupRun,
+  options: CheckupOptions,
+  phase: RunnerPhase,
+  passedKeys: readonly TestKey[] = []
+): void {
+  const { step, testKeys = [] } = findNextStep(run, options.plan) ?? {};
+  if (step === undefined) return;
+  const instruction = step.getInstruction(testKeys, run.services.device.info, run.testKeys);
+  run.channel.replaceState({
+    countedTestKeys: [...(options.settledTestKeys ?? []), ...run.testKeys],
+    runTestKeys: run.testKeys,
+    results: run.results,
+    step,
+    stepTestKeys: testKeys,
+    instruction,
+    phase,
+    activeTestKeys: testKeys,
+    remainingSec: 0,
+    canFinish: options.canFinishEarly === true && step.stage === 'accessories',
+    // Under a shared instruction, the haptic of a pass would disturb the next measurement.
+    previousPassKeys: instruction === run.channel.getState()?.instruction ? [] : passedKeys,
+  });
+}
+
+/** Records the passes that a step measures before it is shown. */
+async function measureInBackground(run: CheckupRun, { step, testKeys }: PlannedStep) {
+  const { services, channel } = run;
+  const isWaiting = (testKey: TestKey) =>
+    !run.signal.aborted && run.results[testKey] === undefined && channel.getState()?.step !== step;
+  if (step.measureInBackground === undefined) return;
+
+  await Promise.all(
+    run.listPendingKeys(testKeys).map(async testKey => {
+      for (const permission of listPermissions([testKey])) {
+        if ((await services.permissions[permission].getStatus()) !== 'granted') return;
+      }
+      if (!isWaiting(testKey)) return;
+      const verdict = await step.measureInBackground?.(services, testKey, run.signal);
+      if (verdict?.status === 'pass' && isWaiting(testKey)) run.recordVerdict(testKey, verdict);
+    })
+  );
+}
+
+async function runSteps(run: CheckupRun, options: CheckupOptions): Promise<void> {
+  const { plan } = options;
+  if (options.hasPreparation === true) {
+    await prepareRun(run, phase => showNextStep(run, options, phase));
   }
-  if (!signal.aborted) await step.startWarmUp(services, signal);
-}
-
-function needsAccessory({ step, testKeys }: PlannedStep): boolean {
-  const accessoryKeys = Object.values(ACCESSORY_DEFINITIONS).flatMap(({ testKeys: keys }) => keys);
-  return step.stage === 'accessories' && testKeys.some(key => accessoryKeys.includes(key));
-}
-
-async function runPlan(run: CheckupRun, options: CheckupOptions): Promise<void> {
-  const { channel, services } = run;
-  const runTestKeys = run.listPendingKeys();
-  const countedTestKeys = [...(options.settledTestKeys ?? []), ...runTestKeys];
-
-  const findNextStep = (): PlannedStep | undefined =>
-    options.plan
-      .map(({ step, testKeys }) => ({ step, testKeys: run.listPendingKeys(testKeys) }))
-      .find(({ testKeys }) => testKeys.length > 0 && !run.signal.aborted);
-
-  const showNextStep = (phase: RunnerPhase, passedKeys: readonly TestKey[] = []) => {
-    const { step, testKeys = [] } = findNextStep() ?? {};
-    if (step === undefined) return;
-    const instruction = step.getInstruction(testKeys, services.device.info);
-    channel.replaceState({
-      countedTestKeys,
-      runTestKeys,
-      results: run.results,
-      step,
-      stepTestKeys: testKeys,
-      instruction,
-      phase,
-      activeTestKeys: testKeys,
-      remainingSec: 0,
-      // Under a shared instruction, the haptic of a pass would disturb the next measurement.
-      previousPassKeys: instruction === channel.getState()?.instruction ? [] : passedKeys,
-    });
-  };
-
-  if (options.hasPreparation === true) await prepareRun(run, showNextStep);
-  for (const plannedStep of options.plan) {
-    startWarmUp(run, plannedStep).catch((error: unknown) =>
-      services.crashReporter.reportError(error, `warm-up ${plannedStep.step.id}`)
+  const firstStep = findNextStep(run, plan)?.step;
+  for (const plannedStep of plan.filter(({ step }) => step !== firstStep)) {
+    measureInBackground(run, plannedStep).catch((error: unknown) =>
+      run.services.crashReporter.reportError(error, `background ${plannedStep.step.id}`)
     );
   }
 
-  let isCheckpointDue = options.hasCheckpoint === true;
   let passedKeys: readonly TestKey[] = [];
-  for (let next = findNextStep(); next !== undefined; next = findNextStep()) {
-    if (isCheckpointDue && needsAccessory(next)) {
-      isCheckpointDue = false;
-      showNextStep({ kind: 'checkpoint' });
-      await offerFinish(run);
-      passedKeys = [];
-    } else {
-      showNextStep({ kind: 'starting' }, passedKeys);
-      await runStep(run, next.step, next.testKeys);
-      const isPassUnshown = next.step.passDisplayMs === undefined;
-      passedKeys = isPassUnshown && haveAllPassed(run, next.testKeys) ? next.testKeys : [];
-    }
-  }
-}
-
-async function offerFinish(run: CheckupRun): Promise<void> {
-  if ((await run.waitForCommand(['continue', 'finish'])) !== 'finish') return;
-  for (const testKey of run.listPendingKeys()) {
-    run.recordVerdict(testKey, { status: 'skipped', reason: 'finished_early' });
+  for (let next = findNextStep(run, plan); next !== undefined; next = findNextStep(run, plan)) {
+    showNextStep(run, options, { kind: 'starting' }, passedKeys);
+    await runStep(run, next.step, next.testKeys);
+    const needsBadge = next.step.passDisplayMs === undefined && haveAllPassed(run, next.testKeys);
+    passedKeys = needsBadge ? next.testKeys : [];
   }
 }
 
 /** Runs `plan` step by step. Resolves when every test has a result, or soon after `signal` aborts. */
-export function runCheckup(options: CheckupOptions): Promise<void> {
-  const testKeys = options.plan.flatMap(plannedStep => plannedStep.testKeys);
-  return runInScope(options.signal, signal =>
-    runPlan(new CheckupRun({ ...options, testKeys, signal }), options)
-  );
+export async function runCheckup(options: CheckupOptions): Promise<void> {
+  const { channel, plan } = options;
+  const controller = new AbortController();
+  const run = new CheckupRun({
+    ...options,
+    testKeys: plan.flatMap(({ testKeys }) => testKeys),
+    signal: AbortSignal.any([options.signal, controller.signal]),
+  });
+  const unsubscribe = channel.subscribeToCommands(command => {
+    if (command !== 'finish' || channel.getState()?.canFinish !== true || run.signal.aborted)
+      return;
+    controller.abort();
+    for (const testKey of run.listPendingKeys()) {
+      run.recordVerdict(testKey, { status: 'skipped', reason: 'finished_early' });
+    }
+  });
+  try {
+    await runSteps(run, options);
+  } finally {
+    unsubscribe();
+    controller.abort();
+  }
 }

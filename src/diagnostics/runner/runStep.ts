@@ -25,7 +25,11 @@ async function offerRetry(run: CheckupRun, testKeys: readonly TestKey[]): Promis
 export async function runStep(run: CheckupRun, step: Step, testKeys: readonly TestKey[]) {
   const listPendingKeys = () => run.listPendingKeys(testKeys);
   while (listPendingKeys().length > 0 && !run.signal.aborted) {
-    const instruction = step.getInstruction(listPendingKeys(), run.services.device.info);
+    const instruction = step.getInstruction(
+      listPendingKeys(),
+      run.services.device.info,
+      run.testKeys
+    );
     run.channel.updateState({ instruction });
     await runAttempt(run, step, listPendingKeys());
     if (listPendingKeys().length === 0) await offerRetry(run, testKeys);

@@ -27,8 +27,6 @@ export interface PromptPhase {
 
 export type RunnerPhase =
   | PreparationPhase
-  /** The grade so far, before the accessories. */
-  | { kind: 'checkpoint' }
   | { kind: 'starting' }
   | { kind: 'measuring' }
   | PromptPhase
@@ -43,7 +41,7 @@ export interface RunnerState {
   /** Every test of this run, in order. */
   runTestKeys: readonly TestKey[];
   results: RunResults;
-  /** During the preparation and the checkpoint, the step that comes next. */
+  /** During the preparation, the step that comes next. */
   step: Step;
   /** The tests of this run that `step` covers. */
   stepTestKeys: readonly TestKey[];
@@ -53,6 +51,8 @@ export interface RunnerState {
   activeTestKeys: readonly TestKey[];
   /** The time left before the active tests time out. */
   remainingSec: number;
+  /** Whether `finish` is accepted, which skips the remaining tests. */
+  canFinish: boolean;
   /** The tests of the previous step, if they all passed and the instruction has changed since. */
   previousPassKeys: readonly TestKey[];
 }

@@ -76,11 +76,19 @@ export interface Step<Progress = unknown, Input = unknown> {
   /** How long the view stays after a pass. Without it, the next step starts at once. */
   passDisplayMs?: number;
   /** Consecutive steps that return the same id share one instruction. */
-  getInstruction(testKeys: readonly TestKey[], device: DeviceInfo): InstructionId;
+  getInstruction(
+    testKeys: readonly TestKey[],
+    device: DeviceInfo,
+    runTestKeys: readonly TestKey[]
+  ): InstructionId;
   /**
-   * Starts slow hardware at the beginning of the run, if the step's permissions are granted.
-   * `signal` aborts when the run ends.
+   * Measures one test from the start of the run, without a view, if its permission is granted. A pass
+   * is recorded; after any other verdict the step runs as usual. `signal` aborts when the run ends.
    */
-  startWarmUp?(services: Services, signal: AbortSignal): Promise<void>;
+  measureInBackground?(
+    services: Services,
+    testKey: TestKey,
+    signal: AbortSignal
+  ): Promise<Verdict | undefined>;
   runProcedure(context: StepContext<Progress, Input>): Promise<void>;
 }

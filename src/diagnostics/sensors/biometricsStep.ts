@@ -56,7 +56,8 @@ function createObstaclePrompt(
 export const biometricsStep: Step<BiometricsProgress, BiometricsInput> = {
   id: 'biometrics',
   stage: 'face',
-  getInstruction: () => 'unlockDevice',
+  getInstruction: (_testKeys, _device, runTestKeys) =>
+    runTestKeys.includes('button_power') ? 'unlockAndPressButtons' : 'unlockDevice',
   async runProcedure(context) {
     const { services, signal, reportProgress, waitUntimed } = context;
     const { biometrics, lifecycle } = services;

@@ -43,6 +43,11 @@ export const hardware = {
 } as const;
 
 export const hardwareInstructions = {
+  unlockAndPressButtons: {
+    title: 'Unlock, then the buttons',
+    detail:
+      'Use the owner’s face or finger. Then press each highlighted button, and unlock again after power.',
+  },
   pressButtons: {
     title: 'Press each button',
     detail: 'Follow the highlight. After the power button, unlock and carry on.',

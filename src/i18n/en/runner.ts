@@ -28,13 +28,21 @@ export const runner = {
     skipped: '{{count}} skipped',
   },
   stepTitles: {
-    quickChecks: 'Quick checks',
+    quickChecks: 'Radios and battery',
     loopback: 'Speakers and mics',
     rearLenses: 'Rear cameras',
     motion: 'Motion sensors',
     cover: 'Proximity and light',
     buttons: 'Buttons',
     display: 'Pixels and evenness',
+  },
+  interim: {
+    grade: 'Grade {{grade}} so far',
+    noGrade: 'No grade so far',
+    coverage: '{{answered}} of {{applicable}} tested',
+    problems_one: '1 problem',
+    problems_other: '{{count}} problems',
+    finish: 'Finish here',
   },
   exitDialog: {
     checkup: {
@@ -120,14 +128,4 @@ export const preparation = {
       },
     },
   },
-} as const;
-
-export const checkpoint = {
-  title: 'Grade {{grade}} so far',
-  noGrade: 'No grade so far',
-  coverage: '{{answered}} of {{applicable}} tested',
-  problems: 'Problems: {{tests}}',
-  remaining: 'Still to test',
-  later: 'If you finish here, you can run these later from the results.',
-  finish: 'Finish here',
 } as const;

@@ -13,20 +13,14 @@ import { leaveSession } from '@/store/thunks/checkup';
 
 import type { ScreenProps } from '../routes';
 
-import { CheckpointScreen } from './CheckpointScreen';
 import { PreparationScreen } from './PreparationScreen';
 import { StepScreen } from './StepScreen';
 
 function PhaseScreen({ state, sessionId }: { state: RunnerState | null; sessionId: string }) {
   if (state === null) return <Screen />;
-  switch (state.phase.kind) {
-    case 'preparation':
-      return <PreparationScreen state={state} phase={state.phase} />;
-    case 'checkpoint':
-      return <CheckpointScreen state={state} sessionId={sessionId} />;
-    default:
-      return <StepScreen state={state} />;
-  }
+  if (state.phase.kind === 'preparation')
+    return <PreparationScreen state={state} phase={state.phase} />;
+  return <StepScreen state={state} sessionId={sessionId} />;
 }
 
 export function RunnerScreen({ route, navigation }: ScreenProps<'Runner'>) {

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { STEP_PRESENTATIONS } from '@/components/presentations';
+import { InterimGradeCard } from '@/components/runner/InterimGradeCard';
 import { PassBadge } from '@/components/runner/PassBadge';
 import { PermissionView } from '@/components/runner/PermissionView';
 import { PhaseFooter } from '@/components/runner/PhaseFooter';
@@ -14,9 +15,10 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface StepScreenProps {
   state: RunnerState;
+  sessionId: string;
 }
 
-export function StepScreen({ state }: StepScreenProps) {
+export function StepScreen({ state, sessionId }: StepScreenProps) {
   const { phase, step, previousPassKeys } = state;
   const presentation = STEP_PRESENTATIONS[step.id];
   const { Overlay } = presentation;
@@ -38,6 +40,7 @@ export function StepScreen({ state }: StepScreenProps) {
         isCovered={isCovered}
         isEndPinned={isViewPinned}
       >
+        {state.canFinish && <InterimGradeCard sessionId={sessionId} />}
         <StepHeading state={state} presentation={presentation} />
         {prompt?.status === 'permission' ? (
           <PermissionView {...prompt} />

@@ -69,7 +69,7 @@ function planPendingTests(record: SessionRecord) {
     plan: planCheckup(pendingKeys),
     settledTestKeys,
     hasPreparation: settledTestKeys.length === 0 && pendingKeys.length > 1,
-    hasCheckpoint: record.results.length >= TEST_KEYS.length,
+    canFinishEarly: record.results.length >= TEST_KEYS.length,
   };
 }
 
