@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { serializePayload, type Payload } from '@probewise/core';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 
 import type { Database, DatabaseConnection } from './connection';
 import type { PairingCode } from './pairingCodes';
@@ -38,16 +38,17 @@ function buildRow({ shop_id, code, ticket }: PairingCode, payload: Payload) {
 type SubmissionRow = ReturnType<typeof buildRow>;
 
 /** A repeated payload keeps its row and becomes the newest arrival. */
-function buildInsert(database: Database, row: SubmissionRow) {
-  return database
-    .insertInto('submissions')
-    .values(row)
-    .onConflict(conflict =>
-      conflict
-        .columns(['code', 'payload_hash'])
-        .doUpdateSet({ sequence_number: sql`default`, received_at: sql`default` })
-    )
-    .returning('id');
+function buildInsert(row: SubmissionRow) {
+  const { shop_id, code, ticket, session_id, revision, search_text, payload_hash, payload } = row;
+  return {
+    name: 'insert_submission',
+    text: `insert into submissions
+        (shop_id, code, ticket, session_id, revision, search_text, payload_hash, payload)
+      values ($1, $2, $3, $4, $5, $6, $7, $8)
+      on conflict (code, payload_hash) do update set sequence_number = default, received_at = default
+      returning id`,
+    values: [shop_id, code, ticket, session_id, revision, search_text, payload_hash, payload],
+  };
 }
 
 /** Whether a single-use code has room for `row`, and has served no other device profile. */
@@ -78,7 +79,12 @@ function storeWithSingleUseCode(database: Database, row: SubmissionRow) {
       .where(where => where('session_id', 'is', null).or('session_id', '=', row.session_id))
       .executeTakeFirst();
     if (numUpdatedRows === 0n || !(await canAddVersion(transaction, row))) return undefined;
-    return (await buildInsert(transaction, row).executeTakeFirstOrThrow()).id;
+
+    const { text, values } = buildInsert(row);
+    const { rows } = await transaction.executeQuery<{ id: string }>(
+      CompiledQuery.raw(text, values)
+    );
+    return rows[0]?.id;
   });
 }
 
@@ -91,12 +97,7 @@ export async function storeSubmission(
   const row = buildRow(pairingCode, payload);
   if (!pairingCode.is_reusable) return storeWithSingleUseCode(database, row);
 
-  const query = buildInsert(database, row).compile();
-  const { rows } = await pool.query<{ id: string }>({
-    name: 'insert_submission',
-    text: query.sql,
-    values: [...query.parameters],
-  });
+  const { rows } = await pool.query<{ id: string }>(buildInsert(row));
   return rows[0]?.id;
 }
 

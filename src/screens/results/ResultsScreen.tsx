@@ -33,6 +33,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useStation } from '@/hooks/useStation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/selectors/sessionSelectors';
+import { selectCurrentTransfer } from '@/store/selectors/transferSelectors';
 
 import type { ScreenProps } from '../routes';
 
@@ -42,6 +43,9 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const { sessionId } = route.params;
   const record = useAppSelector(state => selectRecord(state, sessionId));
   const hasStation = useStation() !== null;
+  const hasUnsentChanges = useAppSelector(
+    state => selectCurrentTransfer(state, sessionId)?.isOutdated === true
+  );
   const formatDate = useDateFormatter();
   const [areRulesVisible, setAreRulesVisible] = useState(false);
   if (record === undefined) return null;
@@ -83,7 +87,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
           }
         />
       }
-      contentKey={String(hasStation)}
+      contentKey={[hasStation, hasUnsentChanges].join()}
       footer={
         <WrappingRow>
           <Button
