@@ -13,6 +13,7 @@ import {
 import { convertToError } from '@/utils/async';
 
 const CONFIDENCE_FILE_NAME = 'confidence.u8.gz';
+const POSES_FILE_NAME = 'poses.json';
 const MAX_CONFIDENCE = 2;
 
 const metaSchema = frameSchema.pick({ kind: true, width: true, height: true }).extend({
@@ -72,13 +73,19 @@ function decodeConfidence(compressedBytes: Buffer, meta: Meta): Buffer {
   return levels;
 }
 
+/** One pose for each frame; null where tracking was lost. */
+function decodePoses(bytes: Buffer, { frameCount }: Meta) {
+  const posesSchema = z.array(frameSchema.shape.pose).length(frameCount);
+  return parseFields('poses', posesSchema, JSON.parse(bytes.toString()));
+}
+
 /** Subsamples one frame as the native module does. */
 function extractFrame(
   meta: Meta,
   depthBytes: Buffer,
   levels: Buffer | null,
   frameIndex: number
-): DepthFrame {
+): Omit<DepthFrame, 'pose'> {
   const stride = Math.ceil(Math.max(meta.width, meta.height) / MAX_FRAME_SIDE_PX);
   const width = Math.floor(meta.width / stride);
   const height = Math.floor(meta.height / stride);
@@ -96,6 +103,7 @@ function extractFrame(
     rotationDegrees: 0,
     focalLengthPx: meta.intrinsics == null ? null : meta.intrinsics.fx / stride,
     faceBounds: meta.faceBounds,
+    hasAbsoluteScale: true,
   };
 }
 
@@ -111,11 +119,15 @@ export function readDepthRecording(directory: string): DepthRecording {
     meta.kind === 'lidar' || existsSync(path.join(directory, CONFIDENCE_FILE_NAME))
       ? decodeFile(directory, CONFIDENCE_FILE_NAME, bytes => decodeConfidence(bytes, meta))
       : null;
+  const poses = existsSync(path.join(directory, POSES_FILE_NAME))
+    ? decodeFile(directory, POSES_FILE_NAME, bytes => decodePoses(bytes, meta))
+    : [];
   return {
     side: meta.kind === 'truedepth' ? 'front' : 'rear',
-    frames: Array.from({ length: meta.frameCount }, (_, frameIndex) =>
-      extractFrame(meta, depthBytes, levels, frameIndex)
-    ),
+    frames: Array.from({ length: meta.frameCount }, (_, frameIndex) => ({
+      ...extractFrame(meta, depthBytes, levels, frameIndex),
+      pose: poses[frameIndex] ?? null,
+    })),
     expected: meta.expected,
   };
 }

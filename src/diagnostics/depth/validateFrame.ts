@@ -21,6 +21,8 @@ export const frameSchema = z.object({
   faceBounds: z
     .object({ x: offsetSchema, y: offsetSchema, width: extentSchema, height: extentSchema })
     .nullable(),
+  pose: z.array(z.number()).length(16).nullable(),
+  hasAbsoluteScale: z.boolean(),
 });
 
 function formatInput(input: unknown): string {

@@ -1,11 +1,42 @@
-import { DepthCameraModule, type NativeDepthFrame } from '../../../modules/depth-camera';
+import {
+  DepthCameraModule,
+  type NativeDepthFrame,
+  type NativeDepthReading,
+} from '../../../modules/depth-camera';
 
 import {
   MAX_FRAME_SIDE_PX,
   type DepthCamera,
   type DepthCameraSide,
   type DepthFrame,
+  type DepthReading,
 } from './depthServices';
+
+/** From `serious` on, heat lowers the quality of the depth before it interrupts the session. */
+const OVERHEATED_LEVELS: readonly NativeDepthReading['systemPressureLevel'][] = [
+  'serious',
+  'critical',
+  'shutdown',
+];
+
+/** Subsampling changes an aspect ratio by about 0.01. Portrait 4:3 and 16:9 differ by 0.19. */
+const ASPECT_RATIO_TOLERANCE = 0.05;
+
+function isMisaligned({ width, height, colorAspectRatio }: NativeDepthFrame): boolean {
+  return (
+    colorAspectRatio !== undefined &&
+    Math.abs(colorAspectRatio - width / height) > ASPECT_RATIO_TOLERANCE
+  );
+}
+
+function convertState({
+  state,
+  frame,
+  systemPressureLevel,
+}: NativeDepthReading): DepthReading['state'] {
+  if (OVERHEATED_LEVELS.includes(systemPressureLevel)) return 'overheated';
+  return frame != null && isMisaligned(frame) ? 'misaligned' : state;
+}
 
 function convertFrame(nativeFrame: NativeDepthFrame, side: DepthCameraSide): DepthFrame {
   const { depthBytes, sensorRotationDegrees, displayRotationDegrees, ...fields } = nativeFrame;
@@ -18,20 +49,28 @@ function convertFrame(nativeFrame: NativeDepthFrame, side: DepthCameraSide): Dep
     confidence: fields.confidence ?? null,
     focalLengthPx: fields.focalLengthPx ?? null,
     faceBounds: fields.faceBounds ?? null,
+    pose: fields.pose ?? null,
+    hasAbsoluteScale: fields.hasAbsoluteScale ?? true,
   };
 }
 
 export function createDepthCameraAdapter(): DepthCamera {
   let activeSide: DepthCameraSide = 'rear';
   return {
-    isAvailable: side => DepthCameraModule.isAvailable(side),
-    startCapture: side => {
+    countFormats: side => DepthCameraModule.countFormats(side),
+    startCapture: (side, formatIndex) => {
       activeSide = side;
-      return DepthCameraModule.startCapture(side, MAX_FRAME_SIDE_PX);
+      return DepthCameraModule.startCapture(side, formatIndex, MAX_FRAME_SIDE_PX);
     },
     readFrame: async () => {
-      const { state, frame } = await DepthCameraModule.readFrame();
-      return { state, frame: frame == null ? null : convertFrame(frame, activeSide) };
+      const reading = await DepthCameraModule.readFrame();
+      const { frame, error, hasColorFrames = false } = reading;
+      return {
+        state: convertState(reading),
+        frame: frame == null ? null : convertFrame(frame, activeSide),
+        hasColorFrames,
+        error: error == null ? null : Object.assign(new Error(error.message), { code: error.code }),
+      };
     },
     stopCapture: () => DepthCameraModule.stopCapture(),
   };

@@ -28,19 +28,34 @@ export interface DepthFrame {
   rotationDegrees: number;
   focalLengthPx: number | null;
   faceBounds: Bounds | null;
+  /**
+   * A row-major 4 × 4 camera-to-world matrix in metres, with the camera's x right, y down and z
+   * forward in the unrotated frame. Only LiDAR has one, while tracking is normal.
+   */
+  pose: readonly number[] | null;
+  /** False when the system says that the distances are right only relative to each other. */
+  hasAbsoluteScale: boolean;
 }
 
 export interface DepthReading {
-  /** `interrupted` is a call, heat or another app; `failed` is an error from the camera itself. */
-  state: 'running' | 'interrupted' | 'failed';
+  /**
+   * `interrupted` is a call or another app, and `failed` an error from the camera itself.
+   * `misaligned` means that the depth and colour buffers do not cover the same view.
+   */
+  state: 'running' | 'interrupted' | 'overheated' | 'misaligned' | 'failed';
   /** The newest frame; null when none has arrived since the previous reading. */
   frame: DepthFrame | null;
+  /** Whether the colour camera of the same session has delivered a frame. Android opens none. */
+  hasColorFrames: boolean;
+  /** The native cause of an `interrupted` or `failed` state. */
+  error: Error | null;
 }
 
 export interface DepthCamera {
-  /** Whether the system lists the sensor. Needs no permission. */
-  isAvailable: (side: DepthCameraSide) => Promise<boolean>;
-  startCapture: (side: DepthCameraSide) => Promise<void>;
+  /** The number of depth formats; 0 when the system lists no sensor. Needs no permission. */
+  countFormats: (side: DepthCameraSide) => Promise<number>;
+  /** The format at `formatIndex` 0 is the most likely to hold depth. */
+  startCapture: (side: DepthCameraSide, formatIndex: number) => Promise<void>;
   readFrame: () => Promise<DepthReading>;
   stopCapture: () => Promise<void>;
 }

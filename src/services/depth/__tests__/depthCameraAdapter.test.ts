@@ -21,13 +21,13 @@ async function readConvertedFrame(side, fields = {}) {
     frame: { ...NATIVE_FRAME, ...fields },
   });
   const camera = createDepthCameraAdapter();
-  await camera.startCapture(side);
+  await camera.startCapture(side, 0);
   return (await camera.readFrame()).frame;
 }
 
 test('asks for frames of at most 160 pixels', async () => {
-  await createDepthCameraAdapter().startCapture('front');
-  expect(DepthCameraModule.startCapture).toHaveBeenLastCalledWith('front', 160);
+  await createDepthCameraAdapter().startCapture('front', 1);
+  expect(DepthCameraModule.startCapture).toHaveBeenLastCalledWith('front', 1, 160);
 });
 
 test('decodes little-endian millimetres', async () => {
@@ -39,6 +39,7 @@ test('gives null for the fields that a platform leaves out', async () => {
     confidence: null,
     focalLengthPx: null,
     faceBounds: null,
+    pose: null,
   });
 });
 
@@ -56,10 +57,40 @@ test.each([
   }
 );
 
+function convertReading(fields) {
+  DepthCameraModule.readFrame.mockResolvedValue({ state: 'running', ...fields });
+  return createDepthCameraAdapter().readFrame();
+}
+
 test('passes on an interruption without a frame', async () => {
-  DepthCameraModule.readFrame.mockResolvedValue({ state: 'interrupted' });
-  expect(await createDepthCameraAdapter().readFrame()).toEqual({
+  expect(await convertReading({ state: 'interrupted' })).toEqual({
     state: 'interrupted',
     frame: null,
+    hasColorFrames: false,
+    error: null,
   });
 });
+
+test('keeps the code and message of a native error', async () => {
+  const error = { code: 'CameraDevice 4', message: 'camera 2 called onError with code 4' };
+  expect((await convertReading({ state: 'failed', error })).error).toMatchObject(error);
+});
+
+test.each([
+  ['fair', 'running'],
+  ['serious', 'overheated'],
+  ['shutdown', 'overheated'],
+])('reports system pressure %s as %s', async (systemPressureLevel, expectedState) => {
+  expect((await convertReading({ systemPressureLevel })).state).toBe(expectedState);
+});
+
+test.each([
+  [2, 'running'],
+  [0.5, 'misaligned'],
+])(
+  'reports a 2:1 frame with colorAspectRatio %d as %s',
+  async (colorAspectRatio, expectedState) => {
+    const frame = { ...NATIVE_FRAME, colorAspectRatio };
+    expect((await convertReading({ frame })).state).toBe(expectedState);
+  }
+);
