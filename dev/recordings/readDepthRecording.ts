@@ -35,6 +35,7 @@ const metaSchema = frameSchema.pick({ kind: true, width: true, height: true }).e
 type Meta = z.infer<typeof metaSchema>;
 
 export interface DepthRecording {
+  name: string;
   side: DepthCameraSide;
   frames: DepthFrame[];
   /** `pass` when the frames suffice for one; `not_fail` for a healthy sensor in a poor scene. */
@@ -123,6 +124,7 @@ export function readDepthRecording(directory: string): DepthRecording {
     ? decodeFile(directory, POSES_FILE_NAME, bytes => decodePoses(bytes, meta))
     : [];
   return {
+    name: path.basename(directory),
     side: meta.kind === 'truedepth' ? 'front' : 'rear',
     frames: Array.from({ length: meta.frameCount }, (_, frameIndex) => ({
       ...extractFrame(meta, depthBytes, levels, frameIndex),

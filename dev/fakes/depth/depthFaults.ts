@@ -20,7 +20,7 @@ const COMMON_FAULTS = [
   'intermittent',
 ] as const;
 
-export const DEPTH_FAULTS: Record<DepthCameraSide, readonly FaultReason[]> = {
+export const TOTAL_DEPTH_FAULTS: Record<DepthCameraSide, readonly FaultReason[]> = {
   rear: [...COMMON_FAULTS, 'static_depth'],
   front: [...COMMON_FAULTS, 'flat_face', 'wrong_scale'],
 };
@@ -48,7 +48,7 @@ export function mapDepth(
 }
 
 /** The pixels inside `bounds`, with coordinates from -1 to 1 across them. */
-function listPixels({ width, height }: DepthFrame, bounds: Bounds) {
+export function listPixels({ width, height }: DepthFrame, bounds: Bounds) {
   return Array.from({ length: width * height }, (_, index) => ({
     index,
     x: ((((index % width) + 0.5) / width - bounds.x) / bounds.width) * 2 - 1,
@@ -56,8 +56,13 @@ function listPixels({ width, height }: DepthFrame, bounds: Bounds) {
   })).filter(({ x, y }) => x * x <= 1 && y * y <= 1);
 }
 
-/** A disc, a corner or a band that covers `share` of the face, or of the frame inside its margin. */
-function chooseDeadPixels(frame: DepthFrame, share: number, random: Random): Set<number> {
+/** A disc, a corner or a band that covers `fraction` of the face, or of `viewBounds` without one. */
+export function chooseRegion(
+  frame: DepthFrame,
+  viewBounds: Bounds,
+  fraction: number,
+  random: Random
+): Set<number> {
   const centerX = random.nextUniform() * 1.4 - 0.7;
   const centerY = random.nextUniform() * 1.4 - 0.7;
   const shapeChoice = random.nextUniform();
@@ -66,16 +71,16 @@ function chooseDeadPixels(frame: DepthFrame, share: number, random: Random): Set
     if (shapeChoice < 0.7) return x * Math.sign(centerX) + y * Math.sign(centerY);
     return Math.abs(shapeChoice < 0.85 ? x - centerX : y - centerY);
   };
-  const pixels = listPixels(frame, frame.faceBounds ?? INNER_BOUNDS)
+  const pixels = listPixels(frame, frame.faceBounds ?? viewBounds)
     .filter(({ x, y }) => frame.faceBounds === null || x * x + y * y <= 1)
     .map(({ index, x, y }) => ({ index, distance: measureDistance(x, y) }))
     .sort((first, second) => first.distance - second.distance);
-  return new Set(pixels.slice(0, Math.ceil(share * pixels.length)).map(({ index }) => index));
+  return new Set(pixels.slice(0, Math.ceil(fraction * pixels.length)).map(({ index }) => index));
 }
 
 function createFreezer(): (frame: DepthFrame) => DepthFrame {
   let firstFrame: DepthFrame | undefined;
-  return frame => ({ ...(firstFrame ??= frame), timestampMs: frame.timestampMs });
+  return frame => ({ ...(firstFrame ??= frame), timestampMs: frame.timestampMs, pose: frame.pose });
 }
 
 const INJECTOR_FACTORIES: Record<FaultReason, InjectorFactory> = {
@@ -92,7 +97,12 @@ const INJECTOR_FACTORIES: Record<FaultReason, InjectorFactory> = {
   dead_zone: (random, severity) => {
     let deadPixels: Set<number> | undefined;
     return frame => {
-      const pixels = (deadPixels ??= chooseDeadPixels(frame, 0.1 + 0.3 * severity, random));
+      const pixels = (deadPixels ??= chooseRegion(
+        frame,
+        INNER_BOUNDS,
+        0.1 + 0.3 * severity,
+        random
+      ));
       return removeSignal(frame, index => pixels.has(index));
     };
   },

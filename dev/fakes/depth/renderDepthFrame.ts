@@ -2,7 +2,7 @@ import type { Bounds, DepthFrame, DepthSensorKind } from '@/services/depth/depth
 
 import { createRandom, type Random } from '../../random';
 
-import type { DepthScene } from './depthScenes';
+import type { DepthScene, SceneCamera } from './depthScene';
 
 export interface SensorModel {
   kind: DepthSensorKind;
@@ -10,39 +10,54 @@ export interface SensorModel {
   height: number;
 }
 
-const FOCAL_LENGTH_SHARE = 0.82;
-const NOISE_SHARES: Record<DepthSensorKind, number> = {
+const FOCAL_LENGTH_FRACTION = 0.82;
+const NOISE_FRACTIONS: Record<DepthSensorKind, number> = {
   lidar: 0.001,
   tof: 0.004,
   truedepth: 0.0013,
 };
-const TOF_MARGIN_SHARE = 0.04;
+const TOF_MARGIN_FRACTION = 0.04;
+
+/** Beyond this, a LiDAR has low confidence and a time-of-flight sensor no reading. */
+const MAX_RANGE_MM = 5000;
 
 /** A time-of-flight pixel whose noise exceeds this many standard deviations gives no reading. */
 const TOF_DROPOUT_DEVIATION = 1.9;
 
-/** A step of this share of the distance between two pixels lowers a LiDAR's confidence. */
-const EDGE_STEP_SHARE = 0.1;
+/** A step of this fraction of the distance between two pixels lowers a LiDAR's confidence. */
+const EDGE_STEP_FRACTION = 0.1;
 
 /** Drawn once, because fresh Gaussian values would cost more than the scene. */
 const NOISE_TABLE = Float32Array.from({ length: 32_749 }, createRandom(7).nextGaussian);
 
 function computeConfidence(depthMm: Uint16Array): Uint8Array {
   return new Uint8Array(depthMm.length).map((_, index) => {
-    const stepShare = (depthMm[index + 1] ?? 0) / (depthMm[index] ?? 1) - 1;
-    return stepShare > EDGE_STEP_SHARE || stepShare < -EDGE_STEP_SHARE ? 1 : 2;
+    if ((depthMm[index] ?? 0) > MAX_RANGE_MM) return 0;
+    const stepFraction = (depthMm[index + 1] ?? 0) / (depthMm[index] ?? 1) - 1;
+    return stepFraction > EDGE_STEP_FRACTION || stepFraction < -EDGE_STEP_FRACTION ? 1 : 2;
   });
 }
 
 function projectFaceBox({ faceBox }: DepthScene, { width, height }: SensorModel): Bounds | null {
   if (faceBox === undefined) return null;
-  const scaleY = (FOCAL_LENGTH_SHARE * width) / height;
+  const scaleY = (FOCAL_LENGTH_FRACTION * width) / height;
   return {
-    x: 0.5 + (faceBox.centerY - faceBox.height / 2) * FOCAL_LENGTH_SHARE,
-    y: 0.5 - (faceBox.centerX + faceBox.width / 2) * scaleY,
-    width: faceBox.height * FOCAL_LENGTH_SHARE,
-    height: faceBox.width * scaleY,
+    x: 0.5 + (faceBox.centerY - faceBox.size / 2) * FOCAL_LENGTH_FRACTION,
+    y: 0.5 - (faceBox.centerX + faceBox.size / 2) * scaleY,
+    width: faceBox.size * FOCAL_LENGTH_FRACTION,
+    height: faceBox.size * scaleY,
   };
+}
+
+/** The sensor lies on its side: its x is the upright camera's down, and its y that camera's left. */
+function convertToPose({ position, right, down, forward }: SceneCamera): number[] {
+  const rows = ([0, 1, 2] as const).map(axis => [
+    down[axis],
+    -right[axis],
+    forward[axis],
+    position[axis] / 1000,
+  ]);
+  return [...rows.flat(), 0, 0, 0, 1];
 }
 
 /** What a healthy sensor delivers. As in a real phone, it is mounted on its side. */
@@ -53,10 +68,10 @@ export function renderDepthFrame(
   random: Random
 ): DepthFrame {
   const { kind, width, height } = sensor;
-  const focalLengthPx = FOCAL_LENGTH_SHARE * width;
-  const marginPx = kind === 'tof' ? Math.round(TOF_MARGIN_SHARE * height) : 0;
+  const focalLengthPx = FOCAL_LENGTH_FRACTION * width;
+  const marginPx = kind === 'tof' ? Math.round(TOF_MARGIN_FRACTION * height) : 0;
   const noiseOffset = Math.floor(random.nextUniform() * NOISE_TABLE.length);
-  const noiseShare = NOISE_SHARES[kind];
+  const noiseFraction = NOISE_FRACTIONS[kind];
 
   const depthMm = new Uint16Array(width * height);
   for (let row = marginPx; row < height - marginPx; row += 1) {
@@ -66,7 +81,9 @@ export function renderDepthFrame(
       const deviation = NOISE_TABLE[(noiseOffset + index) % NOISE_TABLE.length] ?? 0;
       if (kind === 'tof' && deviation > TOF_DROPOUT_DEVIATION) continue;
       const slopeY = (column + 0.5 - width / 2) / focalLengthPx;
-      depthMm[index] = scene.traceRay(slopeX, slopeY) * (1 + noiseShare * deviation);
+      const trueDepthMm = scene.traceRay(slopeX, slopeY);
+      if (kind === 'tof' && trueDepthMm > MAX_RANGE_MM) continue;
+      depthMm[index] = trueDepthMm * (1 + noiseFraction * deviation);
     }
   }
   return {
@@ -77,5 +94,7 @@ export function renderDepthFrame(
     rotationDegrees: 90,
     focalLengthPx,
     faceBounds: kind === 'truedepth' ? projectFaceBox(scene, sensor) : null,
+    pose: kind === 'lidar' && scene.camera !== undefined ? convertToPose(scene.camera) : null,
+    hasAbsoluteScale: true,
   };
 }

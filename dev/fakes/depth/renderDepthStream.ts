@@ -3,7 +3,7 @@ import type { DepthFrame, DepthSensorKind } from '@/services/depth/depthServices
 
 import { createRandom } from '../../random';
 
-import type { DepthScene } from './depthScenes';
+import type { DepthScene } from './depthScene';
 import { renderDepthFrame } from './renderDepthFrame';
 
 /** Full-size frames from a healthy sensor, at the rate of the live test. */

@@ -46,3 +46,21 @@ test('rejects a malformed confidence file of a time-of-flight sensor', () => {
   writeFileSync(path.join(directory, 'confidence.u8.gz'), gzipSync(new Uint8Array(3)));
   expect(() => readDepthRecording(writeRecording({}))).toThrow('confidence.u8.gz: length 3');
 });
+
+const POSE = [1, 0, 0, 0.5, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
+
+test('gives each frame its pose from poses.json', () => {
+  writeFileSync(path.join(directory, 'poses.json'), JSON.stringify([null, POSE]));
+  expect(readDepthRecording(writeRecording({})).frames.map(frame => frame.pose)).toEqual([
+    null,
+    POSE,
+  ]);
+});
+
+test.each([
+  ['poses.json: poses is [[1,0,0', [POSE]],
+  ['poses.json: poses.1 is [1,2]', [POSE, [1, 2]]],
+])('rejects malformed poses: %s', (expectedMessage, poses) => {
+  writeFileSync(path.join(directory, 'poses.json'), JSON.stringify(poses));
+  expect(() => readDepthRecording(writeRecording({}))).toThrow(expectedMessage);
+});
