@@ -35,6 +35,17 @@ const UNDECLARED_ANDROID_COMPONENTS: KnownComponents = {
   wifi: false,
 };
 
+/** No feature declares a depth camera. These models are reported to offer theirs to apps. */
+const ANDROID_DEPTH_MODELS: { name: string; pattern: RegExp; component: ComponentKey }[] = [
+  { name: 'Galaxy S10 5G', pattern: /\bSM-G977/, component: 'face_mapping' },
+  { name: 'Galaxy S10 5G', pattern: /\bSM-G977/, component: 'depth_sensor' },
+  { name: 'Galaxy Note10+', pattern: /\bSM-N97[56]/, component: 'depth_sensor' },
+  { name: 'Galaxy S20+', pattern: /\bSM-G98[56]/, component: 'depth_sensor' },
+  { name: 'P30 Pro', pattern: /\bVOG-/, component: 'depth_sensor' },
+  { name: 'Honor View 20', pattern: /\bPCT-/, component: 'depth_sensor' },
+  { name: 'Pixel 4', pattern: /\bPixel 4( XL)?$/, component: 'face_mapping' },
+];
+
 /** Every iPhone and iPad in the model table has these. */
 const COMMON_APPLE_COMPONENTS: KnownComponents = {
   accelerometer: true,
@@ -73,6 +84,9 @@ export async function readKnownComponents(device: DeviceService): Promise<KnownC
   for (const feature of await device.listFeatures()) {
     const component = COMPONENTS_BY_ANDROID_FEATURE[feature];
     if (component !== undefined) knownComponents[component] = true;
+  }
+  for (const { pattern, component } of ANDROID_DEPTH_MODELS) {
+    if (pattern.test(device.info.modelName)) knownComponents[component] = true;
   }
   return knownComponents;
 }

@@ -1,6 +1,6 @@
 import type { ComponentProbes } from '../capabilities/probe';
 
 export const depthProbes: ComponentProbes = {
-  depth_sensor: ({ depthCamera }) => depthCamera.isAvailable('rear'),
-  face_mapping: ({ depthCamera }) => depthCamera.isAvailable('front'),
+  depth_sensor: async ({ depthCamera }) => (await depthCamera.countFormats('rear')) > 0,
+  face_mapping: async ({ depthCamera }) => (await depthCamera.countFormats('front')) > 0,
 };

@@ -1,72 +1,50 @@
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 import { observeUntil } from '@/utils/async';
 
-import type { Step, StepContext } from '../runner/step';
+import type { Stage, Step, StepId } from '../runner/step';
+import type { Prompt } from '../runner/verdict';
 
-import { computeObservedShare, type DepthAssessment } from './assessment';
-import { createAnalyzer } from './createAnalyzer';
-import { createDotField, type DotField } from './dotField';
-import { streamFrames } from './streamFrames';
-import { summarizeAnalysis } from './summarizeAnalysis';
-import { LIVE_LIMITS } from './thresholds';
+import {
+  analyzeStream,
+  DEPTH_TEST_KEYS,
+  type DepthContext,
+  type DepthProgress,
+} from './analyzeStream';
+import { CLOUD_DISPLAY_MS } from './projectPointCloud';
+import { selectInstruction } from './selectInstruction';
+import type { StreamEnd } from './streamFrames';
 
-export interface DepthProgress {
-  /** Null while no frames arrive. */
-  dotField: DotField | null;
-  assessment: DepthAssessment;
-}
+const STREAM_END_PROMPTS = {
+  interrupted: { status: 'blocked', reason: 'interrupted' },
+  overheated: { status: 'blocked', reason: 'depth_overheated' },
+  misaligned: { status: 'blocked', reason: 'depth_misaligned' },
+  failed: { status: 'suspect', reason: 'depth_camera_error' },
+} satisfies Partial<Record<StreamEnd, Prompt>>;
 
-/** The progress is null while the camera is not open. */
-type DepthContext = StepContext<DepthProgress | null>;
-
-const TEST_KEYS = { rear: 'depth_sensor', front: 'face_mapping' } as const;
-
-/** Analyzes frames until the sensor has passed, or a failure has lasted. */
-function analyzeStream(context: DepthContext, side: DepthCameraSide) {
-  const testKey = TEST_KEYS[side];
-  const analyzer = createAnalyzer(side);
-  let hasStreamStarted = false;
-  let failureStartTimeMs: number | null = null;
-  return streamFrames(context.services, side, context.signal, frame => {
-    if (frame !== null) analyzer.addFrame(frame);
-    else if (hasStreamStarted) analyzer.addMissingFrame();
-    hasStreamStarted ||= frame !== null;
-
-    const assessment = analyzer.getAssessment();
-    const { verdict, frameProblem, figures } = assessment;
-    const reason = assessment.reason ?? 'too_few_frames';
-    const measured = summarizeAnalysis(analyzer);
-    context.reportProgress({ dotField: frame && createDotField(frame, side), assessment });
-    context.reportProvisionalVerdict(testKey, {
-      status: 'suspect',
-      isLive: true,
-      reason,
-      measured,
-    });
-
-    if (verdict !== 'fail' || failureStartTimeMs === null) failureStartTimeMs = Date.now();
-    if (Date.now() - failureStartTimeMs >= LIVE_LIMITS.failureConfirmationMs) {
-      context.reportVerdict(testKey, { status: 'fail', reason, measured });
-    }
-    const isObserved = frameProblem === null && computeObservedShare(figures) >= 1;
-    if (verdict === 'pass' && isObserved)
-      context.reportVerdict(testKey, { status: 'pass', measured });
-    return context.signal.aborted;
-  });
+/**
+ * Some Android sensors declare formats that hold no depth, so the second is tried before a failure.
+ * Only the first format, which is the most likely to be right, can fail the sensor by itself.
+ */
+async function analyzeFormats(context: DepthContext, side: DepthCameraSide): Promise<StreamEnd> {
+  const formatCount = await context.services.depthCamera.countFormats(side);
+  for (const formatIndex of formatCount > 1 ? [0, 1] : []) {
+    const streamEnd = await analyzeStream(context, { side, formatIndex, isTrial: true });
+    if (streamEnd !== 'abandoned' && streamEnd !== 'failed') return streamEnd;
+  }
+  return analyzeStream(context, { side, formatIndex: 0, isTrial: false });
 }
 
 async function testSensor(context: DepthContext, side: DepthCameraSide): Promise<void> {
-  const { services, signal, reportVerdict } = context;
-  const testKey = TEST_KEYS[side];
+  const { services, signal } = context;
+  const testKey = DEPTH_TEST_KEYS[side];
   while (!signal.aborted) {
     context.withdrawPrompt(testKey);
-    context.reportProgress(null);
-    const streamEnd = await analyzeStream(context, side);
-    if (streamEnd === 'failed')
-      reportVerdict(testKey, { status: 'suspect', reason: 'depth_camera_error' });
-    if (streamEnd !== 'interrupted') return;
+    const streamEnd = await analyzeFormats(context, side);
+    if (streamEnd === 'abandoned' || streamEnd === 'aborted') return;
 
-    reportVerdict(testKey, { status: 'blocked', reason: 'interrupted' });
+    context.reportProgress(null);
+    context.reportVerdict(testKey, STREAM_END_PROMPTS[streamEnd]);
+    if (streamEnd !== 'interrupted') return;
     await observeUntil(
       services.lifecycle.subscribeToForeground,
       signal,
@@ -75,18 +53,22 @@ async function testSensor(context: DepthContext, side: DepthCameraSide): Promise
   }
 }
 
-export const depthSensorStep: Step<DepthProgress | null> = {
-  id: 'depthSensor',
-  stage: 'look',
-  passDisplayMs: 2000,
-  getInstruction: () => 'lookAround',
-  runProcedure: context => testSensor(context, 'rear'),
-};
+function createDepthStep(
+  id: StepId,
+  stage: Stage,
+  side: DepthCameraSide
+): Step<DepthProgress | null> {
+  return {
+    id,
+    stage,
+    passDisplayMs: CLOUD_DISPLAY_MS,
+    getInstruction: () => selectInstruction(side, null),
+    runProcedure: context => {
+      context.reportProgress(null);
+      return testSensor(context, side);
+    },
+  };
+}
 
-export const faceMappingStep: Step<DepthProgress | null> = {
-  id: 'faceMapping',
-  stage: 'face',
-  passDisplayMs: 2000,
-  getInstruction: () => 'faceScreen',
-  runProcedure: context => testSensor(context, 'front'),
-};
+export const depthSensorStep = createDepthStep('depthSensor', 'look', 'rear');
+export const faceMappingStep = createDepthStep('faceMapping', 'face', 'front');

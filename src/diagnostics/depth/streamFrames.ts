@@ -1,21 +1,29 @@
-import type { DepthCameraSide, DepthFrame, DepthReading } from '@/services/depth/depthServices';
+import type { DepthCameraSide, DepthReading } from '@/services/depth/depthServices';
 import type { Services } from '@/services/services';
 import { waitForDuration } from '@/utils/async';
 
 import { LIVE_LIMITS } from './thresholds';
 
-export type StreamEnd = 'complete' | 'aborted' | Exclude<DepthReading['state'], 'running'>;
+export type StreamEnd = 'abandoned' | 'aborted' | Exclude<DepthReading['state'], 'running'>;
+
+export interface StreamSource {
+  side: DepthCameraSide;
+  formatIndex: number;
+}
 
 /**
- * Opens the camera and passes each new frame to `isComplete` until it returns true. While frames
- * are overdue it passes null at the same rate. The camera is closed when the promise settles.
+ * Opens the camera and passes each reading that has a frame to `handleReading`, until `signal`
+ * aborts or `handleReading` returns true to abandon the stream.
+ * While frames are overdue it passes the empty readings too. The camera is closed when the
+ * promise settles.
  */
 export async function streamFrames(
-  { depthCamera, lifecycle }: Services,
-  side: DepthCameraSide,
+  { depthCamera, lifecycle, crashReporter }: Services,
+  { side, formatIndex }: StreamSource,
   signal: AbortSignal,
-  isComplete: (frame: DepthFrame | null) => boolean
+  handleReading: (reading: DepthReading, elapsedMs: number) => boolean
 ): Promise<StreamEnd> {
+  if (signal.aborted) return 'aborted';
   if (!lifecycle.isForeground()) return 'interrupted';
   // Timers stop in the background, so only this event can release the camera there.
   const backgroundController = new AbortController();
@@ -25,18 +33,21 @@ export async function streamFrames(
   const streamSignal = AbortSignal.any([signal, backgroundController.signal]);
 
   try {
-    await depthCamera.startCapture(side);
-    let lastFrameTimeMs = Date.now();
+    await depthCamera.startCapture(side, formatIndex);
+    const startTimeMs = Date.now();
+    let lastFrameMs = 0;
     while (!streamSignal.aborted) {
-      const pollTimeMs = Date.now();
-      const { state, frame } = await depthCamera.readFrame();
-      if (state !== 'running') return state;
-      if (frame !== null) lastFrameTimeMs = pollTimeMs;
-      const isOverdue = pollTimeMs - lastFrameTimeMs > LIVE_LIMITS.maxFrameGapMs;
-      if ((frame !== null || isOverdue) && isComplete(frame)) return 'complete';
+      const elapsedMs = Date.now() - startTimeMs;
+      const reading = await depthCamera.readFrame();
+      if (reading.error !== null) crashReporter.reportError(reading.error, `${side} depth camera`);
+      if (reading.state !== 'running') return reading.state;
+      if (reading.frame !== null) lastFrameMs = elapsedMs;
+      const isOverdue = elapsedMs - lastFrameMs > LIVE_LIMITS.maxFrameGapMs;
+      if ((reading.frame !== null || isOverdue) && handleReading(reading, elapsedMs))
+        return 'abandoned';
       await waitForDuration(LIVE_LIMITS.pollIntervalMs, streamSignal);
     }
-    return signal.aborted ? 'aborted' : 'interrupted';
+    return backgroundController.signal.aborted ? 'interrupted' : 'aborted';
   } finally {
     unsubscribe();
     await depthCamera.stopCapture();
