@@ -35,5 +35,6 @@ export * from './text/resultTexts';
 export {
   addResultFormatters,
   createResultTranslator,
+  translateOptional,
   type ResultTranslator,
 } from './text/translate';

@@ -107,7 +107,11 @@ function formatPlainValue(t: ResultTranslator, value: MeasuredValue): string {
   return typeof value === 'boolean' ? t(value ? 'booleans.true' : 'booleans.false') : String(value);
 }
 
-function formatMeasurement(t: ResultTranslator, field: string, value: MeasuredValue): string {
+export function formatMeasurement(
+  t: ResultTranslator,
+  field: string,
+  value: MeasuredValue
+): string {
   return (
     translateOptional(t, `measurements.${field}.options.${String(value)}`) ??
     translateOptional(t, `measurements.${field}.value`, { value }) ??

@@ -15,7 +15,13 @@ export const DEPTH_REASONS = {
   too_close: 'neutral',
   too_far: 'neutral',
   depth_camera_error: 'adverse',
+  depth_overheated: 'neutral',
+  depth_misaligned: 'neutral',
+  distances_unchecked: 'neutral',
 } as const satisfies ReasonEvidence;
+
+/** How a LiDAR's distances compare with the tracked movement of the phone. */
+export type DistanceFit = 'consistent' | 'short' | 'long' | 'warped' | 'unchecked';
 
 /** The limits differ between sensors, so each value is stored with its limit. */
 export interface DepthMeasurements {
@@ -33,6 +39,11 @@ export interface DepthMeasurements {
   depthMaxRepeatPercent: number;
   depthFrameCount: number;
   depthMinFrameCount: number;
+  depthSteadySec: number;
+  depthMinSteadySec: number;
+  depthDistanceFit: DistanceFit;
+  depthMismatchPercent: number;
+  depthMaxMismatchPercent: number;
   depthCoverageMap: string;
   faceNoiseMm: number;
   faceMaxNoiseMm: number;

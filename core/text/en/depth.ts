@@ -10,7 +10,7 @@ export const depthTexts = {
       passedManually: 'The live view looked right',
       failedManually: 'The live view did not look right',
       limitation:
-        'Distances were not compared with a ruler, and the outer edge of the view is not judged.',
+        'Distances were not compared with a ruler, and the very edge of the view is not judged.',
       affects:
         'Measuring and room-scanning apps, augmented reality, portrait photos and focusing in low light.',
     },
@@ -42,7 +42,7 @@ export const depthTexts = {
     dead_zone: {
       summary: 'Blind spot over {{depthBlindSpotPercent}}% of its view',
       advice:
-        'One area never gave a reading. Look for dirt, a crack or the edge of a case over the sensor.',
+        'One area gave no reading. Look for dirt, a crack or the edge of a case over the sensor.',
     },
     excess_noise: {
       summary: 'Readings were too unsteady',
@@ -64,30 +64,45 @@ export const depthTexts = {
         'A photo of a face does this too. With a real face, it means the camera is not measuring depth.',
     },
     wrong_scale: {
-      summary: 'Measured the face at an impossible size',
+      summary: 'Measured wrong distances',
       advice:
-        'The camera’s distances are wrong. It may have lost its calibration in a drop or a repair.',
+        'A mirror, a photo or a moving vehicle can cause this. Otherwise the sensor may have lost its calibration in a drop or a repair.',
     },
     too_few_frames: {
       summary: 'Sent too few pictures to judge',
       advice: 'Try again, and hold the position for a few seconds.',
     },
     no_face: {
-      summary: 'Could not map a face',
-      advice: 'Try again in good indoor light, with your face inside the oval.',
+      summary: 'No face was in view',
+      advice: 'It needs a face inside the oval, in good indoor light.',
     },
     too_close: {
       summary: 'Could not map a face held very close',
-      advice: 'Try again with the device about 30 cm from your face.',
+      advice: 'Hold the device about 30 cm from your face.',
     },
     too_far: {
       summary: 'Could not map a distant face',
-      advice: 'Try again with the device about 30 cm from your face.',
+      advice: 'Hold the device about 30 cm from your face.',
     },
     depth_camera_error: {
       summary: 'The sensor reported an error',
       advice:
         'Close other camera apps or restart the device. If the error comes back every time, the sensor is faulty.',
+    },
+    depth_overheated: {
+      summary: 'Too warm to measure',
+      advice:
+        'Heat makes this sensor less exact. Let the device cool for a few minutes, then try again.',
+    },
+    depth_misaligned: {
+      summary: 'The app cannot judge this sensor',
+      advice:
+        'Its 3D and colour pictures have different shapes on this model. That is not a fault. Try a portrait selfie instead.',
+    },
+    distances_unchecked: {
+      summary: 'Works, but distances were not checked',
+      advice:
+        'To check them too, test again while you take a step towards some furniture in good light.',
     },
   },
   measurements: {
@@ -116,6 +131,22 @@ export const depthTexts = {
       value: '{{value}}%',
       limit: 'At least {{depthMinMotionPercent}}% of the view',
     },
+    depthDistanceFit: {
+      label: 'Distances',
+      options: {
+        consistent: 'Consistent',
+        short: 'Too short',
+        long: 'Too long',
+        warped: 'Distorted',
+        unchecked: 'Not checked',
+      },
+      limit: 'Agree with how the device moved',
+    },
+    depthMismatchPercent: {
+      label: 'Difference between views',
+      value: '{{value}}%',
+      limit: 'At most {{depthMaxMismatchPercent}}%',
+    },
     faceNoiseMm: {
       label: 'Steadiness',
       value: '± {{value}} mm',
@@ -125,6 +156,11 @@ export const depthTexts = {
     hasHumanFaceSize: {
       label: 'True to size',
       limit: 'A face of {{faceMinSizeCm}} to {{faceMaxSizeCm}} cm',
+    },
+    depthSteadySec: {
+      label: 'Dropouts',
+      value: 'None in {{value}} s',
+      limit: 'None in at least {{depthMinSteadySec}} s',
     },
     depthRepeatPercent: {
       label: 'Repeated pictures',
@@ -139,6 +175,8 @@ export const depthTexts = {
     depthMinMotionPercent: null,
     depthMaxRepeatPercent: null,
     depthMinFrameCount: null,
+    depthMinSteadySec: null,
+    depthMaxMismatchPercent: null,
     depthCoverageMap: null,
     faceMaxNoiseMm: null,
     faceMinReliefMm: null,

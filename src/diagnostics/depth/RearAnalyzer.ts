@@ -1,20 +1,27 @@
-import type { DepthFrame } from '@/services/depth/depthServices';
+import type { DepthFrame, DepthSensorKind } from '@/services/depth/depthServices';
 
-import type { Check, GeometryFigures } from './assessment';
-import { DepthAnalyzer } from './DepthAnalyzer';
+import type { Check, DepthMetrics, GeometryMetrics } from './assessment';
+import { DepthAnalyzer, type JudgedRegion } from './DepthAnalyzer';
+import { DistanceMonitor } from './DistanceMonitor';
 import { createCenteredBounds, listCellCenters, mapUprightPositions } from './frameGeometry';
-import type { Region, RegionSamples } from './sampleRegion';
-import { computeShare, getQuantile, sortMeasuredDepths } from './statistics';
+import type { RegionSamples } from './sampleRegion';
+import { computeFraction, getQuantile, sortMeasuredDepths } from './statistics';
 import { REAR_LIMITS } from './thresholds';
 
-export const JUDGED_EXTENT = 1 - 2 * REAR_LIMITS.marginShare;
 const COVERAGE_MAP_SIZE = 16;
+
+/** The fraction of the frame's width and height that is judged. */
+export function getJudgedExtent(kind: DepthSensorKind): number {
+  return kind === 'lidar' ? REAR_LIMITS.lidarExtent : REAR_LIMITS.innerExtent;
+}
 
 /** Judges a LiDAR or time-of-flight sensor that the user moves through a room. */
 export class RearAnalyzer extends DepthAnalyzer {
   /** The first distance that each sample measured. */
   private readonly initialDepthsMm = new Uint16Array(REAR_LIMITS.gridSize ** 2);
-  private motionShare = 0;
+  private readonly distances = new DistanceMonitor();
+  private motionFraction = 0;
+  private kind: DepthSensorKind = 'tof';
   private rotationDegrees = 0;
 
   constructor() {
@@ -25,7 +32,7 @@ export class RearAnalyzer extends DepthAnalyzer {
   createCoverageMap(): string {
     const { gridSize } = REAR_LIMITS;
     const layout = { width: gridSize, height: gridSize, rotationDegrees: this.rotationDegrees };
-    const centers = listCellCenters(COVERAGE_MAP_SIZE, JUDGED_EXTENT);
+    const centers = listCellCenters(COVERAGE_MAP_SIZE, getJudgedExtent(this.kind));
     const { columnOffsets, rowOffsets } = mapUprightPositions(layout, centers, centers);
     return rowOffsets
       .flatMap(rowOffset => columnOffsets.map(columnOffset => rowOffset + columnOffset))
@@ -33,35 +40,62 @@ export class RearAnalyzer extends DepthAnalyzer {
       .join('');
   }
 
-  protected selectRegion(): Region {
-    return { shape: 'rectangle', bounds: createCenteredBounds(JUDGED_EXTENT, JUDGED_EXTENT) };
+  protected selectRegion({ kind }: DepthFrame): JudgedRegion {
+    const extent = getJudgedExtent(kind);
+    const { innerExtent } = REAR_LIMITS;
+    return {
+      shape: 'rectangle',
+      bounds: createCenteredBounds(extent, extent),
+      innerBounds: createCenteredBounds(innerExtent, innerExtent),
+    };
   }
 
   protected addGeometry(frame: DepthFrame, samples: RegionSamples): null {
     const sortedDepthsMm = sortMeasuredDepths(samples.depthsMm);
-    const changedShare = computeShare(this.countChangedSamples(samples), sortedDepthsMm.length);
-    this.motionShare = Math.max(this.motionShare, changedShare);
+    const changedFraction = computeFraction(
+      this.countChangedSamples(samples),
+      sortedDepthsMm.length
+    );
+    this.motionFraction = Math.max(this.motionFraction, changedFraction);
     this.distanceMm = getQuantile(sortedDepthsMm, 0.5);
+    this.distances.addFrame(frame);
+    this.kind = frame.kind;
     this.rotationDegrees = frame.rotationDegrees;
     return null;
   }
 
-  protected isNoisy(): boolean {
-    return this.noiseShares.isFrequently(share => share > REAR_LIMITS.maxNoiseShare);
+  protected isNoisy({ noiseFraction }: DepthMetrics): boolean {
+    return noiseFraction > REAR_LIMITS.maxNoiseFraction;
   }
 
-  protected getGeometryFigures(): GeometryFigures {
-    return { motionShare: this.motionShare };
+  protected getGeometryMetrics(): GeometryMetrics {
+    return {
+      motionFraction: this.motionFraction,
+      ...(this.kind === 'lidar' && this.distances.getMetrics()),
+    };
+  }
+
+  protected override listMotionChecks(): Check[] {
+    return [
+      { reason: 'static_depth', isViolated: this.motionFraction < REAR_LIMITS.minMotionFraction },
+    ];
   }
 
   protected listGeometryChecks(): Check[] {
-    return [{ reason: 'static_depth', isViolated: this.motionShare < REAR_LIMITS.minMotionShare }];
+    const { distanceFit } = this.distances.getMetrics();
+    return [
+      // Never certain: a mirror, a moving vehicle or a crowd also contradicts the tracking.
+      {
+        reason: 'wrong_scale',
+        isViolated: distanceFit !== 'consistent' && distanceFit !== 'unchecked',
+      },
+    ];
   }
 
-  private countChangedSamples({ depthsMm, noiseShare }: RegionSamples): number {
+  private countChangedSamples({ depthsMm, noiseFraction }: RegionSamples): number {
     const { initialDepthsMm } = this;
-    const { minChangeMm, minChangeShare, minChangeNoiseFactor } = REAR_LIMITS;
-    const toleranceShare = Math.max(minChangeShare, minChangeNoiseFactor * noiseShare);
+    const { minChangeMm, minChangeFraction, minChangeNoiseFactor } = REAR_LIMITS;
+    const toleranceFraction = Math.max(minChangeFraction, minChangeNoiseFactor * noiseFraction);
     const sampleCount = depthsMm.length;
     let changedCount = 0;
     for (let index = 0; index < sampleCount; index += 1) {
@@ -70,7 +104,7 @@ export class RearAnalyzer extends DepthAnalyzer {
       if (initialMm === 0) initialDepthsMm[index] = depthMm;
       if (initialMm === 0 || depthMm === 0) continue;
       const changeMm = depthMm > initialMm ? depthMm - initialMm : initialMm - depthMm;
-      if (changeMm > minChangeMm && changeMm > toleranceShare * depthMm) changedCount += 1;
+      if (changeMm > minChangeMm && changeMm > toleranceFraction * depthMm) changedCount += 1;
     }
     return changedCount;
   }

@@ -1,7 +1,13 @@
-import { LIVE_LIMITS } from './thresholds';
+import type { DistanceFit } from '@probewise/core';
+
+const POSITION_REASONS = ['no_face', 'too_close', 'too_far'] as const;
 
 /** The user is not in position, so the frame says nothing about the sensor. */
-export type PositionReason = 'no_face' | 'too_close' | 'too_far';
+export type PositionReason = (typeof POSITION_REASONS)[number];
+
+export function isPositionReason(reason: string | null): reason is PositionReason {
+  return POSITION_REASONS.some(positionReason => positionReason === reason);
+}
 
 export type FaultReason =
   | 'no_frames'
@@ -23,27 +29,36 @@ export interface Check {
   isCertain?: boolean;
 }
 
-export interface GeometryFigures {
-  /** Rear only: the largest share of the view whose distance has changed. */
-  motionShare?: number;
+export interface GeometryMetrics {
+  /** Rear only: the largest fraction of the view whose distance has changed. */
+  motionFraction?: number;
+  /** LiDAR only. */
+  distanceFit?: DistanceFit;
+  /** LiDAR only: the mean relative difference between two views of the same points. */
+  distanceError?: number;
   /** Front only. */
   reliefMm?: number;
-  /** Front only; 0 without a face detector. */
+  /** Front only; 0 without a face detector or an absolute scale. */
   faceSizeMm?: number;
 }
 
-export interface DepthFigures extends GeometryFigures {
+export interface DepthMetrics extends GeometryMetrics {
   frameCount: number;
-  /** The frames that had a signal while the user was in position, and the time that they span. */
+  /** The frames that had a signal while the user was in position. */
   usableFrameCount: number;
-  observedMs: number;
-  lostFrameCount: number;
-  signalShare: number;
-  blindShare: number;
-  noiseShare: number;
+  /** The duration of the usable frames since the last dropout, and what a live pass needs. */
+  steadyMs: number;
+  minSteadyMs: number;
+  /** How often a usable frame was followed by a lost one. */
+  signalLossCount: number;
+  signalFraction: number;
+  /** Of the judged region or of its inner part, whichever is worse against its limit. */
+  blindFraction: number;
+  maxBlindFraction: number;
+  noiseFraction: number;
   distanceMm: number;
-  dropoutShare: number;
-  repeatShare: number;
+  dropoutFraction: number;
+  repeatFraction: number;
 }
 
 export interface DepthAssessment {
@@ -54,13 +69,5 @@ export interface DepthAssessment {
   violations: DepthReason[];
   /** Why the newest frame was not usable. */
   frameProblem: PositionReason | 'no_signal' | null;
-  figures: DepthFigures;
-}
-
-/** The share of the usable time that a live pass needs; 1 or more once it is reached. */
-export function computeObservedShare({ observedMs, lostFrameCount }: DepthFigures): number {
-  const hadDropout = lostFrameCount > LIVE_LIMITS.maxIncidentalLostFrameCount;
-  return (
-    observedMs / (hadDropout ? LIVE_LIMITS.minObservationAfterLossMs : LIVE_LIMITS.minObservationMs)
-  );
+  metrics: DepthMetrics;
 }

@@ -1,7 +1,7 @@
 import type { DepthCameraSide, DepthFrame } from '@/services/depth/depthServices';
 
 import { FACE_GUIDE, getUprightSize, listCellCenters, mapUprightPositions } from './frameGeometry';
-import { JUDGED_EXTENT } from './RearAnalyzer';
+import { getJudgedExtent } from './RearAnalyzer';
 import { getReliableConfidence } from './sampleRegion';
 import { getQuantile, sortMeasuredDepths } from './statistics';
 import { SIGNAL_LIMITS } from './thresholds';
@@ -18,7 +18,7 @@ export interface DotField {
   range: { nearMm: number; farMm: number } | null;
 }
 
-const REAR_DOTS_PER_LONG_SIDE = 50;
+const REAR_DOTS_PER_LONG_SIDE = 46;
 const FACE_DOTS_PER_SHORT_SIDE = 50;
 
 /** The front view and its oval guide, in dots. */
@@ -38,39 +38,41 @@ const MAX_FRONT_NEAR_MM = 800;
 /** In the front view, anything beyond this multiple of the nearest distance is background. */
 const BACKGROUND_FACTOR = 1.5;
 
-const DOT_COMMANDS = Array.from({ length: FACE_VIEW.rowCount }, (_, row) =>
-  Array.from({ length: FACE_VIEW.rowCount }, (_, column) => `M${column} ${row}h.01`)
+const MAX_DOTS_PER_SIDE = Math.max(REAR_DOTS_PER_LONG_SIDE, FACE_VIEW.rowCount);
+const DOT_COMMANDS = Array.from({ length: MAX_DOTS_PER_SIDE }, (_, row) =>
+  Array.from({ length: MAX_DOTS_PER_SIDE }, (_, column) => `M${column} ${row}h.01`)
 );
 
 /** The rear view drops only the margin of the long side, so every judged pixel is in view. */
-function getDotGrid(width: number, height: number, side: DepthCameraSide) {
+function getDotGrid(frame: DepthFrame, side: DepthCameraSide) {
+  const { width, height } = getUprightSize(frame);
   if (side === 'front') {
     return { ...FACE_VIEW, spacingPx: Math.min(width, height) / FACE_DOTS_PER_SHORT_SIDE };
   }
   const longSidePx = Math.max(width, height);
   const spacingPx = longSidePx / REAR_DOTS_PER_LONG_SIDE;
   const countDots = (sidePx: number) =>
-    Math.floor(Math.min(sidePx / spacingPx, REAR_DOTS_PER_LONG_SIDE * JUDGED_EXTENT));
+    Math.floor(Math.min(sidePx / spacingPx, REAR_DOTS_PER_LONG_SIDE * getJudgedExtent(frame.kind)));
   return { columnCount: countDots(width), rowCount: countDots(height), spacingPx };
 }
 
 function sampleDots(frame: DepthFrame, side: DepthCameraSide) {
   const { width, height } = getUprightSize(frame);
-  const { columnCount, rowCount, spacingPx } = getDotGrid(width, height, side);
+  const { columnCount, rowCount, spacingPx } = getDotGrid(frame, side);
   const columns = listCellCenters(columnCount, (columnCount * spacingPx) / width);
   const rows = listCellCenters(rowCount, (rowCount * spacingPx) / height);
   if (side === 'front') columns.reverse();
   const { columnOffsets, rowOffsets } = mapUprightPositions(frame, columns, rows);
 
   const { depthMm } = frame;
-  const { minSignalConfidence } = SIGNAL_LIMITS;
+  const { minConfidence } = SIGNAL_LIMITS;
   const confidence = getReliableConfidence(frame);
   const depthsMm = new Uint16Array(columnCount * rowCount);
   for (let row = 0; row < rowCount; row += 1) {
     const rowOffset = rowOffsets[row] ?? 0;
     for (let column = 0; column < columnCount; column += 1) {
       const pixelIndex = rowOffset + (columnOffsets[column] ?? 0);
-      if (confidence !== null && (confidence[pixelIndex] ?? 0) < minSignalConfidence) continue;
+      if (confidence !== null && (confidence[pixelIndex] ?? 0) < minConfidence) continue;
       depthsMm[row * columnCount + column] = depthMm[pixelIndex] ?? 0;
     }
   }

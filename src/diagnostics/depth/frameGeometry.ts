@@ -1,8 +1,10 @@
 import type { Bounds, DepthFrame } from '@/services/depth/depthServices';
 
+import { FACE_LIMITS } from './thresholds';
+
 export type FrameLayout = Pick<DepthFrame, 'width' | 'height' | 'rotationDegrees'>;
 
-/** The upright oval on the screen, as shares of the frame's short side. */
+/** The upright oval on the screen, as fractions of the frame's short side. */
 export const FACE_GUIDE = { width: 0.66, height: 0.86 } as const;
 
 function isSideways({ rotationDegrees }: FrameLayout): boolean {
@@ -16,6 +18,21 @@ export function getUprightSize(layout: FrameLayout) {
 
 export function createCenteredBounds(width: number, height: number): Bounds {
   return { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
+}
+
+/** Scales `bounds` about their centre. */
+export function scaleBounds({ x, y, width, height }: Bounds, factor: number): Bounds {
+  const inset = (1 - factor) / 2;
+  return {
+    x: x + width * inset,
+    y: y + height * inset,
+    width: width * factor,
+    height: height * factor,
+  };
+}
+
+export function getFocalLengthPx({ width, height, focalLengthPx }: DepthFrame): number {
+  return focalLengthPx ?? FACE_LIMITS.defaultFocalLengthFraction * Math.max(width, height);
 }
 
 /** The centres of `count` equal cells that span the middle `extent` of the range 0–1. */

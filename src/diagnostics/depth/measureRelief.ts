@@ -10,21 +10,21 @@ interface Point {
   z: number;
 }
 
-const OUTLIER_SHARE = 0.03;
+const OUTLIER_FRACTION = 0.03;
 
-/** The span of a standard normal distribution without `OUTLIER_SHARE` at each end. */
+/** The span of a standard normal distribution without `OUTLIER_FRACTION` at each end. */
 const UNIT_NOISE_SPAN = 3.76;
 
 /** The middle of the face. `z` is the depth in millimetres. */
 function listCorePoints(samples: RegionSamples, bounds: Bounds, distanceMm: number): Point[] {
   const { cellIndexes, depthsMm } = samples;
-  const { gridSize, coreRadiusShare, maxSurfaceOffsetShare } = FACE_LIMITS;
+  const { gridSize, innerExtent, maxSurfaceOffsetFraction } = FACE_LIMITS;
   const centerColumn = (bounds.x + bounds.width / 2) * gridSize - 0.5;
   const centerRow = (bounds.y + bounds.height / 2) * gridSize - 0.5;
-  const radiusX = (bounds.width / 2) * gridSize * coreRadiusShare;
-  const radiusY = (bounds.height / 2) * gridSize * coreRadiusShare;
-  const nearMm = distanceMm * (1 - maxSurfaceOffsetShare);
-  const farMm = distanceMm * (1 + maxSurfaceOffsetShare);
+  const radiusX = (bounds.width / 2) * gridSize * innerExtent;
+  const radiusY = (bounds.height / 2) * gridSize * innerExtent;
+  const nearMm = distanceMm * (1 - maxSurfaceOffsetFraction);
+  const farMm = distanceMm * (1 + maxSurfaceOffsetFraction);
   const sampleCount = cellIndexes.length;
 
   const points: Point[] = [];
@@ -74,7 +74,7 @@ function measureResidualSpanMm(points: Point[]): number {
   const { slopeX, slopeY } = plane;
   const offsetsMm = new Float32Array(points.map(({ x, y, z }) => z - slopeX * x - slopeY * y));
   offsetsMm.sort();
-  return getQuantile(offsetsMm, 1 - OUTLIER_SHARE) - getQuantile(offsetsMm, OUTLIER_SHARE);
+  return getQuantile(offsetsMm, 1 - OUTLIER_FRACTION) - getQuantile(offsetsMm, OUTLIER_FRACTION);
 }
 
 /** How far the face departs from its best-fitting plane, beyond what noise accounts for. */
@@ -87,6 +87,6 @@ export function measureReliefMm(
   // Under perspective a real plane is linear in inverse depth. A ramp in depth is no face either.
   const inversePoints = points.map(({ x, y, z }) => ({ x, y, z: (distanceMm * distanceMm) / z }));
   const spanMm = Math.min(measureResidualSpanMm(inversePoints), measureResidualSpanMm(points));
-  const noiseSpanMm = UNIT_NOISE_SPAN * samples.noiseShare * distanceMm;
+  const noiseSpanMm = UNIT_NOISE_SPAN * samples.noiseFraction * distanceMm;
   return Math.sqrt(Math.max(0, spanMm ** 2 - noiseSpanMm ** 2));
 }

@@ -1,7 +1,7 @@
 import { EVIDENCE_LIMITS } from './thresholds';
 
 /** 0 when `total` is 0. */
-export function computeShare(count: number, total: number): number {
+export function computeFraction(count: number, total: number): number {
   return total === 0 ? 0 : count / total;
 }
 
@@ -16,7 +16,7 @@ export function sortMeasuredDepths(depthsMm: Uint16Array): Uint16Array {
   return sortedDepthsMm.subarray(sortedDepthsMm.lastIndexOf(0) + 1);
 }
 
-/** One figure of each of the most recent usable frames. */
+/** One metric of each of the most recent usable frames. An empty window gives 0. */
 export class RollingWindow {
   private readonly values: number[] = [];
 
@@ -25,19 +25,17 @@ export class RollingWindow {
     if (this.values.length > EVIDENCE_LIMITS.windowFrameCount) this.values.shift();
   }
 
-  getMedian(): number {
-    return getQuantile(new Float64Array(this.values).sort(), 0.5);
+  /** The lowest value, apart from `maxDefectiveFraction` of the window. */
+  getLow(): number {
+    return this.getQuantile(EVIDENCE_LIMITS.maxDefectiveFraction);
   }
 
-  isFrequently(isDefective: (value: number) => boolean): boolean {
-    return this.getShare(isDefective) > EVIDENCE_LIMITS.maxDefectiveShare;
+  /** The highest value, apart from `maxDefectiveFraction` of the window. */
+  getHigh(): number {
+    return this.getQuantile(1 - EVIDENCE_LIMITS.maxDefectiveFraction);
   }
 
-  isPermanently(isDefective: (value: number) => boolean): boolean {
-    return this.getShare(isDefective) >= EVIDENCE_LIMITS.minPermanentShare;
-  }
-
-  private getShare(isCounted: (value: number) => boolean): number {
-    return computeShare(this.values.filter(isCounted).length, this.values.length);
+  private getQuantile(fraction: number): number {
+    return getQuantile(new Float64Array(this.values).sort(), fraction);
   }
 }

@@ -1,32 +1,50 @@
 import type { Measured } from '@probewise/core';
 
-import type { DepthAssessment } from './assessment';
+import type { DepthAssessment, DepthMetrics } from './assessment';
 import type { DepthAnalyzer } from './DepthAnalyzer';
 import { RearAnalyzer } from './RearAnalyzer';
-import { EVIDENCE_LIMITS, FACE_LIMITS, REAR_LIMITS, STREAM_LIMITS } from './thresholds';
+import {
+  DISTANCE_LIMITS,
+  EVIDENCE_LIMITS,
+  FACE_LIMITS,
+  REAR_LIMITS,
+  STREAM_LIMITS,
+} from './thresholds';
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+// A value is rounded towards failing, so that one beyond its limit never reads as equal to it.
+function convertToPercent(fraction: number, round = Math.round): number {
+  return round(fraction * 100);
 }
 
-export function convertToPercent(share: number): number {
-  return Math.round(share * 100);
+function roundToTenth(value: number, round = Math.round): number {
+  return round(value * 10) / 10;
 }
 
-function summarizeRear(analyzer: RearAnalyzer, { figures }: DepthAssessment): Measured {
+function summarizeDistances({ distanceFit, distanceError = 0 }: DepthMetrics): Measured {
+  if (distanceFit === undefined) return {};
+  if (distanceFit === 'unchecked') return { depthDistanceFit: distanceFit };
   return {
-    depthNoisePercent: roundToTenth(figures.noiseShare * 100),
-    depthMaxNoisePercent: roundToTenth(REAR_LIMITS.maxNoiseShare * 100),
-    depthMotionPercent: convertToPercent(figures.motionShare ?? 0),
-    depthMinMotionPercent: convertToPercent(REAR_LIMITS.minMotionShare),
+    depthDistanceFit: distanceFit,
+    depthMismatchPercent: roundToTenth(distanceError * 100, Math.ceil),
+    depthMaxMismatchPercent: roundToTenth(DISTANCE_LIMITS.maxError * 100),
+  };
+}
+
+function summarizeRear(analyzer: RearAnalyzer, { metrics }: DepthAssessment): Measured {
+  return {
+    depthNoisePercent: roundToTenth(metrics.noiseFraction * 100, Math.ceil),
+    depthMaxNoisePercent: roundToTenth(REAR_LIMITS.maxNoiseFraction * 100),
+    depthMotionPercent: convertToPercent(metrics.motionFraction ?? 0, Math.floor),
+    depthMinMotionPercent: convertToPercent(REAR_LIMITS.minMotionFraction),
+    ...summarizeDistances(metrics),
     depthCoverageMap: analyzer.createCoverageMap(),
   };
 }
 
 /** Relief and size describe a person, so only the outcome of their checks is kept. */
-function summarizeFace({ figures, violations }: DepthAssessment): Measured {
+function summarizeFace({ metrics, violations }: DepthAssessment): Measured {
   const noise = {
-    faceNoiseMm: roundToTenth(figures.noiseShare * figures.distanceMm),
+    faceNoiseMm: roundToTenth(metrics.noiseFraction * metrics.distanceMm, Math.ceil),
     faceMaxNoiseMm: FACE_LIMITS.maxNoiseMm,
   };
   if (violations.includes('excess_noise')) return noise;
@@ -36,7 +54,7 @@ function summarizeFace({ figures, violations }: DepthAssessment): Measured {
     hasFaceRelief: !violations.includes('flat_face'),
     faceMinReliefMm: FACE_LIMITS.minReliefMm,
   };
-  if (figures.faceSizeMm === 0) return shape;
+  if (metrics.faceSizeMm === 0) return shape;
 
   return {
     ...shape,
@@ -46,34 +64,36 @@ function summarizeFace({ figures, violations }: DepthAssessment): Measured {
   };
 }
 
-/** The figures that a result keeps, each with its limit. One that was not measured is left out. */
+/** The metrics that a result keeps, each with its limit. One that was not measured is left out. */
 export function summarizeAnalysis(analyzer: DepthAnalyzer): Measured {
   const assessment = analyzer.getAssessment();
-  const { figures } = assessment;
+  const { metrics } = assessment;
   const frames = {
-    depthFrameCount: figures.frameCount,
+    depthFrameCount: metrics.frameCount,
     depthMinFrameCount: EVIDENCE_LIMITS.minFrameCount,
   };
-  const hasSignalFigure = figures.usableFrameCount > 0 || figures.dropoutShare > 0;
-  if (!hasSignalFigure) return frames;
+  const hasSignalMetric = metrics.usableFrameCount > 0 || metrics.dropoutFraction > 0;
+  if (!hasSignalMetric) return frames;
 
   const signal = {
-    depthSignalPercent: convertToPercent(figures.signalShare),
-    depthMinSignalPercent: convertToPercent(analyzer.limits.minSignalShare),
-    depthDropoutPercent: convertToPercent(figures.dropoutShare),
-    depthMaxDropoutPercent: convertToPercent(STREAM_LIMITS.maxDropoutShare),
+    depthSignalPercent: convertToPercent(metrics.signalFraction, Math.floor),
+    depthMinSignalPercent: convertToPercent(analyzer.limits.minSignalFraction),
+    depthDropoutPercent: convertToPercent(metrics.dropoutFraction, Math.ceil),
+    depthMaxDropoutPercent: convertToPercent(STREAM_LIMITS.maxDropoutFraction),
   };
-  if (figures.usableFrameCount < EVIDENCE_LIMITS.minFrameCount) return { ...signal, ...frames };
+  if (metrics.usableFrameCount < EVIDENCE_LIMITS.minFrameCount) return { ...signal, ...frames };
 
   return {
     ...signal,
-    depthBlindSpotPercent: convertToPercent(figures.blindShare),
-    depthMaxBlindSpotPercent: convertToPercent(analyzer.limits.maxBlindShare),
+    depthBlindSpotPercent: convertToPercent(metrics.blindFraction, Math.ceil),
+    depthMaxBlindSpotPercent: convertToPercent(metrics.maxBlindFraction),
     ...(analyzer instanceof RearAnalyzer
       ? summarizeRear(analyzer, assessment)
       : summarizeFace(assessment)),
-    depthRepeatPercent: convertToPercent(figures.repeatShare),
-    depthMaxRepeatPercent: convertToPercent(STREAM_LIMITS.maxRepeatShare),
+    depthSteadySec: Math.floor(metrics.steadyMs / 1000),
+    depthMinSteadySec: metrics.minSteadyMs / 1000,
+    depthRepeatPercent: convertToPercent(metrics.repeatFraction, Math.ceil),
+    depthMaxRepeatPercent: convertToPercent(STREAM_LIMITS.maxRepeatFraction),
     ...frames,
   };
 }
