@@ -1,35 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { computeObservedShare, type DepthAssessment } from '@/diagnostics/depth/assessment';
-import type { DepthProgress } from '@/diagnostics/depth/depthSteps';
+import type { DepthProgress } from '@/diagnostics/depth/analyzeStream';
+import type { Size } from '@/hooks/useLayoutSize';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
-import { colors, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { ProgressRing } from '../common/ProgressRing';
 import { Stage } from '../common/Stage';
 
 import { DepthLegend, LEGEND_HEIGHT } from './DepthLegend';
 import { DotFieldDrawing } from './DotFieldDrawing';
 import { FaceGuide } from './FaceGuide';
+import { PointCloudDrawing } from './PointCloudDrawing';
 
-/** The oval closes only for a pass. */
-const MAX_UNFINISHED_FRACTION = 0.75;
+/** The progress is full only for a pass. */
+const MAX_UNFINISHED_FRACTION = 0.95;
+const MIN_STAGE_HEIGHT = 96;
+const RING_SIZE = 28;
 
 interface DepthStageProps {
   side: DepthCameraSide;
   progress: DepthProgress | null;
-  /** True when the sensor has stopped without a verdict. */
-  isStopped: boolean;
-}
-
-function getGuideProgress(assessment: DepthAssessment | null) {
-  const fraction = assessment === null ? 0 : computeObservedShare(assessment.figures);
-  const reason = assessment?.reason ?? null;
-  return reason === null || reason === 'too_few_frames'
-    ? ({ fraction: Math.min(1, fraction), color: 'accent' } as const)
-    : ({ fraction: Math.min(MAX_UNFINISHED_FRACTION, fraction), color: 'warning' } as const);
+  /** A prompt takes the legend's space. */
+  hasPrompt: boolean;
 }
 
 function EmptyState({ status }: { status: 'starting' | 'stopped' | 'noReadings' }) {
@@ -52,32 +48,51 @@ function EmptyState({ status }: { status: 'starting' | 'stopped' | 'noReadings' 
   );
 }
 
-export function DepthStage({ side, progress, isStopped }: DepthStageProps) {
-  const { t } = useTranslation();
-  const liveProgress = isStopped ? null : progress;
-  const dotField = liveProgress?.dotField;
-  const emptyStatus = progress === null ? 'starting' : 'noReadings';
+type LiveViewProps = DepthStageProps & Size & { progress: DepthProgress };
+
+function LiveView({ side, progress, hasPrompt, width, height }: LiveViewProps) {
+  const { dotField, metrics, problem } = progress;
+  const fraction = Math.min(MAX_UNFINISHED_FRACTION, metrics.steadyMs / metrics.minSteadyMs);
+  const size = { width, height: hasPrompt ? height : height - LEGEND_HEIGHT };
   return (
-    <Stage label={t(`depth.${side}.view`)}>
+    <View style={{ height }}>
+      <View style={size}>
+        {dotField?.range == null ? (
+          <EmptyState status="noReadings" />
+        ) : (
+          <DotFieldDrawing dotField={dotField} hasBackdrop={side === 'rear'} {...size} />
+        )}
+        {side === 'front' && (
+          <FaceGuide fraction={fraction} hasProblem={problem !== null} {...size} />
+        )}
+      </View>
+      {!hasPrompt && dotField?.range != null && <DepthLegend {...dotField.range} />}
+      {side === 'rear' && problem === null && (
+        <View style={styles.progress}>
+          <ProgressRing size={RING_SIZE} fraction={fraction} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function DepthStage({ side, progress, hasPrompt }: DepthStageProps) {
+  const { t } = useTranslation();
+  return (
+    <Stage
+      label={t(`depth.${side}.${progress?.cloud == null ? 'view' : 'cloud'}`)}
+      minHeight={MIN_STAGE_HEIGHT}
+    >
       {stageSize => {
+        if (progress === null) return <EmptyState status={hasPrompt ? 'stopped' : 'starting'} />;
         const size = {
           width: stageSize.width - 2 * spacing.ms,
-          height: stageSize.height - spacing.ms - LEGEND_HEIGHT,
+          height: stageSize.height - 2 * spacing.sm,
         };
-        return (
-          <View style={styles.content}>
-            <View style={size}>
-              {dotField?.range == null ? (
-                <EmptyState status={isStopped ? 'stopped' : emptyStatus} />
-              ) : (
-                <DotFieldDrawing dotField={dotField} {...size} />
-              )}
-              {side === 'front' && (
-                <FaceGuide {...getGuideProgress(liveProgress?.assessment ?? null)} {...size} />
-              )}
-            </View>
-            {dotField?.range != null && <DepthLegend {...dotField.range} />}
-          </View>
+        return progress.cloud === null ? (
+          <LiveView side={side} progress={progress} hasPrompt={hasPrompt} {...size} />
+        ) : (
+          <PointCloudDrawing side={side} cloud={progress.cloud} {...size} />
         );
       }}
     </Stage>
@@ -85,6 +100,12 @@ export function DepthStage({ side, progress, isStopped }: DepthStageProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingTop: spacing.ms },
+  progress: {
+    position: 'absolute',
+    right: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceDeep,
+  },
   emptyState: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 });

@@ -1,29 +1,21 @@
-import type { DepthProgress } from '@/diagnostics/depth/depthSteps';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { DepthProgress } from '@/diagnostics/depth/analyzeStream';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { CheckList } from './CheckList';
-import { DepthHint } from './DepthHint';
 import { DepthStage } from './DepthStage';
 
 type DepthViewProps = StepViewProps<DepthProgress | null>;
 
 function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCameraSide }) {
-  const { kind } = state.phase;
-  const assessment = progress?.assessment ?? null;
-  const isMeasuring = kind === 'starting' || kind === 'measuring';
+  const isApple = useRuntime().services.device.info.platform === 'ios';
+  const hasPrompt = state.phase.kind === 'prompt' || state.phase.kind === 'failed';
   return (
     <>
-      <DepthStage
-        side={side}
-        progress={progress}
-        isStopped={state.phase.kind === 'prompt' && !('isLive' in state.phase.prompt)}
-      />
-      {isMeasuring && (
-        <DepthHint side={side} reason={assessment === null ? 'no_frames' : assessment.reason} />
-      )}
-      <CheckList side={side} assessment={assessment} />
+      <DepthStage side={side} progress={progress} isStopped={hasPrompt} />
+      <CheckList side={side} hasTracking={isApple} hasPrompt={hasPrompt} progress={progress} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { FACE_VIEW } from '@/diagnostics/depth/dotField';
 import type { Size } from '@/hooks/useLayoutSize';
-import { colors, type ColorName } from '@/theme';
+import { colors } from '@/theme';
 
 const { columnCount, rowCount, guideWidth, guideHeight } = FACE_VIEW;
 const RADIUS_X = guideWidth / 2;
@@ -21,15 +21,17 @@ const OVAL_LENGTH =
   Math.PI *
   (3 * (RADIUS_X + RADIUS_Y) - Math.sqrt((3 * RADIUS_X + RADIUS_Y) * (RADIUS_X + 3 * RADIUS_Y)));
 
-const OVAL = { d: OVAL_PATH, fill: 'none', strokeWidth: 0.7 } as const;
+const OVAL = { d: OVAL_PATH, fill: 'none', strokeWidth: 0.7, strokeLinecap: 'round' } as const;
+const PLAIN_OUTLINE = { stroke: colors.borderStrong, strokeWidth: 0.35 };
+const PROBLEM_OUTLINE = { stroke: colors.warning, strokeWidth: 0.5, strokeDasharray: [0.5, 1.4] };
 
 interface FaceGuideProps extends Size {
   fraction: number;
-  color: ColorName;
+  hasProblem: boolean;
 }
 
 /** The oval that the face belongs in, drawn over the dots. Its outline fills with `fraction`. */
-export function FaceGuide({ fraction, color, width, height }: FaceGuideProps) {
+export function FaceGuide({ fraction, hasProblem, width, height }: FaceGuideProps) {
   return (
     <Svg
       width={width}
@@ -37,12 +39,11 @@ export function FaceGuide({ fraction, color, width, height }: FaceGuideProps) {
       viewBox={`0 0 ${columnCount} ${rowCount}`}
       style={StyleSheet.absoluteFill}
     >
-      <Path {...OVAL} stroke={colors.borderStrong} strokeWidth={OVAL.strokeWidth / 2} />
-      {fraction > 0 && (
+      <Path {...OVAL} {...(hasProblem ? PROBLEM_OUTLINE : PLAIN_OUTLINE)} />
+      {!hasProblem && fraction > 0 && (
         <Path
           {...OVAL}
-          stroke={colors[color]}
-          strokeLinecap="round"
+          stroke={colors.accent}
           strokeDasharray={[OVAL_LENGTH * fraction, OVAL_LENGTH]}
         />
       )}

@@ -2,7 +2,7 @@ import { depthSensorStep, faceMappingStep } from '@/diagnostics/depth/depthSteps
 
 import { presentStep, type ResultDrawings } from '../runner/stepPresentation';
 
-import { CoverageMap } from './CoverageMap';
+import { DepthSensorDetails, FaceMappingDetails } from './DepthDetails';
 import { DepthSensorView, FaceMappingView } from './DepthViews';
 
 export const depthPresentations = {
@@ -10,4 +10,7 @@ export const depthPresentations = {
   faceMapping: presentStep(faceMappingStep, { View: FaceMappingView, keepsInstruction: true }),
 };
 
-export const depthDrawings: ResultDrawings = { depth_sensor: CoverageMap };
+export const depthDrawings: ResultDrawings = {
+  depth_sensor: DepthSensorDetails,
+  face_mapping: FaceMappingDetails,
+};

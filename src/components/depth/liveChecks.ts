@@ -1,81 +1,109 @@
-import type { DepthAssessment, DepthReason } from '@/diagnostics/depth/assessment';
-import { convertToPercent } from '@/diagnostics/depth/summarizeAnalysis';
-import { EVIDENCE_LIMITS } from '@/diagnostics/depth/thresholds';
-import type { AppTranslator } from '@/i18n';
+import { formatMeasurement } from '@probewise/core';
+
+import type { DepthProgress } from '@/diagnostics/depth/analyzeStream';
+import { isPositionReason } from '@/diagnostics/depth/assessment';
+import type { LiveProblem } from '@/diagnostics/depth/LiveJudge';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 
-import { formatDistance } from './formatDistance';
+import { describeCheck, type CheckField, type DepthCheck, type Translators } from './depthChecks';
 
-export const CHECK_NAMES = {
-  rear: ['signal', 'blindSpots', 'steadiness', 'motion'],
-  front: ['distance', 'faceCovered', 'relief', 'steadiness'],
-} as const satisfies Record<DepthCameraSide, readonly string[]>;
+export type LiveCheck = Pick<DepthCheck, 'label' | 'valueText' | 'status'>;
 
-type CheckName = (typeof CHECK_NAMES)[DepthCameraSide][number];
-
-export interface LiveCheck {
-  status: 'pending' | 'passed' | 'violated';
-  value: string;
+export interface LiveCheckOptions {
+  side: DepthCameraSide;
+  /** Whether the rear sensor is a LiDAR, whose distances are checked. */
+  hasTracking: boolean;
+  /** A prompt leaves room only for the checks that it is about. */
+  hasPrompt: boolean;
+  progress: DepthProgress | null;
 }
 
-const SIGNAL_REASONS: DepthReason[] = ['no_signal', 'frozen', 'intermittent'];
-
-const CHECK_REASONS: Record<CheckName, DepthReason[]> = {
-  signal: SIGNAL_REASONS,
-  blindSpots: ['dead_zone'],
-  steadiness: ['excess_noise'],
-  motion: ['static_depth'],
-  distance: ['too_close', 'too_far', 'wrong_scale'],
-  faceCovered: [...SIGNAL_REASONS, 'dead_zone'],
-  relief: ['flat_face'],
+const LIVE_FIELDS: Record<DepthCameraSide, CheckField[]> = {
+  rear: [
+    'depthSignalPercent',
+    'depthBlindSpotPercent',
+    'depthNoisePercent',
+    'depthMotionPercent',
+    'depthDistanceFit',
+    'depthSteadySec',
+  ],
+  front: ['depthSignalPercent', 'hasFaceRelief', 'faceNoiseMm', 'depthSteadySec'],
 };
 
-function formatSignal(t: AppTranslator, { reason, frameProblem, figures }: DepthAssessment) {
-  if (reason === 'frozen' || reason === 'intermittent') return t(`depth.values.${reason}`);
-  if (frameProblem === 'no_signal') return t('depth.values.none');
-  return t('depth.values.percent', { value: convertToPercent(figures.signalShare) });
+function findProblemField(side: DepthCameraSide, problem: LiveProblem | null): CheckField | null {
+  const fields: Partial<Record<LiveProblem, CheckField>> = {
+    no_frames: 'depthFrameCount',
+    no_signal: 'depthSignalPercent',
+    frozen: 'depthRepeatPercent',
+    intermittent: 'depthSteadySec',
+    dead_zone: 'depthBlindSpotPercent',
+    static_depth: 'depthMotionPercent',
+    flat_face: 'hasFaceRelief',
+    excess_noise: side === 'rear' ? 'depthNoisePercent' : 'faceNoiseMm',
+    wrong_scale: side === 'rear' ? 'depthDistanceFit' : 'hasHumanFaceSize',
+  };
+  return problem === null ? null : (fields[problem] ?? null);
 }
 
-function formatValue(t: AppTranslator, name: CheckName, assessment: DepthAssessment): string {
-  const { blindShare, noiseShare, distanceMm, reliefMm = 0 } = assessment.figures;
-  switch (name) {
-    case 'signal':
-    case 'faceCovered':
-      return formatSignal(t, assessment);
-    case 'blindSpots':
-      return blindShare === 0
-        ? t('depth.values.none')
-        : t('depth.values.percent', { value: convertToPercent(blindShare) });
-    case 'steadiness':
-      return t('depth.values.noise', { value: Math.ceil(noiseShare * distanceMm) });
-    case 'relief':
-      return t('depth.values.relief', { value: Math.round(reliefMm) });
-    case 'motion':
-    case 'distance':
-      if (assessment.reason === 'too_close') return t('depth.values.tooClose');
-      if (assessment.reason === 'too_far') return t('depth.values.tooFar');
-      return formatDistance(t, distanceMm);
-  }
+function describePosition({ t }: Translators, problem: LiveProblem | null): LiveCheck {
+  const label = t('depth.faceFound');
+  return isPositionReason(problem)
+    ? { label, valueText: t(`depth.values.${problem}`), status: 'violated' }
+    : { label, valueText: t('depth.values.inRange'), status: 'passed' };
 }
 
-/** A check waits until enough frames were usable, unless it is what keeps them from being so. */
-function isCheckReady(name: CheckName, { reason, frameProblem, figures }: DepthAssessment) {
-  if (reason !== null && CHECK_REASONS[name].includes(reason)) return true;
-  const isOutOfView = reason !== null && reason === frameProblem;
-  return !isOutOfView && figures.usableFrameCount >= EVIDENCE_LIMITS.minFrameCount;
+function formatViolation(
+  { t, tResult }: Translators,
+  field: CheckField,
+  { gauge, valueText }: DepthCheck,
+  { metrics }: DepthProgress
+): string {
+  if (field === 'depthSteadySec')
+    return t('depth.values.losses', { count: metrics.signalLossCount });
+  if (gauge === null) return valueText;
+  return t(`depth.values.${gauge.bound}`, {
+    value: valueText,
+    limit: formatMeasurement(tResult, field, gauge.limit),
+  });
 }
 
-export function describeCheck(
-  t: AppTranslator,
-  name: CheckName,
-  assessment: DepthAssessment | null
+function describeLiveCheck(
+  translators: Translators,
+  { side, progress }: LiveCheckOptions,
+  field: CheckField
 ): LiveCheck {
-  if (assessment === null || !isCheckReady(name, assessment)) {
-    return { status: 'pending', value: t('depth.values.waiting') };
+  if (progress === null || isPositionReason(progress.problem))
+    return describeCheck(translators, side, field, {});
+
+  const check = describeCheck(translators, side, field, progress.measured);
+  if (field === 'hasFaceRelief' && check.status !== 'pending') {
+    // The relief describes a person, so it is shown here and never stored.
+    check.valueText = translators.t('depth.values.relief', {
+      value: Math.floor(progress.metrics.reliefMm ?? 0),
+    });
   }
-  const value = formatValue(t, name, assessment);
-  const isViolated = CHECK_REASONS[name].some(reason => assessment.violations.includes(reason));
-  if (!isViolated) return { status: 'passed', value };
-  // Until the user moves, a lack of motion is no sign of a fault.
-  return { status: name === 'motion' ? 'pending' : 'violated', value };
+  if (field === findProblemField(side, progress.problem)) {
+    return {
+      ...check,
+      valueText: formatViolation(translators, field, check, progress),
+      status: 'violated',
+    };
+  }
+  // Any other violation is momentary, or an effect of the problem.
+  return check.status === 'violated' ? { ...check, status: 'pending' } : check;
+}
+
+export function listLiveChecks(translators: Translators, options: LiveCheckOptions): LiveCheck[] {
+  const { side, hasTracking, hasPrompt, progress } = options;
+  const problem = progress?.problem ?? null;
+  const fields = new Set<CheckField>(hasPrompt ? ['depthSignalPercent'] : LIVE_FIELDS[side]);
+  if (!hasTracking) fields.delete('depthDistanceFit');
+  const problemField = findProblemField(side, problem);
+  if (problemField !== null) fields.add(problemField);
+
+  const checks = [...fields].map(field => describeLiveCheck(translators, options, field));
+  const isPositionKnown = isPositionReason(problem) || progress?.hasFace === true;
+  return hasPrompt && isPositionKnown
+    ? [describePosition(translators, problem), ...checks]
+    : checks;
 }

@@ -1,46 +1,80 @@
-import { createAnalyzer } from '@/diagnostics/depth/createAnalyzer';
+import { createResultTranslator } from '@probewise/core';
+
 import { i18n } from '@/i18n';
 
-import { removeSignal } from '../../../../dev/fakes/depth/depthFaults';
-import {
-  createFaceScene,
-  createRoomScene,
-  EMPTY_SCENE,
-} from '../../../../dev/fakes/depth/depthScenes';
-import { renderDepthStream } from '../../../../dev/fakes/depth/renderDepthStream';
-import { CHECK_NAMES, describeCheck } from '../liveChecks';
+import { describeCheck } from '../depthChecks';
+import { listLiveChecks } from '../liveChecks';
 
-const stillRoomFrames = renderDepthStream('lidar', () => createRoomScene(0), 10);
-const faceFrames = renderDepthStream('truedepth', createFaceScene, 10);
+const translators = { t: i18n.t, tResult: createResultTranslator() };
+const NO_SIGNAL = { depthSignalPercent: 0, depthMinSignalPercent: 75 };
 
-function listChecks(side, frames, status) {
-  const analyzer = createAnalyzer(side);
-  for (const frame of frames) analyzer.addFrame(frame);
-  return CHECK_NAMES[side].filter(
-    name => describeCheck(i18n.t, name, analyzer.getAssessment()).status === status
-  );
+function listRows(side, progress, options = {}) {
+  return listLiveChecks(translators, {
+    side,
+    hasTracking: true,
+    hasPrompt: false,
+    progress: progress && { metrics: {}, problem: null, hasFace: side === 'front', ...progress },
+    ...options,
+  }).map(({ label, valueText, status }) => [label, valueText, status]);
 }
 
-test('ticks off all but the motion check before the phone moves', () => {
-  expect(listChecks('rear', stillRoomFrames, 'passed')).toEqual([
-    'signal',
-    'blindSpots',
-    'steadiness',
+test('shows every check as waiting before the camera has opened', () => {
+  expect(listRows('front', null)).toEqual([
+    ['Face mapped', 'Waiting', 'pending'],
+    ['3D shape', 'Waiting', 'pending'],
+    ['Steadiness', 'Waiting', 'pending'],
+    ['Dropouts', 'Waiting', 'pending'],
   ]);
 });
 
-test('ticks off nothing for a covered sensor', () => {
-  const frames = stillRoomFrames.map(frame => removeSignal(frame, () => true));
-  expect(listChecks('rear', frames, 'passed')).toEqual([]);
+test('shows a found face and the missed limit at the prompt of a dead sensor', () => {
+  expect(
+    listRows('front', { measured: NO_SIGNAL, problem: 'no_signal' }, { hasPrompt: true })
+  ).toEqual([
+    ['Face found', 'In range', 'passed'],
+    ['Face mapped', '0% · needs 75%', 'violated'],
+  ]);
 });
 
-test('flags only the distance of a face that is too close', () => {
-  const frames = renderDepthStream('truedepth', () => createFaceScene(0, 120), 1);
-  expect(listChecks('front', frames, 'violated')).toEqual(['distance']);
+test('blames the position, not the signal, when the face is too close', () => {
+  expect(
+    listRows('front', { measured: NO_SIGNAL, problem: 'too_close' }, { hasPrompt: true })
+  ).toEqual([
+    ['Face found', 'Too close', 'violated'],
+    ['Face mapped', 'Waiting', 'pending'],
+  ]);
 });
 
-test('clears the ticks when the face leaves', () => {
-  const emptyFrames = renderDepthStream('truedepth', () => EMPTY_SCENE, 1);
-  expect(listChecks('front', faceFrames, 'passed')).toEqual(CHECK_NAMES.front);
-  expect(listChecks('front', [...faceFrames, ...emptyFrames], 'passed')).toEqual([]);
+test('keeps a missed limit pending until it is the problem', () => {
+  const measured = { depthMotionPercent: 0, depthMinMotionPercent: 10 };
+  expect(listRows('rear', { measured })).toContainEqual(['Follows movement', '0%', 'pending']);
+});
+
+test('adds a row for a problem that has none by default', () => {
+  const measured = { depthBlindSpotPercent: 30, depthMaxBlindSpotPercent: 4 };
+  expect(listRows('front', { measured, problem: 'dead_zone' })).toContainEqual([
+    'Blind spots',
+    '30% · limit 4%',
+    'violated',
+  ]);
+});
+
+test('leaves out the distances of a sensor without tracking', () => {
+  expect(listRows('rear', null, { hasTracking: false }).flat()).not.toContain('Distances');
+});
+
+test('gives a check the same name and value live and in the result', () => {
+  const measured = { depthMotionPercent: 74, depthMinMotionPercent: 10 };
+  const { label, valueText } = describeCheck(translators, 'rear', 'depthMotionPercent', measured);
+  expect(listRows('rear', { measured })).toContainEqual([label, valueText, 'passed']);
+});
+
+test.each([
+  ['consistent', 'Consistent', 'passed'],
+  ['unchecked', 'Not checked', 'pending'],
+  ['long', 'Too long', 'violated'],
+])('describes %s distances as "%s"', (depthDistanceFit, valueText, status) => {
+  expect(
+    describeCheck(translators, 'rear', 'depthDistanceFit', { depthDistanceFit })
+  ).toMatchObject({ valueText, status });
 });
