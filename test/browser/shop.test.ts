@@ -32,7 +32,7 @@ it('shows the clerk a checkup that was sent with a code from the console', async
   await pressButton(page, 'Send to shop');
   await page.getByRole('textbox').pressSequentially(code.toLowerCase());
   await pressButton(page, 'Agree and send');
-  await page.getByText('Sent to Fixit Corner').waitFor();
+  await page.getByRole('heading', { name: 'Sent to Fixit Corner' }).waitFor();
 
   await clerkPage.getByRole('link', { name: 'See checkups' }).click();
   await clerkPage.getByRole('link', { name: 'Ticket R-2041' }).click();
