@@ -14,7 +14,7 @@ function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCame
   const hasPrompt = state.phase.kind === 'prompt' || state.phase.kind === 'failed';
   return (
     <>
-      <DepthStage side={side} progress={progress} isStopped={hasPrompt} />
+      <DepthStage side={side} progress={progress} hasPrompt={hasPrompt} />
       <CheckList side={side} hasTracking={isApple} hasPrompt={hasPrompt} progress={progress} />
     </>
   );
