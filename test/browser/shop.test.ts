@@ -37,7 +37,7 @@ it('shows the clerk a checkup that was sent with a code from the console', async
   await clerkPage.getByRole('link', { name: 'See checkups' }).click();
   await clerkPage.getByRole('link', { name: 'Ticket R-2041' }).click();
   expect(await clerkPage.getByRole('article').textContent()).toMatch(
-    /iPhone 15 Pro[^]*Storage only[^]*free of 256 GB/
+    /iPhone 15 Pro[^]*Storage passed[^]*Advertised capacity: 256 GB/
   );
   expect(consoleErrors).toEqual([]);
 });
