@@ -18,7 +18,7 @@ import { PointCloudDrawing } from './PointCloudDrawing';
 
 /** The progress is full only for a pass. */
 const MAX_UNFINISHED_FRACTION = 0.95;
-const MIN_STAGE_HEIGHT = 96;
+const MIN_HEIGHT_WITH_PROMPT = 96;
 const RING_SIZE = 28;
 
 interface DepthStageProps {
@@ -81,7 +81,7 @@ export function DepthStage({ side, progress, hasPrompt }: DepthStageProps) {
   return (
     <Stage
       label={t(`depth.${side}.${progress?.cloud == null ? 'view' : 'cloud'}`)}
-      minHeight={MIN_STAGE_HEIGHT}
+      minHeight={hasPrompt ? MIN_HEIGHT_WITH_PROMPT : undefined}
     >
       {stageSize => {
         if (progress === null) return <EmptyState status={hasPrompt ? 'stopped' : 'starting'} />;

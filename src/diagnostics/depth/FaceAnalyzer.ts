@@ -14,18 +14,12 @@ import type { Region, RegionSamples } from './sampleRegion';
 import { getQuantile, RollingWindow, sortMeasuredDepths } from './statistics';
 import { FACE_LIMITS, NOISE_LIMITS } from './thresholds';
 
-/** A face fills the middle of the oval guide, seldom all of it. */
-const GUIDE_FILL_FRACTION = 0.65;
-
-/** Nearer than the median, because a loose face box also holds background. */
-const FACE_DISTANCE_QUANTILE = 0.3;
-
 function hasFaceDetector(frame: DepthFrame): boolean {
   return frame.kind === 'truedepth';
 }
 
 export function getGuideBounds({ width, height, rotationDegrees }: DepthFrame): Bounds {
-  const scalePx = Math.min(width, height) * GUIDE_FILL_FRACTION;
+  const scalePx = Math.min(width, height) * FACE_LIMITS.guideExtent;
   const guide = getUprightSize({ ...FACE_GUIDE, rotationDegrees });
   return createCenteredBounds((guide.width * scalePx) / width, (guide.height * scalePx) / height);
 }
@@ -86,7 +80,10 @@ export class FaceAnalyzer extends DepthAnalyzer {
   }
 
   protected addGeometry(frame: DepthFrame, samples: RegionSamples, { bounds }: Region) {
-    const distanceMm = getQuantile(sortMeasuredDepths(samples.depthsMm), FACE_DISTANCE_QUANTILE);
+    const distanceMm = getQuantile(
+      sortMeasuredDepths(samples.depthsMm),
+      FACE_LIMITS.distanceQuantile
+    );
     const reliefMm = measureReliefMm(samples, bounds, distanceMm);
     const problem = hasFaceDetector(frame)
       ? null

@@ -13,9 +13,8 @@ export interface StreamSource {
 
 /**
  * Opens the camera and passes each reading that has a frame to `handleReading`, until `signal`
- * aborts or `handleReading` returns true to abandon the stream.
- * While frames are overdue it passes the empty readings too. The camera is closed when the
- * promise settles.
+ * aborts or `handleReading` returns true to abandon the stream. While frames are overdue it passes
+ * the empty readings too. The camera is closed when the promise settles.
  */
 export async function streamFrames(
   { depthCamera, lifecycle, crashReporter }: Services,

@@ -37,13 +37,13 @@ export const STREAM_LIMITS = {
    */
   maxInitialBurstFrameCount: 15,
   maxBurstFrameCount: 30,
-  /** A healthy sensor loses single frames, which last at most 200 ms. A longer loss is a dropout. */
+  /** A healthy sensor loses single frames, of at most 200 ms. A longer loss is a dropout. */
   minDropoutMs: 250,
   /** A live pass needs this much signal without a dropout, so one every 6 s cannot fall outside. */
   minSteadyMs: 6000,
   /** A signal that has dropped out once may do so at longer intervals. */
   minSteadyAfterDropoutMs: 9000,
-  /** A hand takes several frames to cover a sensor. It cannot cut this fraction to nothing in one. */
+  /** A hand takes several frames to cover a sensor. It cannot cut this fraction to 0 in one. */
   minFractionBeforeCutoff: 0.5,
   minCertainCutoffCount: 4,
   /** Sensor noise makes all frames differ, but a busy system can deliver one twice. */
@@ -110,6 +110,10 @@ export const DISTANCE_LIMITS = {
 
 export const FACE_LIMITS = {
   gridSize: 56,
+  /** Without a face detector, this fraction of the oval guide is judged. A face seldom fills it. */
+  guideExtent: 0.65,
+  /** The face's distance. Nearer than the median, because a loose box also holds background. */
+  distanceQuantile: 0.3,
   /** Skin returns 97% or more. Glasses, hair and a loose face box take some of that. */
   minSignalFraction: 0.75,
   /** This fraction of the ellipse's radius stays on skin in a face box that is 20% too large. */
