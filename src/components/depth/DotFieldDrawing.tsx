@@ -1,4 +1,4 @@
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import type { DotField } from '@/diagnostics/depth/dotField';
 import type { Size } from '@/hooks/useLayoutSize';
@@ -16,9 +16,7 @@ export function DotFieldDrawing({ dotField, hasBackdrop, width, height }: DotFie
   const { columnCount, rowCount, paths } = dotField;
   return (
     <Svg width={width} height={height} viewBox={`-0.5 -0.5 ${columnCount} ${rowCount}`}>
-      {hasBackdrop && (
-        <Rect x={-0.5} y={-0.5} width={columnCount} height={rowCount} rx={0.5} fill={colors.card} />
-      )}
+      {hasBackdrop && <Path d={`M-.5 -.5h${columnCount}v${rowCount}H-.5z`} fill={colors.card} />}
       <DotBands paths={paths} dotSpacing={1} />
     </Svg>
   );
