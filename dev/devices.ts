@@ -12,6 +12,8 @@ export interface DeviceSpec {
   absentComponents: ComponentKey[];
   /** The components that are listed but have their typical fault. */
   brokenComponents: ComponentKey[];
+  /** One speaker at the bottom plays both channels. Otherwise the left one plays at the top. */
+  hasMonoLoudspeaker?: boolean;
 }
 
 const COMMON_ANDROID_FEATURES = [
@@ -84,6 +86,7 @@ export const DEVICE_SPECS = {
     },
     features: COMMON_ANDROID_FEATURES,
     totalStorageBytes: 112.3e9,
+    hasMonoLoudspeaker: true,
     absentComponents: [
       'microphone_front',
       'microphone_back',

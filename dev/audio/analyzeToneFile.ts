@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { detectTone, RECORDING_DURATION_MS } from '@/diagnostics/audio/detectTone';
+import { detectTone } from '@/diagnostics/audio/detectTone';
+import { RECORDING_DURATION_MS } from '@/diagnostics/audio/envelope';
 
 import { decodeWav } from './decodeWav';
 
@@ -23,6 +24,6 @@ export function analyzeToneFile(filePath: string) {
   if (durationMs < RECORDING_DURATION_MS - DURATION_TOLERANCE_MS) {
     throw new RangeError(`duration is ${durationMs} ms, expected ${RECORDING_DURATION_MS} ms`);
   }
-  const { isDetected, peakHz, snrDb } = detectTone(audio);
-  return { filePath, isDetected, peakHz, snrDb };
+  const { isDetected, peakHz, snrDb, defect } = detectTone(audio);
+  return { filePath, isDetected, peakHz, snrDb, defect };
 }

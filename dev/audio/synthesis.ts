@@ -1,11 +1,10 @@
 import { AUDIO_LIMITS } from '@probewise/core';
 
-import { RECORDING_DURATION_MS } from '@/diagnostics/audio/detectTone';
+import { RECORDING_DURATION_MS } from '@/diagnostics/audio/envelope';
+import { FULL_SCALE } from '@/diagnostics/audio/levels';
 import type { PcmAudio } from '@/services/audio/audioServices';
 
 import { createRandom } from '../random';
-
-const FULL_SCALE = 32768;
 
 interface SineOptions {
   /** As a fraction of full scale. */
@@ -15,10 +14,18 @@ interface SineOptions {
   frequencyHz?: number;
 }
 
-/** White noise as long as one loopback recording. */
-export function createNoise(sampleRateHz: number, rms: number): Float64Array {
+export function convertDbToGain(levelDb: number): number {
+  return 10 ** (levelDb / 20);
+}
+
+/** White noise. */
+export function createNoise(
+  sampleRateHz: number,
+  rms: number,
+  durationMs = RECORDING_DURATION_MS
+): Float64Array {
   const random = createRandom(1);
-  const sampleCount = Math.round((RECORDING_DURATION_MS / 1000) * sampleRateHz);
+  const sampleCount = Math.round((durationMs / 1000) * sampleRateHz);
   return new Float64Array(sampleCount).map(() => rms * random.nextGaussian());
 }
 
@@ -34,6 +41,51 @@ export function addSine(
     const isSounding = timeMs >= startMs && timeMs < endMs;
     return isSounding ? value + amplitude * Math.sin(phaseStep * index) : value;
   });
+}
+
+/** Adds harmonics of orders 4 to 20 with a total of `rms`. Amplitudes fall as order^-`rolloff`. */
+export function addBuzz(
+  waveform: Float64Array,
+  sampleRateHz: number,
+  { rms, startMs, rolloff = 0 }: { rms: number; startMs: number; rolloff?: number }
+): Float64Array {
+  const { toneHz } = AUDIO_LIMITS;
+  const orders = Array.from({ length: 17 }, (_, index) => index + 4).filter(
+    order => order * toneHz < sampleRateHz / 2
+  );
+  const scale = rms / Math.hypot(...orders.map(order => order ** -rolloff));
+  return orders.reduce(
+    (sum, order) =>
+      addSine(sum, sampleRateHz, {
+        rms: scale * order ** -rolloff,
+        startMs,
+        frequencyHz: order * toneHz,
+      }),
+    waveform
+  );
+}
+
+/** Multiplies `waveform` by `gain` for `durationMs` from each of `startTimesMs`. */
+export function insertGaps(
+  waveform: Float64Array,
+  sampleRateHz: number,
+  {
+    startTimesMs,
+    durationMs,
+    gain = 0,
+  }: { startTimesMs: number[]; durationMs: number; gain?: number }
+): Float64Array {
+  return waveform.map((value, index) => {
+    const timeMs = (1000 * index) / sampleRateHz;
+    const isInGap = startTimesMs.some(
+      startMs => timeMs >= startMs && timeMs < startMs + durationMs
+    );
+    return isInGap ? gain * value : value;
+  });
+}
+
+export function mixWaveforms(first: Float64Array, second: Float64Array, secondGain = 1) {
+  return first.map((value, index) => value + secondGain * (second[index] ?? 0));
 }
 
 /** Quantizes values from -1 to 1, and clips those beyond. */

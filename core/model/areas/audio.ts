@@ -1,6 +1,15 @@
 import type { ReasonEvidence } from './evidence';
 
-export const AUDIO_LIMITS = { toneHz: 1000, toneToleranceHz: 50, minSnrDb: 20 } as const;
+export const AUDIO_LIMITS = {
+  toneHz: 1000,
+  toneToleranceHz: 50,
+  minSnrDb: 20,
+  /** The harmonics of orders 10 to 20, relative to the tone. */
+  maxBuzzDb: -33,
+  /** How far a part's best level may be below that of its loudest counterpart. */
+  maxSpeakerDeficitDb: 22,
+  maxMicrophoneDeficitDb: 30,
+} as const;
 
 export const AUDIO_REASONS = {
   audio_accessory_connected: 'neutral',
@@ -17,6 +26,15 @@ export const AUDIO_REASONS = {
   wired_accessory_listed: 'adverse',
   headphone_mode_stuck: 'adverse',
   recorder_refused: 'adverse',
+  microphone_muted: 'neutral',
+  microphones_mixed: 'neutral',
+  microphone_weak: 'adverse',
+  speaker_buzz: 'adverse',
+  speaker_dropout: 'adverse',
+  speaker_weak: 'adverse',
+  channel_silent: 'adverse',
+  bottom_speaker_silent: 'adverse',
+  speaker_not_located: 'neutral',
 } as const satisfies ReasonEvidence;
 
 export interface AudioMeasurements {
@@ -24,5 +42,10 @@ export interface AudioMeasurements {
   snrDb: number;
   isLeftChannelHeard: boolean;
   isRightChannelHeard: boolean;
+  soundOrigin: 'both_ends' | 'bottom' | 'top' | 'unknown';
+  isMonoRoute: boolean;
+  buzzDb: number;
+  toneGapCount: number;
+  levelDeficitDb: number;
   areHeadphonesDetected: boolean;
 }

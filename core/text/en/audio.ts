@@ -1,13 +1,13 @@
 import { AUDIO_LIMITS, type AUDIO_REASONS, type AudioMeasurements } from '../../model/areas/audio';
 import type { AreaTexts } from '../areaTexts';
 
-const { toneHz, toneToleranceHz, minSnrDb } = AUDIO_LIMITS;
+const { toneHz, toneToleranceHz, minSnrDb, maxBuzzDb } = AUDIO_LIMITS;
 
 const SPEAKER_TEXTS = {
   passed: 'Tone {{snrDb}} dB above the noise',
   passedManually: 'The tone was heard clearly',
   failedManually: 'The tone was missing or unclear',
-  limitation: 'One tone shows that it makes sound. Rattles at other pitches can go unnoticed.',
+  limitation: 'One tone cannot show muffled sound, light crackle or a rattle at other pitches.',
 } as const;
 
 const MICROPHONE_TEXTS = {
@@ -15,7 +15,7 @@ const MICROPHONE_TEXTS = {
   passed: SPEAKER_TEXTS.passed,
   passedManually: 'Its recording was clear',
   failedManually: 'Its recording was silent or unclear',
-  limitation: 'One tone shows that it picks up sound. Slight muffling can go unnoticed.',
+  limitation: 'One tone cannot show muffled sound, light crackle or a slight loss of volume.',
 } as const;
 
 export const audioTexts = {
@@ -24,6 +24,7 @@ export const audioTexts = {
       ...SPEAKER_TEXTS,
       name: 'Loudspeaker',
       description: 'Plays a tone left, then right, while a microphone listens',
+      limitation: `${SPEAKER_TEXTS.limitation} Where speakers play together, in mono or on a tablet with four, one can hide another.`,
       affects: 'Ringtones, alarms, music and speakerphone calls.',
     },
     earpiece: {
@@ -121,6 +122,48 @@ export const audioTexts = {
       summary: 'The device refuses to record sound',
       advice: 'Restart the device and retest. If it still refuses, its audio chip needs repair.',
     },
+    microphone_muted: {
+      summary: 'Microphone access is switched off',
+      advice: 'Turn on “Microphone access” in Quick Settings, or under Privacy in Settings.',
+    },
+    microphones_mixed: {
+      summary: 'The device only records with several microphones at once',
+      advice:
+        'A working one could hide a dead one. Make a call, record a video with each camera, and listen for faint sound.',
+    },
+    microphone_weak: {
+      summary: 'It picks up sound only faintly',
+      advice:
+        'Take off the case and clear the microphone’s hole. If it stays faint, it needs repair.',
+    },
+    speaker_buzz: {
+      summary: 'It buzzes',
+      advice:
+        'Take off the case, hold the device in your hand and retest. If it still buzzes, the speaker is worn or has grit in it.',
+    },
+    speaker_dropout: {
+      summary: 'Its sound cuts out',
+      advice: 'This usually means a loose contact. Play some music and listen for gaps.',
+    },
+    speaker_weak: {
+      summary: 'It is much too quiet',
+      advice:
+        'Take off the case and brush the speaker’s holes clean. If it stays quiet, it needs repair.',
+    },
+    channel_silent: {
+      summary: 'One side makes no sound',
+      advice:
+        'Check that the left and right Balance is in the middle, under Accessibility in Settings, and that nothing covers a speaker.',
+    },
+    bottom_speaker_silent: {
+      summary: 'Sound seems to come only from the top',
+      advice:
+        'The top speaker can stand in for a dead bottom one. Play music and cover the holes on the bottom edge: it should get quieter.',
+    },
+    speaker_not_located: {
+      summary: 'The device could not tell which speaker played',
+      advice: 'Play music and cover each speaker’s holes in turn: it should get quieter.',
+    },
   },
   measurements: {
     peakHz: {
@@ -135,6 +178,23 @@ export const audioTexts = {
     },
     isLeftChannelHeard: { label: 'Left channel picked up' },
     isRightChannelHeard: { label: 'Right channel picked up' },
+    soundOrigin: {
+      label: 'Sound came from',
+      options: {
+        both_ends: 'Both ends',
+        bottom: 'The bottom',
+        top: 'The top only',
+        unknown: 'Not measurable',
+      },
+    },
+    isMonoRoute: { label: 'Played in mono, on all its speakers at once' },
+    buzzDb: {
+      label: 'Buzz compared with the tone',
+      value: '{{value}} dB',
+      limit: `At most ${maxBuzzDb} dB`,
+    },
+    toneGapCount: { label: 'Gaps in the tone', limit: 'None' },
+    levelDeficitDb: { label: 'Quieter than expected by', value: '{{value}} dB' },
     areHeadphonesDetected: { label: 'Plug noticed' },
   },
 } as const satisfies AreaTexts<typeof AUDIO_REASONS, AudioMeasurements>;

@@ -1,13 +1,11 @@
-import { AUDIO_LIMITS } from '@probewise/core';
-
-import { MICROPHONE_KEYS, type MicrophoneKey } from '@/diagnostics/audio/microphones';
+import { MICROPHONE_KEYS } from '@/diagnostics/audio/microphones';
 import type {
   AudioAccessory,
   AudioLoopbackService,
   AudioPlayerService,
-  AudioRoute,
   LoopbackRecording,
   LoopbackRequest,
+  Speaker,
   ToneChannel,
   VolumeControl,
 } from '@/services/audio/audioServices';
@@ -16,52 +14,42 @@ import { createEmitter } from '@/utils/emitter';
 
 import type { SimulatedPhone } from '../SimulatedPhone';
 
-import { synthesizeRecording, type SoundField } from './acoustics';
+import { synthesizeRecording } from './acoustics';
+import type { FakeSoundPath, PlayedSound } from './FakeSoundPath';
 
 const ROUTE_SETUP_MS = 200;
 const SOUND_DURATION_MS = 1200;
-const VOICE = { signalRms: 0.05, signalHz: 220 };
-const DEAD_MICROPHONE: SoundField = { noiseRms: 0.0001, signalRms: 0, signalHz: 0 };
-const MIN_AUDIBLE_SAMPLE = 500;
 
-/** The tone's level at full volume. */
-const TONE_RMS = { loudspeaker: 0.03, earpiece: 0.006, external: 0.03 };
-const MICROPHONE_GAINS: Record<MicrophoneKey, number> = {
-  microphone_bottom: 1,
-  microphone_back: 0.5,
-  microphone_front: 0.8,
-  microphone_extra: 0.6,
-};
+/** The peak sample of a voice that a healthy microphone recorded. */
+const VOICE_PEAK = 3300;
 
-export const QUIET_ROOM_RMS = 0.004;
-
-/** 16 dB above a voice. */
-export const NOISY_ROOM_RMS = 0.315;
-
-/** The speakers and microphones of a simulated phone, and the room around them. */
+/** The audio system of a simulated device: its routes, volumes, recorder and player. */
 export class FakeAudioHardware {
-  roomNoiseRms = QUIET_ROOM_RMS;
+  /** The earpiece's volume: a stream of its own on Android, and that route's volume on iOS. */
   callVolume = 0.4;
-  /** A stereo channel that is silent on the loudspeaker and in headphones. */
-  deadChannel: ToneChannel | null = null;
-  /** Every speaker plays both channels, so a working one stands in for a dead one. */
-  isMonoAudio = false;
-  /** Noise suppression that removes a steady tone but keeps speech. */
-  toneSuppressingMicrophones: (string | null)[] = [];
   /** A call or another app holds the audio hardware. */
   isBusy = false;
+  /** Android's privacy switch. */
+  isMicrophoneMuted = false;
+  /** The system lists wired headphones that are not there. */
+  isHeadphoneModeStuck = false;
+  outputChannelCount = 2;
   /** What the system uses instead of a requested speaker or microphone. */
-  outputSubstitutes: Partial<Record<string, AudioRoute['output']>> = {};
+  outputSubstitutes: Partial<Record<Speaker, Speaker>> = {};
   inputSubstitutes: Partial<Record<string, string>> = {};
-  /** Whether a person could hear the latest sound of each kind. */
-  readonly audibility: Partial<Record<ToneChannel | 'playback', boolean>> = {};
+  /** The microphones that the system reports as active in every recording. */
+  activeMicrophoneIds: string[] = [];
+  /** The latest sound of each kind. Null when it went to headphones that are not there. */
+  readonly playedSounds: Partial<Record<ToneChannel | 'playback', PlayedSound | null>> = {};
 
   private accessories: AudioAccessory[] = [];
   private readonly accessoryChanges = createEmitter<AudioAccessory[]>();
   private recordingController = new AbortController();
+  private selectedSpeaker: Speaker = 'loudspeaker';
 
   constructor(
     private readonly phone: SimulatedPhone,
+    private readonly soundPath: FakeSoundPath,
     private readonly media: { volume: number }
   ) {}
 
@@ -82,29 +70,43 @@ export class FakeAudioHardware {
         }))
       ),
     hasEarpiece: () => Promise.resolve(this.phone.components.has('earpiece')),
-    isMonoAudioEnabled: () => Promise.resolve(this.isMonoAudio),
-    listAccessories: () => Promise.resolve(this.accessories),
+    isMonoAudioEnabled: () => Promise.resolve(this.soundPath.isMonoAudio),
+    isMicrophoneMuted: () => Promise.resolve(this.isMicrophoneMuted),
+    listAccessories: () => Promise.resolve(this.listAccessories()),
     subscribeToAccessories: this.accessoryChanges.subscribe,
+    selectRoute: (_, speaker) => {
+      this.selectSpeaker(speaker);
+      return Promise.resolve(true);
+    },
+    restoreRoute: () => {
+      this.selectSpeaker('loudspeaker');
+      return Promise.resolve();
+    },
     recordAudio: request => this.recordAudio(request),
     cancelRecording: () => this.recordingController.abort(),
   };
 
   readonly playerService: AudioPlayerService = {
     playTone: (channel, signal) => {
-      const output = this.accessories.length > 0 ? 'external' : 'loudspeaker';
-      this.audibility[channel] = this.getOutputRms(output, channel) > 0;
+      const hasListener = !this.isHeadphoneModeStuck || this.accessories.length > 0;
+      this.playedSounds[channel] = hasListener ? this.playSound('loudspeaker', channel) : null;
       return this.runActivity('Playing a tone', SOUND_DURATION_MS, signal);
     },
     playRecording: ({ samples }, speaker, signal) => {
-      const hasSound = samples.some(sample => sample > MIN_AUDIBLE_SAMPLE);
-      this.audibility.playback = hasSound && this.getOutputRms(speaker, 'both') > 0;
+      const sound = this.playSound(speaker, 'both');
+      const peak = samples.reduce((max, sample) => (sample > max ? sample : max), 0);
+      this.playedSounds.playback = { ...sound, gain: (sound.gain * peak) / VOICE_PEAK };
       return this.runActivity('Playing a recording', SOUND_DURATION_MS, signal);
     },
   };
 
   setAccessories(accessories: AudioAccessory[]): void {
     this.accessories = accessories;
-    this.accessoryChanges.emit(accessories);
+    this.accessoryChanges.emit(this.listAccessories());
+  }
+
+  private listAccessories(): AudioAccessory[] {
+    return this.isHeadphoneModeStuck ? ['wired'] : this.accessories;
   }
 
   private async runActivity(caption: string, durationMs: number, signal: AbortSignal) {
@@ -113,52 +115,46 @@ export class FakeAudioHardware {
     stopActivity();
   }
 
-  private getVolume(output: AudioRoute['output']): number {
-    const hasCallVolume = this.phone.spec.info.platform === 'android';
-    return output === 'earpiece' && hasCallVolume ? this.callVolume : this.media.volume;
+  /** On iOS the media volume is that of the selected route, so a change of route swaps the two. */
+  private selectSpeaker(speaker: Speaker): void {
+    if (this.phone.spec.info.platform !== 'ios' || speaker === this.selectedSpeaker) return;
+    this.selectedSpeaker = speaker;
+    [this.media.volume, this.callVolume] = [this.callVolume, this.media.volume];
   }
 
-  private getOutputRms(output: AudioRoute['output'], channel: ToneChannel): number {
-    if (output === null || (channel === this.deadChannel && !this.isMonoAudio)) return 0;
-    const component = output === 'external' ? 'headphones' : output;
-    if (this.phone.brokenComponents.has(component)) return 0;
-    return TONE_RMS[output] * this.getVolume(output);
+  private getVolume(speaker: Speaker): number {
+    return speaker === this.selectedSpeaker ? this.media.volume : this.callVolume;
   }
 
-  private readRoute({ microphoneId, speaker }: LoopbackRequest): AudioRoute {
-    if (this.accessories.length > 0) return { input: 'external', output: 'external' };
-    return {
-      input: this.inputSubstitutes[microphoneId] ?? microphoneId,
-      output: this.outputSubstitutes[speaker] ?? speaker,
-    };
-  }
-
-  /** Without a tone, the user speaks. */
-  private getSoundField({ input, output }: AudioRoute, channel: ToneChannel | null): SoundField {
-    const microphoneKey = MICROPHONE_KEYS.find(key => key === input);
-    if (microphoneKey !== undefined && !this.phone.isWorking(microphoneKey)) return DEAD_MICROPHONE;
-    if (channel === null) return { ...VOICE, noiseRms: this.roomNoiseRms };
-    const gain = microphoneKey === undefined ? 1 : MICROPHONE_GAINS[microphoneKey];
-    const signalRms = this.toneSuppressingMicrophones.includes(input)
-      ? 0
-      : gain * this.getOutputRms(output, channel);
-    return { noiseRms: this.roomNoiseRms, signalRms, signalHz: AUDIO_LIMITS.toneHz };
+  private playSound(speaker: Speaker, channel: ToneChannel): PlayedSound {
+    const output = this.listAccessories().length > 0 ? 'headphones' : speaker;
+    return this.soundPath.playSound(output, channel, this.getVolume(speaker));
   }
 
   private async recordAudio(request: LoopbackRequest): Promise<LoopbackRecording | null> {
+    const { microphoneId, toneChannel, durationMs } = request;
+    const input = this.inputSubstitutes[microphoneId] ?? microphoneId;
+    const output = this.outputSubstitutes[request.speaker] ?? request.speaker;
+    const readRoute = () =>
+      this.listAccessories().length > 0
+        ? ({ input: 'external', output: 'external' } as const)
+        : { input: this.inputSubstitutes[microphoneId] ?? microphoneId, output };
+
     this.recordingController = new AbortController();
     const { signal } = this.recordingController;
-    const initialRoute = this.readRoute(request);
-    await this.runActivity('Recording', ROUTE_SETUP_MS + request.durationMs, signal);
-    if (signal.aborted || this.isBusy) return null;
+    const initialRoute = readRoute();
+    await this.runActivity('Recording', ROUTE_SETUP_MS + durationMs, signal);
+    if (signal.aborted || this.isBusy || this.isMicrophoneMuted) return null;
 
-    const route = this.readRoute(request);
-    const channel = request.toneChannel;
-    if (channel !== null) this.audibility[channel] = this.getOutputRms(route.output, channel) > 0;
+    const sound = toneChannel && this.playSound(output, toneChannel);
+    if (toneChannel !== null) this.playedSounds[toneChannel] = sound;
+    const microphone = MICROPHONE_KEYS.find(key => key === input) ?? 'microphone_extra';
     return {
-      ...synthesizeRecording(this.getSoundField(route, channel)),
-      routes: [initialRoute, route],
-      outputVolume: this.getVolume(route.output),
+      ...synthesizeRecording(this.soundPath.getSoundField(microphone, sound, durationMs)),
+      routes: [initialRoute, readRoute()],
+      activeMicrophoneIds: this.activeMicrophoneIds,
+      outputChannelCount: this.outputChannelCount,
+      outputVolume: this.getVolume(output),
     };
   }
 }

@@ -1,3 +1,5 @@
+import type { TestKey } from '@probewise/core';
+
 import { headphonesStep } from '@/diagnostics/audio/headphonesStep';
 import { loopbackStep } from '@/diagnostics/audio/loopbackStep';
 import type { AudioServices } from '@/services/audio/audioServices';
@@ -6,26 +8,45 @@ import { defineUserScript, USER_DURATIONS_MS } from '../../user/userScript';
 import type { SimulatedPhone } from '../SimulatedPhone';
 
 import { createFakeVolume } from './createFakeVolume';
-import { FakeAudioHardware, NOISY_ROOM_RMS } from './FakeAudioHardware';
+import { FakeAudioHardware } from './FakeAudioHardware';
+import { FakeSoundPath, VOICE_RMS, type PlayedSound } from './FakeSoundPath';
+
+/** A person calls a sound faint below this gain, 20 dB under a healthy driver at the test volume. */
+const MIN_CLEAR_GAIN = 0.034;
+
+function isClear(sound: PlayedSound | null | undefined): boolean {
+  return sound != null && sound.gain >= MIN_CLEAR_GAIN && !sound.isDistorted;
+}
+
+function createLoopbackScript({ playedSounds }: FakeAudioHardware, soundPath: FakeSoundPath) {
+  const listSounds = (testKey: TestKey | undefined) => {
+    if (testKey === 'loudspeaker') return [playedSounds.left, playedSounds.right];
+    return [testKey === 'earpiece' ? playedSounds.both : playedSounds.playback];
+  };
+  return defineUserScript(loopbackStep, {
+    answerPrompt({ status, reason }, { testKeys: [testKey] }) {
+      if (reason === 'channel_silent' && soundPath.balanceMutedChannel !== null) {
+        // The person opens the setting that the prompt names, and centers it.
+        soundPath.balanceMutedChannel = null;
+        return 'retry';
+      }
+      if (status === 'suspect') return reason === 'interrupted' ? 'skip' : 'fail';
+      if (soundPath.roomNoiseRms > VOICE_RMS) return 'cannotTell';
+      const sounds = listSounds(testKey);
+      const isAboutOrigin = reason === 'speaker_not_located' || reason === 'bottom_speaker_silent';
+      const isYes = isAboutOrigin
+        ? sounds.some(sound => isClear(sound) && sound?.driver === 'bottom')
+        : sounds.every(isClear);
+      return isYes ? 'pass' : 'fail';
+    },
+  });
+}
 
 export function createFakeAudio(phone: SimulatedPhone) {
   const volume = createFakeVolume(phone);
-  const hardware = new FakeAudioHardware(phone, volume.state);
-  const { audibility } = hardware;
+  const soundPath = new FakeSoundPath(phone);
+  const hardware = new FakeAudioHardware(phone, soundPath, volume.state);
   const state = { isPlugSensed: true };
-  const wereBothChannelsAudible = () => audibility.left === true && audibility.right === true;
-
-  const loopbackScript = defineUserScript(loopbackStep, {
-    answerPrompt({ status, reason }, { testKeys: [testKey] }) {
-      if (status === 'suspect') return reason === 'interrupted' ? 'skip' : 'fail';
-      if (hardware.roomNoiseRms >= NOISY_ROOM_RMS) return 'cannotTell';
-      const wasAudible =
-        testKey === 'loudspeaker'
-          ? wereBothChannelsAudible()
-          : audibility[testKey === 'earpiece' ? 'both' : 'playback'] === true;
-      return wasAudible ? 'pass' : 'fail';
-    },
-  });
 
   const headphonesScript = defineUserScript(headphonesStep, {
     async performStep({ waitFor, tapButton }) {
@@ -35,8 +56,12 @@ export function createFakeAudio(phone: SimulatedPhone) {
       if (!state.isPlugSensed) return tapButton('pluggedIn');
       hardware.setAccessories(['wired']);
     },
-    answerPrompt: ({ status }) =>
-      status === 'question' && wereBothChannelsAudible() ? 'pass' : 'fail',
+    answerPrompt({ status }) {
+      if (status === 'suspect') return 'fail';
+      const sounds = [hardware.playedSounds.left, hardware.playedSounds.right];
+      if (sounds.includes(null) || soundPath.balanceMutedChannel !== null) return 'cannotTell';
+      return sounds.every(isClear) ? 'pass' : 'fail';
+    },
   });
 
   const services: AudioServices = {
@@ -45,5 +70,6 @@ export function createFakeAudio(phone: SimulatedPhone) {
     audioLoopback: hardware.loopbackService,
     audioPlayer: hardware.playerService,
   };
-  return { services, userScripts: [loopbackScript, headphonesScript], volume, hardware, state };
+  const userScripts = [createLoopbackScript(hardware, soundPath), headphonesScript];
+  return { services, userScripts, volume, hardware, soundPath, state };
 }

@@ -1,7 +1,12 @@
+import type { Reason } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LoopbackActivity, LoopbackProgress } from '@/diagnostics/audio/loopbackProgress';
+import {
+  INITIAL_PROGRESS,
+  type LoopbackActivity,
+  type LoopbackProgress,
+} from '@/diagnostics/audio/loopbackProgress';
 import { maxFontScales, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -9,10 +14,15 @@ import { Stage } from '../common/Stage';
 import { Checklist } from '../runner/Checklist';
 import type { StepViewProps } from '../runner/stepPresentation';
 
+import { DefectStage, LevelStage } from './FindingStages';
 import { SoundPathDrawing } from './SoundPathDrawing';
-import { SpectrumChart } from './SpectrumChart';
 
-type LoopbackProps = StepViewProps<LoopbackProgress>;
+const LEVEL_REASONS: readonly (Reason | undefined)[] = [
+  'speaker_weak',
+  'microphone_weak',
+  'channel_silent',
+];
+const CAPTION_HEIGHT = 36;
 
 function useActivityCaption(activity: LoopbackActivity): string {
   const { t } = useTranslation();
@@ -37,43 +47,53 @@ function useActivityCaption(activity: LoopbackActivity): string {
 }
 
 /** The caption is not announced, because a screen reader's voice would be recorded. */
-export function LoopbackView({ state, progress }: LoopbackProps) {
-  const { t } = useTranslation();
-  const activity = progress?.activity ?? { kind: 'idle' };
+function SoundPathStage({ activity, analysis }: LoopbackProgress) {
   const caption = useActivityCaption(activity);
-  // The latest recording of a blocked test came from another part.
-  const analysis =
-    state.phase.kind === 'prompt' && state.phase.prompt.status !== 'question'
-      ? undefined
-      : progress?.analysis;
   return (
-    <>
-      <Stage label={`${t('audio.loopback.spectrum')}. ${caption}`} minHeight={164}>
-        {size => (
-          <View style={[styles.content, size]}>
+    <Stage label={caption} minHeight={150}>
+      {({ width, height }) => (
+        <>
+          <SoundPathDrawing
+            activity={activity}
+            analysis={activity.kind === 'voice' ? undefined : analysis}
+            side={Math.min(width, height - CAPTION_HEIGHT)}
+          />
+          <View style={styles.caption}>
             <AppText
-              variant="bodyStrong"
-              color={activity.kind === 'voice' ? 'warning' : 'text'}
+              variant="caption"
+              color="textSecondary"
               maxFontSizeMultiplier={maxFontScales.confined}
+              numberOfLines={1}
             >
               {caption}
             </AppText>
-            <View style={styles.drawings}>
-              <SoundPathDrawing
-                activity={activity}
-                height={Math.min(0.55 * size.width, 0.66 * size.height)}
-              />
-              <SpectrumChart analysis={analysis} />
-            </View>
           </View>
-        )}
-      </Stage>
+        </>
+      )}
+    </Stage>
+  );
+}
+
+/** Under a prompt, the finding that `reason` names takes the place of the device. */
+function LoopbackStage({ progress, reason }: { progress: LoopbackProgress; reason?: Reason }) {
+  const { analysis, levels } = progress;
+  if (analysis?.defect != null && reason === `speaker_${analysis.defect}`) {
+    return <DefectStage analysis={analysis} defect={analysis.defect} />;
+  }
+  if (LEVEL_REASONS.includes(reason) && levels.length > 1) return <LevelStage levels={levels} />;
+  return <SoundPathStage {...progress} />;
+}
+
+export function LoopbackView({ state, progress }: StepViewProps<LoopbackProgress>) {
+  const reason = state.phase.kind === 'prompt' ? state.phase.prompt.reason : undefined;
+  return (
+    <>
+      <LoopbackStage progress={progress ?? INITIAL_PROGRESS} reason={reason} />
       <Checklist state={state} scope="stage" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
-  drawings: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  caption: { height: CAPTION_HEIGHT - spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -1,97 +1,172 @@
-import type { TestKey } from '@probewise/core';
+import { isAdverseReason, type TestKey } from '@probewise/core';
 
+import type { Speaker } from '@/services/audio/audioServices';
 import { waitForAbort } from '@/utils/async';
 
-import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { Step, StepContext } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
-import type { LoopbackProgress, LoopbackRun } from './loopbackProgress';
-import { createUnselectedPrompt, judgeParts, PROBLEM_PROMPTS } from './loopbackVerdict';
-import { createMicrophonePrompt, createSpeakerQuestion } from './manualChecks';
+import { assessParts, type Assessment } from './assessParts';
+import { getBestLevelDb, listPeers } from './checkLevel';
+import { INITIAL_PROGRESS, type LoopbackProgress, type LoopbackRun } from './loopbackProgress';
+import {
+  createMicrophonePrompt,
+  createSpeakerQuestion,
+  createUnselectedPrompt,
+} from './manualChecks';
 import { listMicrophones } from './microphones';
-import { runAtTestVolume, runTrial, type RecordingProblem } from './recording';
-import { chooseNextPair, type AudioPart, type ToneSource } from './trials';
+import {
+  addSettingsButton,
+  createProblemPrompt,
+  isSpeakerTest,
+  waitForBuiltInAudio,
+} from './obstacles';
+import { isRoomTooLoud, runTrial, type RecordingProblem } from './recording';
+import {
+  CHANNELS,
+  isSamePair,
+  listBaselinePairs,
+  type AudioPart,
+  type TrialRequest,
+} from './trials';
 
-/** As many recordings as fit within the step's timeout. */
-const MAX_TRIAL_COUNT = 10;
-
-const SOURCES_BY_TEST: Partial<Record<TestKey, readonly ToneSource[]>> = {
-  loudspeaker: ['left', 'right'],
-  earpiece: ['earpiece'],
-};
+/** A passing noise spoils one recording; this many in a row mean that the room is too loud. */
+const MAX_LOUD_TRIAL_COUNT = 2;
 
 function listTestMicrophones({ microphones }: LoopbackRun, testKey: TestKey) {
   return microphones.filter(microphone => microphone.testKey === testKey);
 }
 
 function listParts(run: LoopbackRun, testKey: TestKey): readonly AudioPart[] {
-  return SOURCES_BY_TEST[testKey] ?? listTestMicrophones(run, testKey);
+  if (testKey === 'loudspeaker') return CHANNELS;
+  return testKey === 'earpiece' ? [testKey] : listTestMicrophones(run, testKey);
 }
 
-/** Appends to `run.trials` until no pair can add evidence. Returns what cut that short, if any. */
+function filterPending(run: LoopbackRun, testKeys: readonly TestKey[]): TestKey[] {
+  return testKeys.filter(testKey => run.getResults()[testKey] === undefined);
+}
+
+/** Saves a pass at once. Adverse readings are provisional, so that a skip or a timeout keeps them. */
+function reportAssessment(run: LoopbackRun, testKey: TestKey, assessment: Assessment): void {
+  const { hasPassed, reason = 'timeout', measured } = assessment;
+  if (hasPassed) { run.reportVerdict(testKey, { status: 'pass', measured }); return; }
+  const evidence = { reason, measured, isPartSpecific: true };
+  run.reportProvisionalVerdict(
+    testKey,
+    isAdverseReason(reason)
+      ? { ...evidence, status: 'suspect' }
+      : { ...evidence, status: 'blocked' }
+  );
+}
+
+/** Reports the assessment of each pending test, and returns the recording to make next. */
+function assessTests(run: LoopbackRun, testKeys: readonly TestKey[]): TrialRequest | undefined {
+  const requests = filterPending(run, testKeys).flatMap(testKey => {
+    const assessment = assessParts(run, listParts(run, testKey));
+    reportAssessment(run, testKey, assessment);
+    return assessment.requests;
+  });
+  const baselineRequests = listBaselinePairs(run).flatMap(pair =>
+    requests.filter(request => isSamePair(request, pair))
+  );
+  return baselineRequests[0] ?? requests[0];
+}
+
+/** Appends to `run.trials` until no recording can add evidence. Returns what cut that short, if any. */
 async function runTrials(
   run: LoopbackRun,
   testKeys: readonly TestKey[]
 ): Promise<RecordingProblem | null> {
-  const { services, microphones, trials, updateProgress } = run;
-  const sources: ToneSource[] = ['left', 'right'];
-  if (await services.audioLoopback.hasEarpiece()) sources.push('earpiece');
-  const pairs = sources.flatMap(source => microphones.map(microphone => ({ source, microphone })));
-  const requestedParts = testKeys.flatMap(testKey => listParts(run, testKey));
+  let loudTrialCount = 0;
+  while (loudTrialCount < MAX_LOUD_TRIAL_COUNT) {
+    const request = assessTests(run, testKeys);
+    if (request === undefined) return null;
 
-  while (trials.length < MAX_TRIAL_COUNT && trials.at(-1)?.isRoomTooLoud !== true) {
-    const pair = chooseNextPair(pairs, requestedParts, trials);
-    if (pair === undefined) break;
-
-    const { source, microphone } = pair;
-    updateProgress({ activity: { kind: 'trial', source, microphoneKey: microphone.testKey } });
-    const trial = await runTrial(services, pair, run.signal);
+    const { source, microphone } = request;
+    run.updateProgress({ activity: { kind: 'trial', source, microphoneKey: microphone.testKey } });
+    const trial = await runTrial(run, request, run.signal);
     if (typeof trial === 'string') return trial;
-    trials.push(trial);
-    updateProgress({ analysis: trial.analysis });
-    for (const testKey of testKeys) {
-      const verdict = judgeParts(listParts(run, testKey), trials);
-      if (verdict.status === 'pass') run.reportVerdict(testKey, verdict);
-    }
+    run.updateProgress({ analysis: trial.analysis });
+    loudTrialCount = isRoomTooLoud(trial.analysis) ? loudTrialCount + 1 : 0;
+    if (loudTrialCount === 0) run.trials.push(trial);
   }
-  return null;
+  return 'room_too_loud';
 }
 
-async function judgeUnprovenTest(run: LoopbackRun, testKey: TestKey): Promise<Verdict> {
-  if (run.microphones.length === 0 && testKey !== 'loudspeaker') {
-    return createUnselectedPrompt(testKey === 'earpiece');
-  }
-  const verdict = judgeParts(listParts(run, testKey), run.trials);
-  if (verdict.status !== 'question') return verdict;
-
-  const sources = SOURCES_BY_TEST[testKey];
-  if (sources !== undefined) return createSpeakerQuestion(run, testKey, sources, verdict);
-  if (verdict.reason === 'room_too_loud') return { status: 'blocked', reason: verdict.reason };
-  return createMicrophonePrompt(run, listTestMicrophones(run, testKey), verdict);
+/** In a loud room, a person can still judge a speaker. A finding that was confirmed earlier stands. */
+function createSpeakerPrompt(run: LoopbackRun, testKey: Speaker, problem: RecordingProblem) {
+  if (problem !== 'room_too_loud') return createProblemPrompt(run.services, testKey, problem);
+  const { reason, measured, requests } = assessParts(run, listParts(run, testKey));
+  return createSpeakerQuestion(
+    run,
+    testKey,
+    requests.length === 0 ? { reason, measured } : { reason: problem }
+  );
 }
 
-/** A wired accessory that is listed without being there is a fault, recorded against the speakers. */
-function waitForBuiltInRoute(context: StepContext, testKey: TestKey): Promise<boolean> {
-  const canRecordFault = testKey in SOURCES_BY_TEST || testKey === context.testKeys[0];
-  const checkRoute = async () => {
-    const accessories = await context.services.audioLoopback.listAccessories();
-    if (accessories.length === 0) return null;
-    if (!accessories.includes('wired')) return PROBLEM_PROMPTS.audio_accessory_connected;
-    const reason = 'wired_accessory_listed';
-    return canRecordFault
-      ? ({ status: 'suspect', reason, faultReason: 'headphone_mode_stuck' } as const)
-      : ({ status: 'blocked', reason } as const);
-  };
-  return waitForPrecondition(context, checkRoute, [testKey]);
+/** The microphones' prompt comes first, because it has the buttons for a retry and for a fault. */
+function reportProblem(
+  run: LoopbackRun,
+  testKeys: readonly TestKey[],
+  problem: RecordingProblem
+): void {
+  run.updateProgress({ analysis: undefined });
+  for (const testKey of testKeys.filter(key => !isSpeakerTest(key))) {
+    run.reportVerdict(testKey, createProblemPrompt(run.services, testKey, problem));
+  }
+  for (const testKey of testKeys.filter(isSpeakerTest)) {
+    run.reportVerdict(testKey, createSpeakerPrompt(run, testKey, problem));
+  }
+}
+
+/** Shows the confirmed finding of a test, and resolves to its verdict. */
+async function presentFinding(run: LoopbackRun, testKey: TestKey): Promise<Verdict> {
+  const parts = listParts(run, testKey);
+  if (parts[0] === undefined) {
+    const isListed = run.microphones.length > 0;
+    return isListed ? { status: 'unsupported' } : createUnselectedPrompt('microphone_not_selected');
+  }
+  const { reason, measured, analysis } = assessParts(run, parts);
+  const levels = listPeers(run, parts[0]).map(part => ({
+    part,
+    levelDb: getBestLevelDb(run, part),
+  }));
+  run.updateProgress({
+    analysis,
+    levels: levels.filter(({ part, levelDb }) => parts.includes(part) || levelDb > -Infinity),
+  });
+
+  switch (reason) {
+    case 'speaker_not_selected':
+    case 'microphone_not_selected':
+      return createUnselectedPrompt(reason);
+    case 'microphones_mixed':
+      return { status: 'skipped', method: 'auto', reason };
+    case 'channel_silent':
+      return addSettingsButton(run.services, { status: 'suspect', reason, measured });
+    default:
+      return isSpeakerTest(testKey)
+        ? createSpeakerQuestion(run, testKey, { reason, measured })
+        : createMicrophonePrompt(run, listTestMicrophones(run, testKey), { reason, measured });
+  }
+}
+
+/** One at a time, because a prompt would cover the instruction of the next voice recording. */
+async function presentFindings(run: LoopbackRun, testKeys: readonly TestKey[]): Promise<void> {
+  for (const testKey of testKeys) {
+    const testSignal = run.getTestSignal(testKey);
+    if (!testSignal.aborted) run.reportVerdict(testKey, await presentFinding(run, testKey));
+    await waitForAbort(testSignal);
+  }
 }
 
 async function createLoopbackRun(context: StepContext<LoopbackProgress>): Promise<LoopbackRun> {
   const { services } = context;
-  let progress: LoopbackProgress = { activity: { kind: 'idle' }, analysis: undefined };
+  let progress = INITIAL_PROGRESS;
   const canRecord = (await services.permissions.microphone.getStatus()) === 'granted';
   return {
     ...context,
+    sources: (await services.audioLoopback.hasEarpiece()) ? [...CHANNELS, 'earpiece'] : CHANNELS,
     microphones: canRecord ? await listMicrophones(services) : [],
     trials: [],
     updateProgress: changes => {
@@ -107,27 +182,24 @@ export const loopbackStep: Step<LoopbackProgress> = {
   stage: 'still',
   getInstruction: () => 'keepStill',
   async runProcedure(context) {
-    const { services, testKeys, reportVerdict } = context;
-    await Promise.all(testKeys.map(testKey => waitForBuiltInRoute(context, testKey)));
+    const { services } = context;
+    await waitForBuiltInAudio(context);
     if (context.signal.aborted) return;
 
     // In mono, a working speaker also sounds the channel of a dead one.
     const isMono = await services.audioLoopback.isMonoAudioEnabled();
-    const measurableKeys = testKeys.filter(testKey => !isMono || testKey !== 'loudspeaker');
+    const testKeys = context.testKeys.filter(testKey => !isMono || testKey !== 'loudspeaker');
     const run = await createLoopbackRun(context);
-    const problem = await runAtTestVolume(services, () => runTrials(run, measurableKeys));
+    const problem = await runTrials(run, testKeys);
+    run.updateProgress({ activity: { kind: 'idle' } });
 
-    for (const testKey of measurableKeys) {
-      const testSignal = context.getTestSignal(testKey);
-      if (testSignal.aborted) continue;
-      const verdict =
-        problem === null ? await judgeUnprovenTest(run, testKey) : PROBLEM_PROMPTS[problem];
-      reportVerdict(testKey, verdict);
-      if (problem === null && verdict.status !== 'blocked') await waitForAbort(testSignal);
-    }
+    if (problem === null) await presentFindings(run, filterPending(run, testKeys));
+    else reportProblem(run, filterPending(run, testKeys), problem);
     if (isMono) {
-      const openSettings = () => services.openSystemSettings('main');
-      reportVerdict('loudspeaker', { status: 'blocked', reason: 'mono_audio', openSettings });
+      run.reportVerdict(
+        'loudspeaker',
+        addSettingsButton(services, { status: 'blocked', reason: 'mono_audio' })
+      );
     }
   },
 };

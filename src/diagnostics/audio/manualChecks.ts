@@ -1,99 +1,137 @@
-import type { TestKey } from '@probewise/core';
-
-import type { PcmAudio } from '@/services/audio/audioServices';
+import type { PcmAudio, Speaker } from '@/services/audio/audioServices';
 
 import type { Evidence, Prompt } from '../runner/verdict';
 
 import { hasAccessory } from './accessories';
-import { hasVoice } from './levels';
+import { getBestLevelDb } from './checkLevel';
+import { hasVoice, measureNoiseDb } from './levels';
 import type { LoopbackRun } from './loopbackProgress';
-import { createUnselectedPrompt, PROBLEM_PROMPTS } from './loopbackVerdict';
 import type { Microphone } from './microphones';
-import { isRouteVerified, recordBuiltInAudio, runAtTestVolume, runTrial } from './recording';
-import { findBestAnalysis, isProven, type ToneSource } from './trials';
+import { createProblemPrompt } from './obstacles';
+import {
+  isRouteVerified,
+  MAX_ROOM_NOISE_DB,
+  recordBuiltInAudio,
+  runAtTestVolume,
+  runTrial,
+} from './recording';
+import { CHANNELS, isDetected, type ToneSource } from './trials';
 
-const VOICE_DURATION_MS = 4000;
+/** Includes the time to read the instruction. */
+const VOICE_DURATION_MS = 5000;
+
+/** A system replaces a dead part with another, but some also ignore the choice of a working one. */
+export function createUnselectedPrompt(
+  reason: 'speaker_not_selected' | 'microphone_not_selected'
+): Prompt {
+  return { status: 'suspect', reason, isPartSpecific: true };
+}
 
 /**
  * Resolves to the prompt that replaces the question when the system used another speaker. The sound
- * player cannot select the earpiece, so that tone repeats an earlier trial.
+ * player cannot select the earpiece, so that tone is played by a trial.
  */
 async function playSource(run: LoopbackRun, source: ToneSource, signal: AbortSignal) {
-  const { services, trials, updateProgress } = run;
-  updateProgress({
-    activity: { kind: 'tone', source },
-    analysis: findBestAnalysis(trials, source),
-  });
+  const {
+    services,
+    microphones: [microphone],
+  } = run;
+  run.updateProgress({ activity: { kind: 'tone', source } });
   if (source !== 'earpiece') {
-    await services.audioPlayer.playTone(source, signal);
+    await runAtTestVolume(services, 'loudspeaker', () =>
+      services.audioPlayer.playTone(source, signal)
+    );
     const isRerouted = await hasAccessory(services.audioLoopback);
-    return isRerouted ? PROBLEM_PROMPTS.audio_accessory_connected : null;
+    return isRerouted
+      ? createProblemPrompt(services, 'loudspeaker', 'audio_accessory_connected')
+      : null;
   }
-  const pair = trials.find(trial => trial.source === source);
-  const trial = pair === undefined ? 'interrupted' : await runTrial(services, pair, signal);
-  if (typeof trial === 'string') return PROBLEM_PROMPTS[trial];
-  return trial.verifiedParts.includes(source) ? null : createUnselectedPrompt(true);
+  const trial = microphone && (await runTrial(run, { source, microphone }, signal));
+  if (typeof trial === 'string') return createProblemPrompt(services, source, trial);
+  const isVerified = trial?.verifiedParts.includes(source) === true;
+  return isVerified ? null : createUnselectedPrompt('speaker_not_selected');
 }
 
 export function createSpeakerQuestion(
   run: LoopbackRun,
-  testKey: TestKey,
-  sources: readonly ToneSource[],
+  testKey: Speaker,
   evidence: Evidence
 ): Prompt {
   const playSources = async (signal: AbortSignal) => {
-    for (const source of sources) {
+    for (const source of testKey === 'earpiece' ? [testKey] : CHANNELS) {
       const prompt = await playSource(run, source, signal);
       if (signal.aborted) return;
-      if (prompt !== null) run.reportVerdict(testKey, prompt);
+      if (prompt !== null) { run.reportVerdict(testKey, prompt); return; }
     }
   };
   const playStimulus = (signal: AbortSignal) =>
-    runAtTestVolume(run.services, () => playSources(signal)).finally(() =>
-      run.updateProgress({ activity: { kind: 'idle' } })
-    );
+    playSources(signal).finally(() => run.updateProgress({ activity: { kind: 'idle' } }));
   return { ...evidence, status: 'question', playStimulus };
+}
+
+/** Resolves to a recording that holds a voice, or to the prompt that says why there is none. */
+async function recordVoice(
+  run: LoopbackRun,
+  { id, testKey }: Microphone,
+  { reason = 'no_voice', measured }: Evidence
+): Promise<PcmAudio | Prompt> {
+  const { services, updateProgress } = run;
+  run.showInstruction('speak');
+  updateProgress({ activity: { kind: 'voice', microphoneKey: testKey } });
+  const recording = await recordBuiltInAudio(
+    services,
+    {
+      microphoneId: id,
+      speaker: 'loudspeaker',
+      toneChannel: null,
+      toneDelayMs: 0,
+      durationMs: VOICE_DURATION_MS,
+    },
+    run.getTestSignal(testKey)
+  ).finally(() => updateProgress({ activity: { kind: 'idle' } }));
+
+  if (typeof recording === 'string') return createProblemPrompt(services, testKey, recording);
+  if (!isRouteVerified(recording, 'input', id))
+    return createUnselectedPrompt('microphone_not_selected');
+  if (hasVoice(recording)) return recording;
+  return measureNoiseDb(recording) > MAX_ROOM_NOISE_DB
+    ? createProblemPrompt(services, testKey, 'room_too_loud')
+    : { status: 'suspect', reason, measured };
+}
+
+/** The loudest source of a speaker that has not failed. An earpiece must also have been detected. */
+function choosePlaybackSource(run: LoopbackRun): ToneSource | undefined {
+  const { loudspeaker, earpiece } = run.getResults();
+  const canUseEarpiece = earpiece?.outcome !== 'fail' && isDetected(run, 'earpiece');
+  if (loudspeaker?.outcome === 'fail') return canUseEarpiece ? 'earpiece' : undefined;
+  const channel = getBestLevelDb(run, 'left') > getBestLevelDb(run, 'right') ? 'left' : 'right';
+  return canUseEarpiece && !isDetected(run, channel) ? 'earpiece' : channel;
 }
 
 /** Records speech, which survives the noise suppression that can remove a steady tone. */
 export async function createMicrophonePrompt(
   run: LoopbackRun,
   microphones: readonly Microphone[],
-  { measured }: Evidence
+  { reason, measured }: Evidence
 ): Promise<Prompt> {
-  const { services, trials, updateProgress } = run;
+  const { services, updateProgress } = run;
+  // The voice recording supersedes a missed tone, but not a low level.
+  const evidence = { reason: reason === 'microphone_weak' ? reason : undefined, measured };
   const recordings: PcmAudio[] = [];
-  run.showInstruction('speak');
-  for (const { id, testKey } of microphones) {
-    updateProgress({ activity: { kind: 'voice', microphoneKey: testKey } });
-    const recording = await recordBuiltInAudio(
-      services,
-      {
-        microphoneId: id,
-        speaker: 'loudspeaker',
-        toneChannel: null,
-        toneDelayMs: 0,
-        durationMs: VOICE_DURATION_MS,
-      },
-      run.getTestSignal(testKey)
-    ).finally(() => updateProgress({ activity: { kind: 'idle' } }));
-    if (typeof recording === 'string') return PROBLEM_PROMPTS[recording];
-    if (!isRouteVerified(recording, 'input', id)) return createUnselectedPrompt(false);
-    if (!hasVoice(recording)) return { status: 'suspect', reason: 'no_voice', measured };
-    recordings.push(recording);
+  for (const microphone of microphones) {
+    const outcome = await run.waitUntimed(recordVoice(run, microphone, evidence));
+    if ('status' in outcome) return outcome;
+    recordings.push(outcome);
   }
 
-  const sources: ToneSource[] = ['right', 'left', 'earpiece'];
-  const source = sources.find(candidate => isProven(trials, candidate)) ?? 'right';
-  if (!isProven(trials, source) && run.getResults().loudspeaker?.outcome === 'fail') {
-    return { status: 'blocked', reason: 'no_working_speaker', measured };
-  }
+  const source = choosePlaybackSource(run);
+  if (source === undefined) return { status: 'blocked', reason: 'no_working_speaker', measured };
   const speaker = source === 'earpiece' ? 'earpiece' : 'loudspeaker';
   const playStimulus = (signal: AbortSignal) =>
-    runAtTestVolume(services, async () => {
+    runAtTestVolume(services, speaker, async () => {
       updateProgress({ activity: { kind: 'playback', source } });
       for (const audio of recordings)
         await services.audioPlayer.playRecording(audio, speaker, signal);
     }).finally(() => updateProgress({ activity: { kind: 'idle' } }));
-  return { status: 'question', measured, playStimulus };
+  return { ...evidence, status: 'question', playStimulus };
 }

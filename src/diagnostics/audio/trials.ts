@@ -1,60 +1,113 @@
+import type { Measured, Reason } from '@probewise/core';
+
 import type { ToneAnalysis } from './detectTone';
 import type { Microphone } from './microphones';
 
+export const CHANNELS = ['left', 'right'] as const;
+
 /** The loudspeaker's two stereo channels, and the earpiece. */
-export type ToneSource = 'left' | 'right' | 'earpiece';
+export type ToneSource = (typeof CHANNELS)[number] | 'earpiece';
 
 export type AudioPart = ToneSource | Microphone;
 
-export interface Pair {
+export interface TrialRequest {
   source: ToneSource;
   microphone: Microphone;
+  isLowVolume?: boolean;
 }
 
-/** One recording of a pair. */
-export interface Trial extends Pair {
-  /** The parts of the pair that the system really used. A trial says nothing about the other. */
+/** One recording of one source. */
+export interface Trial extends TrialRequest {
+  /** The requested parts that the system really used. A trial says nothing about the other. */
   verifiedParts: readonly AudioPart[];
-  isMuted: boolean;
-  isRoomTooLoud: boolean;
+  /** Whether another listed microphone recorded together with the requested one. */
+  isInputMixed: boolean;
+  isMonoRoute: boolean;
   analysis: ToneAnalysis;
 }
 
-/** The trials that requested `part`, whether or not the system used it. */
-export function listAttempts(trials: readonly Trial[], part: AudioPart): Trial[] {
-  return trials.filter(({ source, microphone }) => source === part || microphone === part);
+/** The parts of a device, and the trials so far. */
+export interface TrialLog {
+  sources: readonly ToneSource[];
+  microphones: readonly Microphone[];
+  trials: Trial[];
 }
 
-/** The analysis of the best trial that used `part`; undefined when none did. */
-export function findBestAnalysis(trials: readonly Trial[], part: AudioPart) {
-  const analyses = trials
-    .filter(({ verifiedParts }) => verifiedParts.includes(part))
-    .map(({ analysis }) => analysis)
-    .sort((first, second) => second.snrDb - first.snrDb);
-  return analyses.find(({ isDetected }) => isDetected) ?? analyses[0];
+/** What keeps a part from passing. Without a `reason`, only recordings are missing. */
+export interface Finding {
+  reason?: Reason;
+  measured?: Measured;
+  /** The recording that shows it. */
+  analysis?: ToneAnalysis;
+  /** The recordings that can still overturn it. It is confirmed when there are none. */
+  requests: TrialRequest[];
 }
 
-export function isProven(trials: readonly Trial[], part: AudioPart): boolean {
-  return findBestAnalysis(trials, part)?.isDetected === true;
+export function isSource(part: AudioPart): part is ToneSource {
+  return typeof part === 'string';
+}
+
+export function isSamePair(first: TrialRequest, second: TrialRequest): boolean {
+  return first.source === second.source && first.microphone === second.microphone;
+}
+
+export function includesPart({ source, microphone }: TrialRequest, part: AudioPart): boolean {
+  return source === part || microphone === part;
+}
+
+export function listPairs(
+  sources: readonly ToneSource[],
+  microphones: readonly Microphone[]
+): TrialRequest[] {
+  return sources.flatMap(source => microphones.map(microphone => ({ source, microphone })));
+}
+
+export function filterUntried(
+  { trials }: TrialLog,
+  pairs: readonly TrialRequest[]
+): TrialRequest[] {
+  return pairs.filter(pair => !trials.some(trial => isSamePair(trial, pair)));
+}
+
+export function listUntriedPairs(log: TrialLog, part: AudioPart): TrialRequest[] {
+  const pairs = listPairs(log.sources, log.microphones);
+  return filterUntried(log, pairs).filter(pair => includesPart(pair, part));
+}
+
+/** A second recording like `trial`, unless there is one. */
+export function requestRepeat({ trials }: TrialLog, trial: Trial): TrialRequest[] {
+  const { source, microphone, isLowVolume } = trial;
+  const repeats = trials.filter(
+    other => isSamePair(other, trial) && other.isLowVolume === isLowVolume
+  );
+  return repeats.length > 1 ? [] : [{ source, microphone, isLowVolume }];
+}
+
+/** The trials that used every one of `parts` and hold the tone, loudest first. */
+export function listDetections({ trials }: TrialLog, ...parts: AudioPart[]): Trial[] {
+  return trials
+    .filter(trial => trial.analysis.isDetected)
+    .filter(trial => parts.every(part => trial.verifiedParts.includes(part)))
+    .sort((first, second) => second.analysis.levelDb - first.analysis.levelDb);
+}
+
+export function isDetected(log: TrialLog, part: AudioPart): boolean {
+  return listDetections(log, part).length > 0;
 }
 
 /**
- * The untried pair that is likely to prove most of `requestedParts`. A miss casts doubt on both of
- * its parts, so each is then tried with other partners. Undefined when no pair can add evidence.
+ * The pairs that give each part a partner at its own end of the device, whichever channel is at the
+ * bottom. The pairs that share no part come first, so that results arrive early.
  */
-export function chooseNextPair(
-  pairs: readonly Pair[],
-  requestedParts: readonly AudioPart[],
-  trials: readonly Trial[]
-): Pair | undefined {
-  const isOpen = (part: AudioPart) => requestedParts.includes(part) && !isProven(trials, part);
-  const scorePart = (part: AudioPart) =>
-    isProven(trials, part) ? 0 : Number(isOpen(part)) - listAttempts(trials, part).length;
-  const scorePair = ({ source, microphone }: Pair) => scorePart(source) + scorePart(microphone);
-  const isTried = ({ source, microphone }: Pair) =>
-    trials.some(trial => trial.source === source && trial.microphone === microphone);
-
-  return pairs
-    .filter(pair => !isTried(pair) && (isOpen(pair.source) || isOpen(pair.microphone)))
-    .sort((first, second) => scorePair(second) - scorePair(first))[0];
+export function listBaselinePairs({ sources, microphones }: TrialLog): TrialRequest[] {
+  const [first, second = first, third = second] = microphones;
+  if (first === undefined || second === undefined || third === undefined) return [];
+  const pairs: TrialRequest[] = [
+    { source: 'right', microphone: first },
+    { source: 'left', microphone: second },
+    { source: 'earpiece', microphone: third },
+    { source: 'left', microphone: first },
+    { source: 'right', microphone: second },
+  ];
+  return pairs.filter(({ source }) => sources.includes(source));
 }

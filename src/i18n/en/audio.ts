@@ -1,26 +1,50 @@
+const TONE_QUESTION = 'Did you hear the tone clearly?';
+
 export const audio = {
   loopback: {
     sources: { left: 'Left speaker', right: 'Right speaker', earpiece: 'Earpiece' },
-    idle: 'What the microphone heard',
+    idle: 'Speakers and microphones',
     trial: '{{source}} → {{microphone}}',
     tone: 'Playing: {{source}}',
-    voice: 'Recording. Say a few words now',
+    voice: 'Recording',
     playback: 'Playing your recording',
-    earpiecePlayback: 'Playing back. Hold the device to your ear',
-    spectrum: 'Sound spectrum',
-    peak: '{{peakHz}} Hz · {{snrDb}} dB',
-    noTone: 'Tone not picked up',
-    passLine: 'Pass',
-    kilohertz: '{{value}} kHz',
+    earpiecePlayback: 'Playing your recording on the earpiece',
+    peak: '{{peakHz}} Hz\n{{snrDb}} dB',
+    noTone: 'No tone',
   },
-  speakerPrompt: {
-    question: 'Did you hear the tone clearly?',
-    loudspeakerHint: 'It plays left, then right. Both must be clear.',
-    earpieceHint: 'Hold the device near your ear, as on a call.',
+  findings: {
+    tone: 'Tone',
+    buzz: { title: 'A buzz in two recordings', legend: 'Buzz', axis: 'Higher pitch →' },
+    dropout: { title: 'Gaps in two recordings', legend: 'Gaps', axis: 'Time →' },
+    levels: 'How loud the tone was',
+    deficit: '{{deficitDb}} dB quieter',
+    silent: 'Silent',
   },
-  microphonePrompt: {
-    question: 'Did you hear your voice?',
-    hint: 'This is what the microphone just recorded.',
+  testQuestions: {
+    loudspeaker: {
+      question: TONE_QUESTION,
+      hint: 'It plays left, then right. If one is missing, check Balance under Accessibility in Settings.',
+    },
+    earpiece: {
+      question: TONE_QUESTION,
+      hint: 'Hold the device near your ear, as on a call.',
+    },
+    microphone: {
+      question: 'Did you hear your voice?',
+      hint: 'This is what it just recorded. If the loudspeaker is faulty, listen at the earpiece.',
+    },
+  },
+  findingHints: {
+    speaker_buzz: 'It should be a smooth beep, with no buzz or rattle.',
+    speaker_dropout: 'Each beep should be unbroken, with no stutter.',
+    speaker_weak: 'It measured much too quiet. Check that nothing covers the speaker.',
+    microphone_weak: 'It measured much too quiet. Your voice should be easy to hear, not faint.',
+    room_too_loud: 'It is too loud here to measure, so listen closely.',
+  },
+  originQuestion: {
+    question: 'Did a tone come from the bottom edge?',
+    hint: 'Cover the holes there and play it again. At least one of the two beeps should get quieter.',
+    passLabel: 'Yes',
   },
   yes: 'Yes, clearly',
   no: 'No',
@@ -39,6 +63,7 @@ export const audio = {
     waiting: 'No headphones found yet',
     noPort: 'It has no headphone port',
     question: 'Did you hear it in each ear?',
+    hint: 'If one is silent, check Balance under Accessibility in Settings.',
   },
 } as const;
 
@@ -49,7 +74,7 @@ export const audioInstructions = {
   },
   speak: {
     title: 'Say a few words',
-    detail: 'This microphone missed the tone, so it listens for your voice.',
+    detail: 'This microphone did not pick up the tone well, so it listens for your voice.',
   },
   connectHeadphones: {
     title: 'Plug in the headphones',

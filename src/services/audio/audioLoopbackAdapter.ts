@@ -12,11 +12,14 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
     })),
   hasEarpiece: () => AudioLoopback.hasEarpiece(),
   isMonoAudioEnabled: () => AudioLoopback.isMonoAudioEnabled(),
+  isMicrophoneMuted: () => AudioLoopback.isMicrophoneMuted(),
   listAccessories: () => AudioLoopback.listAccessories(),
   subscribeToAccessories: listener =>
     convertSubscription(
       AudioLoopback.addListener('onAccessoriesChange', ({ accessories }) => listener(accessories))
     ),
+  selectRoute: (microphoneId, speaker) => AudioLoopback.selectRoute(microphoneId, speaker),
+  restoreRoute: () => AudioLoopback.restoreRoute(),
   recordAudio: async ({ toneChannel, ...request }) => {
     const toneName = toneChannel === null ? null : getToneName(toneChannel);
     const recording = await AudioLoopback.recordAudio({ ...request, toneName });

@@ -52,6 +52,10 @@ export interface LoopbackRequest {
 export interface LoopbackRecording extends PcmAudio {
   /** Read early in the recording and again at its end. */
   routes: readonly AudioRoute[];
+  /** Android can combine several microphones behind one routed input. Empty where it is not told. */
+  activeMicrophoneIds: readonly string[];
+  /** 1 when the route mixes both channels into one. Null where the system does not say. */
+  outputChannelCount: number | null;
   /** The volume of the output route, from 0 to 1. */
   outputVolume: number;
 }
@@ -60,12 +64,14 @@ export interface AudioLoopbackService {
   listMicrophones: () => Promise<MicrophoneDescriptor[]>;
   hasEarpiece: () => Promise<boolean>;
   isMonoAudioEnabled: () => Promise<boolean>;
+  /** Android's privacy switch, which silences every microphone. */
+  isMicrophoneMuted: () => Promise<boolean>;
   listAccessories: () => Promise<AudioAccessory[]>;
   subscribeToAccessories: Subscribe<AudioAccessory[]>;
-  /**
-   * Restores the audio route before it settles. Resolves to null when a call, another app or
-   * `cancelRecording` takes the audio away.
-   */
+  /** Precedes `recordAudio`. Resolves to false while a call or another app holds the audio. */
+  selectRoute: (microphoneId: string, speaker: Speaker) => Promise<boolean>;
+  restoreRoute: () => Promise<void>;
+  /** Resolves to null when a call, another app or `cancelRecording` takes the audio away. */
   recordAudio: (request: LoopbackRequest) => Promise<LoopbackRecording | null>;
   cancelRecording: () => void;
 }

@@ -22,7 +22,7 @@ it('fails a port that gives no sound', async () => {
 });
 
 it.each(['left', 'right'])('fails a port whose %s channel is dead', async channel => {
-  const result = await testHeadphones(({ audio }) => (audio.hardware.deadChannel = channel));
+  const result = await testHeadphones(({ audio }) => (audio.soundPath.deadChannel = channel));
 
   expect(result.outcome).toBe('fail');
 });
