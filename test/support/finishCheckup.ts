@@ -41,8 +41,7 @@ export async function startFullCheckup(page) {
 
 /** The stored results of the only session, by test key. */
 export async function readStoredResults(page) {
-  const text = await page.evaluate(
-    () => Object.entries(localStorage).find(([key]) => key.startsWith('session:'))[1]
-  );
+  const entries = await page.evaluate('Object.entries(localStorage)');
+  const [, text] = entries.find(([key]) => key.startsWith('session:'));
   return Object.fromEntries(JSON.parse(text).data.results.map(result => [result.testKey, result]));
 }
