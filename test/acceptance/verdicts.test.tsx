@@ -24,7 +24,7 @@ it('names what to check first, and records nothing, on the first tap of the faul
 
   await pressButton('Record as faulty');
 
-  expect(screen.getByText(/check first: Put in an active SIM/)).toBeOnTheScreen();
+  expect(screen.getByText(/other causes first.\s+Put in an active SIM/)).toBeOnTheScreen();
   expect(getSavedResult(runtime, 'cellular_network').outcome).toBe('pending');
 });
 

@@ -1,3 +1,5 @@
+import { isUnconfirmed } from '@probewise/core';
+
 import { selectRecord } from '@/store/selectors/sessionSelectors';
 import { createSession, runSession } from '@/store/thunks/checkup';
 
@@ -31,8 +33,11 @@ export class SessionDriver {
     Object.assign(this, { store, runnerChannel, initialVolumes: this.readVolumes() });
     attachSimulatedUser(this.simulator, runnerChannel, 'truthful');
     this.unsubscribe = runnerChannel.subscribeToChanges(() => {
-      for (const { testKey, outcome } of Object.values(runnerChannel.getState()?.results ?? {})) {
-        if (outcome === 'pass' || outcome === 'fail') this.shownOutcomes[testKey] = outcome;
+      for (const result of Object.values(runnerChannel.getState()?.results ?? {})) {
+        const { testKey, outcome } = result;
+        const isPassDisputed = isUnconfirmed(result) && this.shownOutcomes[testKey] === 'pass';
+        if (outcome === 'pass' || outcome === 'fail' || isPassDisputed)
+          this.shownOutcomes[testKey] = outcome;
       }
     });
   }

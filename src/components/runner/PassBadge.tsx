@@ -42,7 +42,7 @@ export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: '40%',
+    top: '56%',
     alignSelf: 'center',
     maxWidth: '88%',
     minHeight: 38,

@@ -14,7 +14,7 @@ import { Checklist } from './Checklist';
 import type { StepViewProps } from './stepPresentation';
 
 const COLUMN_COUNT = 3;
-const MAX_RING_SIZE = 64;
+const MAX_RING_SIZE = 88;
 const LABEL_HEIGHT = 30;
 
 const TEST_ICONS: Partial<Record<TestKey, IconName>> = {

@@ -16,7 +16,11 @@ export async function watchPowerButton(context: StepContext): Promise<void> {
       isForeground => isForeground === expected
     );
   const lock = observeUntil(subscribeToScreenLock, signal, () => true).then(() => !signal.aborted);
-  context.reportProvisionalVerdict('button_power', { status: 'question', reason: 'no_key_event' });
+  context.reportProvisionalVerdict('button_power', {
+    status: 'question',
+    reason: 'no_key_event',
+    dependsOnUser: true,
+  });
 
   while (!signal.aborted) {
     await Promise.race([lock, waitForForeground(false)]);

@@ -88,7 +88,11 @@ export async function watchVolumeKeys(context: Context): Promise<void> {
   const testKeys = VOLUME_TEST_KEYS.filter(testKey => context.testKeys.includes(testKey));
   if (testKeys.length === 0) return;
   for (const testKey of testKeys) {
-    context.reportProvisionalVerdict(testKey, { status: 'question', reason: 'no_key_event' });
+    context.reportProvisionalVerdict(testKey, {
+      status: 'question',
+      reason: 'no_key_event',
+      dependsOnUser: true,
+    });
   }
 
   const originalLevel = await volume.getVolume();

@@ -38,6 +38,7 @@ export function applyAnswer(prompt: Prompt, answer: Answer): FinalVerdict {
 /** The verdict of a test that is skipped while it is being measured. */
 export function applySkip(provisionalVerdict: Verdict | undefined): FinalVerdict {
   if (provisionalVerdict?.status === 'pass') return provisionalVerdict;
-  const { reason, measured } = provisionalVerdict ?? {};
-  return { status: 'skipped', measured, reason: isAdverseReason(reason) ? reason : undefined };
+  const { reason, measured, dependsOnUser = false } = provisionalVerdict ?? {};
+  const isAdverse = isAdverseReason(reason) && !dependsOnUser;
+  return { status: 'skipped', measured, reason: isAdverse ? reason : undefined };
 }

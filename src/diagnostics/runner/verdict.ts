@@ -5,6 +5,8 @@ import type { PermissionKind } from '@/services/permissions/permissionService';
 export interface Evidence {
   reason?: Reason;
   measured?: Measured;
+  /** True when the readings mean nothing until the user has acted, so an early skip drops `reason`. */
+  dependsOnUser?: boolean;
 }
 
 /** Becomes the test's result. A failure needs evidence against the part. */

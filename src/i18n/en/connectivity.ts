@@ -57,7 +57,7 @@ export const connectivityInstructions = {
       'The test needs to see the power arrive. Then tap below, and wiggle the plug gently.',
   },
   connectPad: {
-    title: 'Put it on the charging pad',
+    title: 'Put it on the pad',
     detail: 'Unplug any cable first, and centre the device.',
     detail_ios: 'Unplug any cable first. Centre the device, then tap below.',
   },

@@ -12,7 +12,7 @@ export const runner = {
   fault: {
     record: 'Record as faulty',
     title: 'Record {{tests}} as faulty?',
-    message: 'This counts against the grade, so check first: {{advice}}',
+    message: 'This counts against the grade, so rule out other causes first.\n\n{{advice}}',
     confirm: 'Record fault',
     cancel: 'Go back',
   },

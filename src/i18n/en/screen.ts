@@ -35,8 +35,8 @@ export const screenInstructions = {
     detail: 'Use one finger, until the grid is full.',
   },
   finishGrid: {
-    title: 'Fill the other squares',
-    detail: 'Leave only those that don’t respond, then record them.',
+    title: 'Fill the rest',
+    detail: 'Leave only the squares that don’t respond.',
   },
   handsOff: {
     title: 'Hands off the screen',

@@ -93,3 +93,37 @@ describe('power button', () => {
     expect(run.getPhase().kind).toBe('prompt');
   });
 });
+
+it('passes a volume key that is held for two seconds and then released', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.audio.volume.state.stuckKey = 'down';
+  const run = startRun(simulator, ['button_volume_down']);
+  await run.advanceTime(2000);
+
+  simulator.audio.volume.state.stuckKey = null;
+  await run.advanceTime(1000);
+
+  expect(run.savedOutcomes).toEqual(['pass']);
+});
+
+it('counts a press of a button that is not highlighted', async () => {
+  const simulator = createSimulator('iphone-pro');
+  const run = startRun(simulator, ['button_power', 'button_volume_down']);
+  await run.advanceTime(500);
+
+  simulator.phone.volumeKeyPresses.emit('down');
+  await run.advanceTime(1000);
+
+  expect(Object.keys(run.results)).toEqual(['button_volume_down']);
+});
+
+it('asks about an Action button that is set to another action, and takes the answer as clean', async () => {
+  const simulator = createSimulator('iphone-pro');
+  simulator.hardware.buttons.doesButtonSilence = false;
+
+  expect(await simulateTest(simulator, 'button_mute')).toMatchObject({
+    outcome: 'pass',
+    method: 'manual',
+    reason: undefined,
+  });
+});
