@@ -65,7 +65,7 @@ export function createSessionRecord(
 }
 
 /** JSON stores NaN and Infinity as null, which would make the whole session invalid to read. */
-function removeNonFiniteFigures(measured: Measured): Measured {
+function removeNonFiniteValues(measured: Measured): Measured {
   return Object.fromEntries(
     Object.entries(measured).filter(
       ([, value]) => typeof value !== 'number' || Number.isFinite(value)
@@ -96,7 +96,7 @@ function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
   if (!canReplaceResult(result, update)) return result;
 
   const { id, sessionId } = result;
-  const measured = update.measured && removeNonFiniteFigures(update.measured);
+  const measured = update.measured && removeNonFiniteValues(update.measured);
   const merged = { id, sessionId, ...update, measured, updatedAt: new Date().toISOString() };
   const hasFailedBefore = result.outcome === 'fail' || result.hasFailedBefore === true;
   return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
@@ -118,7 +118,7 @@ export function updateRevision(record: SessionRecord, changedRecord: SessionReco
 }
 
 /** Leaves a complete session as it is. */
-export function setOpenStatus(
+export function setUnfinishedStatus(
   record: SessionRecord,
   status: 'in_progress' | 'incomplete'
 ): SessionRecord {

@@ -74,7 +74,7 @@ it(
       expect(await runOnVirtualClock(() => playScenario(scenario))).toEqual({
         status: 'complete',
         lostTestKeys: [],
-        openHardware: [],
+        unreleasedHardware: [],
         crashRecords: [],
       });
     });

@@ -14,7 +14,7 @@ export class SessionDriver {
   controller = new AbortController();
   /** The last pass or failure that the runner showed for each test. */
   shownOutcomes = {};
-  openHardware = [];
+  unreleasedHardware = [];
 
   constructor(deviceId, brokenComponents) {
     Object.assign(this, { deviceId, brokenComponents });
@@ -76,9 +76,9 @@ export class SessionDriver {
     await this.run;
     // A camera that was still opening closes as soon as it is open.
     await new Promise(resolve => setTimeout(resolve, 1000));
-    this.openHardware.push(...this.simulator.phone.listActivities());
-    if (this.simulator.system.state.isKeptAwake) this.openHardware.push('Screen kept awake');
-    if (this.readVolumes() !== this.initialVolumes) this.openHardware.push('Volume changed');
+    this.unreleasedHardware.push(...this.simulator.phone.listActivities());
+    if (this.simulator.system.state.isKeptAwake) this.unreleasedHardware.push('Screen kept awake');
+    if (this.readVolumes() !== this.initialVolumes) this.unreleasedHardware.push('Volume changed');
   }
 
   readVolumes() {
@@ -105,7 +105,7 @@ export class SessionDriver {
     return {
       status: session.status,
       lostTestKeys: lostResults.map(({ testKey }) => testKey),
-      openHardware: this.openHardware,
+      unreleasedHardware: this.unreleasedHardware,
       crashRecords: [...this.storage.values].filter(([key]) => key.startsWith('crash:')),
     };
   }

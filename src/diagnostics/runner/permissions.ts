@@ -33,7 +33,7 @@ const TEST_KEYS_BY_PERMISSION: Record<PermissionKind, readonly TestKey[]> = {
 };
 
 /** A person can judge these when their permission is denied. */
-const UNAIDED_TEST_KEYS: readonly TestKey[] = ['loudspeaker'];
+const PERMISSION_OPTIONAL_KEYS: readonly TestKey[] = ['loudspeaker'];
 
 function listDependentKeys(permission: PermissionKind, testKeys: readonly TestKey[]): TestKey[] {
   return testKeys.filter(testKey => TEST_KEYS_BY_PERMISSION[permission].includes(testKey));
@@ -65,7 +65,7 @@ async function obtainPermission(
     const isDenied = status === 'denied' || status === run.refusedStatuses.get(permission);
     const listBlockedKeys = (keys: readonly TestKey[]) =>
       listDependentKeys(permission, keys).filter(
-        key => !isDenied || !UNAIDED_TEST_KEYS.includes(key)
+        key => !isDenied || !PERMISSION_OPTIONAL_KEYS.includes(key)
       );
     const blockedKeys = listBlockedKeys(run.listPendingKeys(testKeys));
     const [firstKey] = blockedKeys;

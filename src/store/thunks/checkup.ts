@@ -17,7 +17,7 @@ import {
   applyResultUpdate,
   createSessionRecord,
   listPendingKeys,
-  setOpenStatus,
+  setUnfinishedStatus,
 } from '../sessionRecord';
 import { firstRunFinished } from '../slices/settingsSlice';
 import { deviceProfileDetected } from '../slices/statusSlice';
@@ -84,7 +84,7 @@ export function runSession({ sessionId, retestKeys }: RunRequest, signal: AbortS
     const saveResult = (update: ResultUpdate) =>
       dispatch(updateRecord(sessionId, record => applyResultUpdate(record, update)));
     const saveStatus = (status: 'in_progress' | 'incomplete') =>
-      dispatch(updateRecord(sessionId, record => setOpenStatus(record, status)));
+      dispatch(updateRecord(sessionId, record => setUnfinishedStatus(record, status)));
 
     return enqueueRun(async () => {
       const record = selectRecord(getState(), sessionId);

@@ -3,7 +3,7 @@ import { sessionRecordSchema, summarizeSession, type SessionRecord } from '@prob
 import type { ReadResult, RecordStorage } from '../persistence/RecordStorage';
 import { getSessionKey } from '../persistence/storageKeys';
 import { selectActiveRecord, selectRecord } from '../selectors/sessionSelectors';
-import { setOpenStatus, updateRevision } from '../sessionRecord';
+import { setUnfinishedStatus, updateRevision } from '../sessionRecord';
 import { sessionActivated } from '../slices/activeSessionSlice';
 import { summariesReplaced, upsertSummary } from '../slices/historySlice';
 import { recordStored } from '../slices/sessionsSlice';
@@ -17,7 +17,7 @@ export async function readRecord(
 ): Promise<ReadResult<SessionRecord>> {
   const result = await storage.readEntry(getSessionKey(sessionId), sessionRecordSchema);
   if (result.status !== 'ok') return result;
-  return { status: 'ok', data: setOpenStatus(result.data, 'incomplete') };
+  return { status: 'ok', data: setUnfinishedStatus(result.data, 'incomplete') };
 }
 
 /** Brings the session's summary in History up to date. It writes nothing if it already is. */
