@@ -36,11 +36,12 @@ export function addSine(
 ): Float64Array {
   const amplitude = rms * Math.SQRT2;
   const phaseStep = (2 * Math.PI * frequencyHz) / sampleRateHz;
-  return waveform.map((value, index) => {
-    const timeMs = (1000 * index) / sampleRateHz;
-    const isSounding = timeMs >= startMs && timeMs < endMs;
-    return isSounding ? value + amplitude * Math.sin(phaseStep * index) : value;
-  });
+  const sum = waveform.slice();
+  const endIndex = Math.min(sum.length, (endMs * sampleRateHz) / 1000);
+  for (let index = Math.ceil((startMs * sampleRateHz) / 1000); index < endIndex; index += 1) {
+    sum[index] = (sum[index] ?? 0) + amplitude * Math.sin(phaseStep * index);
+  }
+  return sum;
 }
 
 /** Adds harmonics of orders 4 to 20 with a total of `rms`. Amplitudes fall as order^-`rolloff`. */

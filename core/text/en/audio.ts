@@ -65,7 +65,8 @@ export const audioTexts = {
   reasons: {
     audio_accessory_connected: {
       summary: 'Sound is going to an accessory',
-      advice: 'Unplug headphones, and disconnect Bluetooth earbuds, speakers or car audio.',
+      advice:
+        'Unplug headphones, and disconnect Bluetooth earbuds, speakers or car audio. If there are none, the Loudspeaker test can record the fault.',
     },
     mono_audio: {
       summary: 'Mono audio is on',
@@ -86,7 +87,8 @@ export const audioTexts = {
     },
     no_working_speaker: {
       summary: 'No working speaker to test it with',
-      advice: 'The microphones listen to the speakers. Retest once a speaker works.',
+      advice:
+        'The microphones listen to the speakers. Run all the Audio tests together once a speaker works.',
     },
     no_headphones: {
       summary: 'No headphones at hand',

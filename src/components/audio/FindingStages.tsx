@@ -29,7 +29,7 @@ function Label({ text, color = 'textSecondary' }: { text: string; color?: ColorN
 
 function FindingStage({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Stage label={title} minHeight={150}>
+    <Stage label={title} minHeight={164}>
       {size => (
         <View style={[styles.content, size]}>
           <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.confined}>
@@ -103,9 +103,9 @@ export function LevelStage({ levels }: { levels: readonly PartLevel[] }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  levels: { flex: 1, justifyContent: 'space-evenly' },
-  level: { gap: 2 },
-  track: { height: 8, borderRadius: radii.pill, backgroundColor: colors.track },
+  levels: { flex: 1, justifyContent: 'center' },
+  level: { flex: 1, maxHeight: 64, justifyContent: 'center', gap: 2 },
+  track: { height: 10, borderRadius: radii.pill, backgroundColor: colors.track },
 });

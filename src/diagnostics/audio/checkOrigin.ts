@@ -76,6 +76,7 @@ export function checkOrigin(log: TrialLog): Finding | null {
   if (origin === 'both_ends' || origin === 'bottom') return null;
   return {
     reason: origin === 'top' ? 'bottom_speaker_silent' : 'speaker_not_located',
+    analysis: listDetections(log, 'right')[0]?.analysis,
     requests: filterUntried(log, listPairs(log.sources, listLocatingMicrophones(log))),
   };
 }

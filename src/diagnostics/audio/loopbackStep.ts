@@ -49,7 +49,10 @@ function filterPending(run: LoopbackRun, testKeys: readonly TestKey[]): TestKey[
 /** Saves a pass at once. Adverse readings are provisional, so that a skip or a timeout keeps them. */
 function reportAssessment(run: LoopbackRun, testKey: TestKey, assessment: Assessment): void {
   const { hasPassed, reason = 'timeout', measured } = assessment;
-  if (hasPassed) { run.reportVerdict(testKey, { status: 'pass', measured }); return; }
+  if (hasPassed) {
+    run.reportVerdict(testKey, { status: 'pass', measured });
+    return;
+  }
   const evidence = { reason, measured, isPartSpecific: true };
   run.reportProvisionalVerdict(
     testKey,

@@ -3,7 +3,6 @@ import type { PcmAudio, Speaker } from '@/services/audio/audioServices';
 import type { Evidence, Prompt } from '../runner/verdict';
 
 import { hasAccessory } from './accessories';
-import { getBestLevelDb } from './checkLevel';
 import { hasVoice, measureNoiseDb } from './levels';
 import type { LoopbackRun } from './loopbackProgress';
 import type { Microphone } from './microphones';
@@ -61,7 +60,10 @@ export function createSpeakerQuestion(
     for (const source of testKey === 'earpiece' ? [testKey] : CHANNELS) {
       const prompt = await playSource(run, source, signal);
       if (signal.aborted) return;
-      if (prompt !== null) { run.reportVerdict(testKey, prompt); return; }
+      if (prompt !== null) {
+        run.reportVerdict(testKey, prompt);
+        return;
+      }
     }
   };
   const playStimulus = (signal: AbortSignal) =>
@@ -99,13 +101,12 @@ async function recordVoice(
     : { status: 'suspect', reason, measured };
 }
 
-/** The loudest source of a speaker that has not failed. An earpiece must also have been detected. */
+/** A source that is known to work, since a silent playback would otherwise fail the microphone. */
 function choosePlaybackSource(run: LoopbackRun): ToneSource | undefined {
-  const { loudspeaker, earpiece } = run.getResults();
-  const canUseEarpiece = earpiece?.outcome !== 'fail' && isDetected(run, 'earpiece');
-  if (loudspeaker?.outcome === 'fail') return canUseEarpiece ? 'earpiece' : undefined;
-  const channel = getBestLevelDb(run, 'left') > getBestLevelDb(run, 'right') ? 'left' : 'right';
-  return canUseEarpiece && !isDetected(run, channel) ? 'earpiece' : channel;
+  return run.sources.find(source => {
+    const outcome = run.getResults()[source === 'earpiece' ? source : 'loudspeaker']?.outcome;
+    return outcome === 'pass' || (outcome !== 'fail' && isDetected(run, source));
+  });
 }
 
 /** Records speech, which survives the noise suppression that can remove a steady tone. */

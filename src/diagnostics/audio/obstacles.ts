@@ -11,6 +11,8 @@ import type { RecordingProblem } from './recording';
 
 type Obstacle = BlockedPrompt | SuspectPrompt;
 
+const ACCESSORY_PROMPT: Obstacle = { status: 'blocked', reason: 'audio_accessory_connected' };
+
 export function isSpeakerTest(testKey: TestKey): testKey is Speaker {
   return testKey === 'loudspeaker' || testKey === 'earpiece';
 }
@@ -32,29 +34,30 @@ export function createProblemPrompt(
   return reason === 'microphone_muted' ? addSettingsButton(services, prompt) : prompt;
 }
 
-/** A wired accessory that is listed without being there is a fault, recorded against the speakers. */
-async function findObstacle(
-  { services, testKeys }: StepContext,
-  testKey: TestKey
-): Promise<Obstacle | null> {
+/** `wiredPrompt` applies while a wired accessory is listed. */
+async function findObstacle(services: Services, wiredPrompt: Obstacle): Promise<Obstacle | null> {
   const accessories = await services.audioLoopback.listAccessories();
-  if (accessories.includes('wired')) {
-    const reason = 'wired_accessory_listed';
-    return isSpeakerTest(testKey) || testKey === testKeys[0]
-      ? { status: 'suspect', reason, faultReason: 'headphone_mode_stuck' }
-      : { status: 'blocked', reason };
-  }
-  if (accessories.length > 0)
-    return createProblemPrompt(services, testKey, 'audio_accessory_connected');
+  if (accessories.length > 0) return accessories.includes('wired') ? wiredPrompt : ACCESSORY_PROMPT;
   const isMuted = await services.audioLoopback.isMicrophoneMuted();
-  return isMuted ? createProblemPrompt(services, testKey, 'microphone_muted') : null;
+  return isMuted
+    ? addSettingsButton(services, { status: 'blocked', reason: 'microphone_muted' })
+    : null;
 }
 
-/** Resolves when no accessory is connected and the microphone is on, or when the attempt ends. */
+/**
+ * Resolves when no accessory is connected and the microphone is on, or when the attempt ends. A
+ * wired accessory that is listed without being there is a fault, recorded only against the speakers.
+ */
 export async function waitForBuiltInAudio(context: StepContext): Promise<void> {
-  await Promise.all(
-    context.testKeys.map(testKey =>
-      waitForPrecondition(context, () => findObstacle(context, testKey), [testKey])
-    )
-  );
+  const waitForTests = (testKeys: readonly TestKey[], wiredPrompt: Obstacle) =>
+    waitForPrecondition(context, () => findObstacle(context.services, wiredPrompt), testKeys);
+  const reason = 'wired_accessory_listed';
+  const speakerKeys = context.testKeys.filter(isSpeakerTest);
+  await Promise.all([
+    waitForTests(speakerKeys, { status: 'suspect', reason, faultReason: 'headphone_mode_stuck' }),
+    waitForTests(
+      context.testKeys.filter(testKey => !isSpeakerTest(testKey)),
+      speakerKeys.length > 0 ? { status: 'blocked', reason } : ACCESSORY_PROMPT
+    ),
+  ]);
 }

@@ -99,6 +99,22 @@ it('records a wired accessory that stays listed against the speakers only', asyn
   expect(outcomes).toEqual({ fail: SPEAKERS, skipped: MICROPHONES });
 });
 
+it('does not fail a microphone that is tested alone in headphone mode', async () => {
+  const simulator = createDevice('iphone-pro', AUDIO_FAULTS.headphone_mode_stuck);
+
+  expect((await simulateTest(simulator, 'microphone_bottom')).outcome).toBe('skipped');
+});
+
+it('does not fail a microphone that is tested alone when the only speaker is dead', async () => {
+  const simulator = createSimulator('tablet-wifi');
+  simulator.phone.brokenComponents.add('loudspeaker');
+
+  expect(await simulateTest(simulator, 'microphone_front')).toMatchObject({
+    outcome: 'skipped',
+    reason: 'no_working_speaker',
+  });
+});
+
 it('records a recorder that always refuses against the microphone only', async () => {
   const simulator = createSimulator('android-budget');
   simulator.audio.hardware.isBusy = true;
