@@ -4,10 +4,12 @@ import { checkLevel } from './checkLevel';
 import { checkOrigin, locateSound } from './checkOrigin';
 import {
   CHANNELS,
+  filterUntried,
   includesPart,
   isDetected,
   isSamePair,
   isSource,
+  listBaselinePairs,
   listDetections,
   listUntriedPairs,
   requestRepeat,
@@ -43,6 +45,14 @@ function checkDetection(log: TrialLog, part: AudioPart): Finding | null {
     analysis: listVerifiedTrials(log, part)[0]?.analysis,
     requests: listUntriedPairs(log, part),
   };
+}
+
+/** A microphone that missed every source is judged by a playback, which needs a working speaker. */
+function checkPlaybackSource(log: TrialLog, part: AudioPart): Finding | null {
+  if (isSource(part) || isDetected(log, part) || listUntriedPairs(log, part).length > 0)
+    return null;
+  const hasWorkingSource = log.sources.some(source => isDetected(log, source));
+  return hasWorkingSource ? null : { requests: filterUntried(log, listBaselinePairs(log)) };
 }
 
 /** A defect counts until the repeat of its recording, and after it only if a second one shows it. */
@@ -94,7 +104,7 @@ export interface Assessment extends Finding {
 /** Assesses the parts of one test, the channels of a speaker or microphones, by their first finding. */
 export function assessParts(log: TrialLog, parts: readonly AudioPart[]): Assessment {
   const hasBothChannels = parts.includes('left') && parts.every(part => isDetected(log, part));
-  const findings = [checkDetection, checkDefects, checkClipping, checkLevel]
+  const findings = [checkDetection, checkPlaybackSource, checkDefects, checkClipping, checkLevel]
     .flatMap(checkPart => parts.map(part => checkPart(log, part)))
     .concat(hasBothChannels ? checkOrigin(log) : null)
     .filter(finding => finding !== null);
