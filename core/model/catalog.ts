@@ -45,7 +45,7 @@ export const TEST_DEFINITIONS = [
   defineTest('camera_extra', 'hardware', 'camera_extra', 'auto_then_manual', 1),
   defineTest('autofocus', 'hardware', 'autofocus', 'auto_then_manual', 2),
   defineTest('flash', 'hardware', 'flash', 'manual', 1),
-  defineTest('vibration', 'hardware', 'vibration', 'manual', 1),
+  defineTest('vibration', 'hardware', 'vibration', 'auto_then_manual', 1),
   defineTest('storage', 'hardware', 'storage', 'auto', 1),
   defineTest('battery_level', 'hardware', 'battery', 'auto', 1),
   defineTest('charging_state', 'hardware', 'battery', 'auto', 1),

@@ -20,6 +20,8 @@ export class SimulatedPhone {
   readonly missingAccessories = new Set<Accessory>();
   /** Android's "Sensors off" tile: every sensor is listed and silent. */
   areSensorsDisabled = false;
+  /** When the vibration motor last ran, which the accelerometer senses. */
+  motorPulse = { startTimeMs: 0, endTimeMs: 0 };
   /** iOS asks once before an app's first use of Face ID. */
   isFaceIdDialogDue = false;
   /** A permission without an entry is granted. */

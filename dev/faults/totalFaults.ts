@@ -8,8 +8,7 @@ const ANY = { ios: 'any', android: 'any' } as const;
 const ACCEPTED_AFFIRMING_OUTCOMES: Partial<
   Record<ComponentKey, Fault['acceptedAffirmingOutcomes']>
 > = {
-  accelerometer: SKIP,
-  compass: SKIP,
+  ultra_wideband: { ios: 'skip' },
   wifi: SKIP,
   cellular: SKIP,
   bluetooth: SKIP,
@@ -22,7 +21,7 @@ const ACCEPTED_AFFIRMING_OUTCOMES: Partial<
   button_mute: ANY,
   button_camera: ANY,
   flash: ANY,
-  vibration: ANY,
+  vibration: { ios: 'any' },
   calling: ANY,
   ambient_light: { ios: 'any' },
 };

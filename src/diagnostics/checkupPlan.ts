@@ -18,7 +18,7 @@ import { multitouchStep } from './screen/multitouchStep';
 import { touchGridStep } from './screen/touchGridStep';
 import { biometricsStep } from './sensors/biometricsStep';
 import { coverStep } from './sensors/coverStep';
-import { turnStep } from './sensors/turnStep';
+import { motionStep } from './sensors/motion/motionStep';
 
 /** The step that measures each test, in the order of a full checkup. */
 export const STEPS_BY_TEST: Record<TestKey, Step> = {
@@ -40,7 +40,6 @@ export const STEPS_BY_TEST: Record<TestKey, Step> = {
   nfc: quickChecksStep,
   ultra_wideband: quickChecksStep,
   barometer: quickChecksStep,
-  accelerometer: quickChecksStep,
 
   depth_sensor: depthSensorStep,
   camera_main: rearLensesStep,
@@ -49,8 +48,9 @@ export const STEPS_BY_TEST: Record<TestKey, Step> = {
   camera_telephoto: rearLensesStep,
   camera_extra: rearLensesStep,
   flash: flashStep,
-  gyroscope: turnStep,
-  compass: turnStep,
+  accelerometer: motionStep,
+  gyroscope: motionStep,
+  compass: motionStep,
 
   face_mapping: faceMappingStep,
   camera_front: frontLensStep,

@@ -13,7 +13,6 @@ import { checkBatteryLevel, checkChargingState } from './hardware/batteryChecks'
 import { checkStorage } from './hardware/checkStorage';
 import type { Step, StepContext } from './runner/step';
 import { APP_ERROR_PROMPT, type Verdict } from './runner/verdict';
-import { checkAccelerometer } from './sensors/checkAccelerometer';
 import { checkBarometer } from './sensors/checkBarometer';
 import { checkUltraWideband } from './sensors/checkUltraWideband';
 import { SILENT_SENSOR_VERDICT } from './sensors/sensorAccess';
@@ -37,7 +36,6 @@ const QUICK_CHECKS: readonly QuickCheck[] = [
   { testKey: 'nfc', runCheck: checkNfc },
   { testKey: 'ultra_wideband', runCheck: checkUltraWideband },
   { testKey: 'barometer', runCheck: checkBarometer, timeoutVerdict: SILENT_SENSOR_VERDICT },
-  { testKey: 'accelerometer', runCheck: checkAccelerometer, timeoutVerdict: SILENT_SENSOR_VERDICT },
 ];
 
 /** Repeats the check while its prompt is shown, so that a changed setting settles it. */

@@ -1,5 +1,10 @@
 import type { ReasonEvidence } from './evidence';
 
+export const VIBRATION_LIMITS = {
+  /** The weakest pulse over the noisiest pause, in amplitude. */
+  minShakeRatio: 1.5,
+} as const;
+
 export const HARDWARE_REASONS = {
   storage_full: 'neutral',
   storage_corrupt: 'adverse',
@@ -8,6 +13,7 @@ export const HARDWARE_REASONS = {
   battery_temperature: 'neutral',
   charge_state_unknown: 'adverse',
   low_power_mode: 'neutral',
+  vibration_not_detected: 'adverse',
   no_key_event: 'adverse',
   key_stuck: 'adverse',
 } as const satisfies ReasonEvidence;
@@ -27,4 +33,7 @@ export interface HardwareMeasurements {
   batteryCycleCount: number;
   chargeState: ChargeState;
   powerSource: PowerSource;
+  /** The change of acceleration between samples: in the weakest pulse, and in the noisiest pause. */
+  motorOnShakeG: number;
+  motorOffShakeG: number;
 }

@@ -3,6 +3,14 @@ import type { ReasonEvidence } from './evidence';
 export const SENSOR_LIMITS = {
   minGravityG: 0.8,
   maxGravityG: 1.2,
+  /** Data sheets allow up to about 0.15 g. */
+  maxOffsetG: 0.2,
+  /** The gyroscope's rates, as a percentage of those that the movement of gravity gives. */
+  minTurnRatePercent: 70,
+  maxTurnRatePercent: 135,
+  /** Twice the largest bias of a working, uncalibrated gyroscope. */
+  maxBiasDps: 12,
+  /** The limit of `gyroscopeTurnDeg` and `compassTurnDeg`, which only stored results have. */
   minTurnDeg: 90,
   minPressureHpa: 300,
   maxPressureHpa: 1100,
@@ -18,7 +26,16 @@ export const SENSOR_REASONS = {
   gravity_out_of_range: 'adverse',
   device_moving: 'neutral',
   tilt_needed: 'neutral',
+  motion_too_small: 'neutral',
+  motion_too_fast: 'neutral',
+  motion_axis_dead: 'adverse',
+  motion_noisy: 'adverse',
+  accelerometer_offset: 'adverse',
+  gyroscope_scale: 'adverse',
+  gyroscope_bias: 'adverse',
+  turn_rate_unchecked: 'neutral',
   pressure_out_of_range: 'adverse',
+  barometer_stuck: 'adverse',
   uwb_off: 'neutral',
   uwb_session_failed: 'adverse',
   turn_not_detected: 'neutral',
@@ -28,6 +45,7 @@ export const SENSOR_REASONS = {
   room_too_dark: 'neutral',
   light_sensor_dark: 'adverse',
   biometrics_not_enrolled: 'neutral',
+  fingerprint_not_enrolled: 'neutral',
   biometrics_cancelled: 'neutral',
   biometrics_rejected: 'adverse',
   biometrics_locked_out: 'adverse',
@@ -35,11 +53,16 @@ export const SENSOR_REASONS = {
   face_id_denied: 'neutral',
   sensors_disabled: 'neutral',
   cover_not_detected: 'adverse',
+  proximity_virtual: 'neutral',
 } as const satisfies ReasonEvidence;
 
 export interface SensorMeasurements {
   gravityG: number;
   changingAxisCount: number;
+  respondingAxisCount: number;
+  accelerometerOffsetG: number;
+  turnRatePercent: number;
+  gyroscopeBiasDps: number;
   pressureHpa: number;
   isUwbSessionOpened: boolean;
   gyroscopeTurnDeg: number;

@@ -1,4 +1,8 @@
-import type { HARDWARE_REASONS, HardwareMeasurements } from '../../model/areas/hardware';
+import {
+  VIBRATION_LIMITS,
+  type HARDWARE_REASONS,
+  type HardwareMeasurements,
+} from '../../model/areas/hardware';
 import type { AreaTexts } from '../areaTexts';
 
 export const hardwareTexts = {
@@ -44,9 +48,12 @@ export const hardwareTexts = {
     },
     vibration: {
       name: 'Vibration',
-      description: 'You feel for a pattern of four pulses',
+      description: 'The device must shake with each of three pulses',
+      passed: 'The device shook with each pulse',
       passedManually: 'The pattern was felt',
       failedManually: 'No vibration was felt',
+      limitation:
+        'The test shows that the motor runs, not that it has its full strength or is free of rattles.',
       affects: 'Calls and alerts in silent mode, and feedback when typing.',
     },
     storage: {
@@ -100,6 +107,10 @@ export const hardwareTexts = {
       summary: 'Low Power Mode is on',
       advice: 'It can stop vibration. Turn it off in Settings, under Battery.',
     },
+    vibration_not_detected: {
+      summary: 'No vibration was measured',
+      advice: 'Check in Settings that vibration is on, also for alarms.',
+    },
     no_key_event: {
       summary: 'No press was detected',
       advice: 'Take off the case, and press the button firmly.',
@@ -111,6 +122,12 @@ export const hardwareTexts = {
     },
   },
   measurements: {
+    motorOffShakeG: { label: 'Shaking with the motor off', value: '{{value}} g' },
+    motorOnShakeG: {
+      label: 'Shaking with the motor on',
+      value: '{{value}} g',
+      limit: `Over ${VIBRATION_LIMITS.minShakeRatio} times that`,
+    },
     advertisedGb: { label: 'Advertised capacity', value: '{{value, capacity}}' },
     usableGb: { label: 'Usable capacity', value: '{{value}} GB' },
     freeGb: { label: 'Free space', value: '{{value}} GB' },

@@ -13,27 +13,32 @@ export const sensorsTexts = {
       name: 'Face or fingerprint unlock',
       description: 'The system must recognise you, without a passcode',
       passed: 'Recognised without a passcode',
-      limitation: 'If a face or finger was added for this test, remove it in Settings.',
+      passedManually: 'Recognised a finger, as confirmed by the user',
+      failedManually: 'A finger was not recognised',
+      limitation:
+        'One match doesn’t show how reliable it is, and a device with both kinds is tested only by finger. If a face or finger was added for this test, remove it in Settings.',
       affects: 'Unlocking, signing in and paying without a passcode.',
     },
     accelerometer: {
       name: 'Accelerometer',
-      description: 'Measures gravity while the device is still',
+      description: 'Must measure gravity correctly, however the device is tilted',
       passed: 'Measured gravity as {{gravityG}} g',
       timedOut: NO_READINGS,
+      limitation: 'An error of a few degrees, which a spirit level app would show, goes unnoticed.',
       affects: 'Screen rotation, step counting and games.',
     },
     gyroscope: {
       name: 'Gyroscope',
-      description: 'Must follow a turn of the device',
-      passed: 'Followed a turn of {{gyroscopeTurnDeg}}°',
+      description: 'Must follow a figure of eight, at the right speed',
+      passed: 'Followed the device as it turned',
       timedOut: NO_READINGS,
+      limitation: 'A slow drift or a small error in speed goes unnoticed.',
       affects: 'Steady video, panoramas, games and augmented reality.',
     },
     compass: {
       name: 'Compass',
-      description: 'The heading must change as the device turns',
-      passed: 'The heading changed by {{compassTurnDeg}}°',
+      description: 'Must follow a figure of eight in all three directions',
+      passed: 'The heading changed as the device turned',
       timedOut: NO_READINGS,
       limitation: 'The test shows that the heading moves, not that it points exactly north.',
       affects: 'The direction you face in maps.',
@@ -44,6 +49,7 @@ export const sensorsTexts = {
       passed: 'Noticed a hand come and go',
       passedManually: 'The screen was seen to go dark in a call',
       failedManually: 'Did not react to being covered',
+      limitation: 'The distance at which it reacts was not measured.',
       affects: 'The screen stays on against your ear in calls, or stays dark after them.',
     },
     ambient_light: {
@@ -52,20 +58,23 @@ export const sensorsTexts = {
       passed: 'Fell from {{brightestLux}} to {{darkestLux}} lux when covered',
       passedManually: 'The brightness was seen to follow the light',
       failedManually: 'The brightness did not follow the light',
+      limitation: 'The test shows that it reacts to light, not that its readings are exact.',
       affects: 'Automatic screen brightness.',
     },
     barometer: {
       name: 'Barometer',
-      description: 'Reads the air pressure',
+      description: 'Must give live readings of the air pressure',
       passed: 'Air pressure is {{pressureHpa}} hPa',
       timedOut: NO_READINGS,
+      limitation:
+        'The pressure was not compared with a reference, and says nothing about water resistance.',
       affects: 'Altitude, and counting the floors you climb.',
     },
     ultra_wideband: {
       name: 'Ultra-wideband',
-      description: 'Checks that the chip for precise finding answers',
-      passed: 'Chip answers; distance not tested',
-      limitation: 'Measuring a distance needs a second device, and was not tested.',
+      description: 'Checks that the system lists the chip for precise finding',
+      passed: 'Listed by the system',
+      limitation: 'The chip itself was not tested: measuring a distance needs a second device.',
       affects: 'Precise finding of tags, and digital car keys.',
     },
   },
@@ -89,6 +98,51 @@ export const sensorsTexts = {
     tilt_needed: {
       summary: 'Too little movement to tell',
       advice: 'Hold the device in your hand, a little tilted, and try again.',
+    },
+    motion_too_small: {
+      summary: 'Not enough movement to tell',
+      advice:
+        'Draw a big, slow figure of eight, and turn your wrist so that the screen tilts far in every direction.',
+    },
+    motion_too_fast: {
+      summary: 'The movement was too fast to measure',
+      advice: 'Stand still, and take about five seconds for each figure of eight.',
+    },
+    motion_axis_dead: {
+      summary: 'Senses {{respondingAxisCount}} of 3 directions',
+      advice:
+        'A working sensor follows the movement in all three. Take off any magnetic case before you try again.',
+    },
+    motion_noisy: {
+      summary: 'Its readings jump about',
+      advice:
+        'A working sensor gives smooth readings. Step away from motors and chargers before you try again.',
+    },
+    accelerometer_offset: {
+      summary: 'Misreads gravity by {{accelerometerOffsetG}} g',
+      advice:
+        'Gravity should read 1 g however the device is tilted. With this error it misjudges which way is up.',
+    },
+    gyroscope_scale: {
+      summary: 'Measures turns at {{turnRatePercent}}% of their size',
+      advice: 'The turns that it reports don’t match how far the device was really tilted.',
+    },
+    gyroscope_bias: {
+      summary: 'Reports turning that isn’t there',
+      advice:
+        'It adds about {{gyroscopeBiasDps}}° a second, so a view that follows the device will drift.',
+    },
+    turn_rate_unchecked: {
+      summary: 'Reacts to turning; speed not checked',
+      advice: 'Checking the speed needs a working accelerometer.',
+    },
+    barometer_stuck: {
+      summary: 'Stuck at {{pressureHpa}} hPa',
+      advice: 'Lift the device above your head and lower it. A working sensor notices even that.',
+    },
+    proximity_virtual: {
+      summary: 'This sensor works only in calls',
+      advice: 'Make a call, and see whether the screen goes dark at your ear.',
     },
     pressure_out_of_range: {
       summary: 'Measured air pressure as {{pressureHpa}} hPa',
@@ -133,6 +187,11 @@ export const sensorsTexts = {
       advice:
         'Add yours in Settings and come back. Remove it after the test if the device isn’t yours.',
     },
+    fingerprint_not_enrolled: {
+      summary: 'No fingerprint is set up',
+      advice:
+        'A face can’t test the fingerprint sensor. Add a finger in Settings, and remove it after the test if the device isn’t yours.',
+    },
     biometrics_cancelled: {
       summary: 'The scan was cancelled',
       advice: 'Try again with the face or finger that is set up on this device.',
@@ -167,11 +226,27 @@ export const sensorsTexts = {
   },
   measurements: {
     gravityG: {
-      label: 'Gravity at rest',
+      label: 'Gravity',
       value: '{{value}} g',
       limit: `${SENSOR_LIMITS.minGravityG} to ${SENSOR_LIMITS.maxGravityG} g`,
     },
     changingAxisCount: { label: 'Directions with changing readings', limit: 'All 3' },
+    respondingAxisCount: { label: 'Directions that followed the movement', limit: 'All 3' },
+    accelerometerOffsetG: {
+      label: 'Error in one direction',
+      value: '{{value}} g',
+      limit: `At most ${SENSOR_LIMITS.maxOffsetG} g`,
+    },
+    turnRatePercent: {
+      label: 'Measured turn against the real one',
+      value: '{{value}}%',
+      limit: `${SENSOR_LIMITS.minTurnRatePercent} to ${SENSOR_LIMITS.maxTurnRatePercent}%`,
+    },
+    gyroscopeBiasDps: {
+      label: 'Drift',
+      value: '{{value}}° a second',
+      limit: `At most ${SENSOR_LIMITS.maxBiasDps}° a second`,
+    },
     pressureHpa: {
       label: 'Air pressure',
       value: '{{value}} hPa',

@@ -33,5 +33,12 @@ export function createFakeHardware(phone: SimulatedPhone) {
     },
   };
   const userScripts = [...battery.userScripts, buttons.userScript, vibrator.userScript];
-  return { services, userScripts, state, battery: battery.state, buttons: buttons.state };
+  return {
+    services,
+    userScripts,
+    state,
+    battery: battery.state,
+    buttons: buttons.state,
+    vibrator: vibrator.state,
+  };
 }

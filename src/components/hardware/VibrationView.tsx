@@ -21,7 +21,7 @@ import type { StepViewProps } from '../runner/stepPresentation';
 const SHAKE_DEG = 2;
 const SHAKE_TIMING = { duration: 40 };
 const BAR_SPACING = 14;
-const BAR_HALF_HEIGHTS = { buzz: 24, tap: 8 };
+const BAR_HALF_HEIGHT_PER_SLOT = 12;
 /** The waves on one side, from the edge of the device. */
 const WAVES_PATH = 'M14-24q9 24 0 48M28-36q13 36 0 72M42-48q17 48 0 96';
 
@@ -55,15 +55,15 @@ export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
       </DrawingLayer>
       <DrawingLayer style={shakeStyle}>
         <DeviceOutline />
-        {VIBRATION_PATTERN.map((pulse, index) => {
+        {VIBRATION_PATTERN.map(({ pulseSlotCount }, index) => {
           const x = BAR_SPACING * (index - (VIBRATION_PATTERN.length - 1) / 2);
           return (
             <Line
               key={index}
               x1={x}
               x2={x}
-              y1={-BAR_HALF_HEIGHTS[pulse]}
-              y2={BAR_HALF_HEIGHTS[pulse]}
+              y1={-BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
+              y2={BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
               strokeWidth={7}
               stroke={index < startedPulseCount ? colors.accent : colors.track}
             />

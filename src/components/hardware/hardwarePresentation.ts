@@ -21,9 +21,11 @@ export const hardwarePresentations = {
   }),
   vibration: presentStep(vibrationStep, {
     View: VibrationView,
-    getQuestion: (t, _testKey, _reason, { platform }) => ({
+    getQuestion: (t, _testKey, reason, { platform }) => ({
       question: t('hardware.vibration.question'),
-      hint: t(`hardware.vibration.hints.${platform}`),
+      hint: t(
+        `hardware.vibration.hints.${reason === 'vibration_not_detected' ? 'undetected' : platform}`
+      ),
       passLabel: t('hardware.vibration.pass'),
       failLabel: t('hardware.vibration.fail'),
       replayLabel: t('hardware.vibration.replay'),

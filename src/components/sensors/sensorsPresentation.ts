@@ -1,20 +1,27 @@
 import { biometricsStep } from '@/diagnostics/sensors/biometricsStep';
 import { coverStep } from '@/diagnostics/sensors/coverStep';
-import { turnStep } from '@/diagnostics/sensors/turnStep';
+import { motionStep } from '@/diagnostics/sensors/motion/motionStep';
 
 import { presentStep } from '../runner/stepPresentation';
 
 import { BiometricsActions, BiometricsView } from './BiometricsViews';
 import { CoverView } from './CoverView';
-import { TurnView } from './TurnView';
+import { MotionView } from './MotionView';
 
 export const sensorsPresentations = {
   biometrics: presentStep(biometricsStep, {
     View: BiometricsView,
     Actions: BiometricsActions,
+    getQuestion: t => ({
+      question: t('sensors.biometrics.question'),
+      hint: t('sensors.biometrics.hint'),
+      passLabel: t('sensors.biometrics.pass'),
+      failLabel: t('sensors.biometrics.fail'),
+      cannotTellLabel: t('sensors.biometrics.cannotTell'),
+    }),
   }),
-  motion: presentStep(turnStep, {
-    View: TurnView,
+  motion: presentStep(motionStep, {
+    View: MotionView,
   }),
   cover: presentStep(coverStep, {
     View: CoverView,

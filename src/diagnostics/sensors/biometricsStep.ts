@@ -1,6 +1,10 @@
 import type { Reason } from '@probewise/core';
 
-import type { AuthenticationOutcome, BiometricKind } from '@/services/sensors/sensorsServices';
+import type {
+  AuthenticationOutcome,
+  BiometricClass,
+  BiometricKind,
+} from '@/services/sensors/sensorsServices';
 import type { Services } from '@/services/services';
 import { observeUntil, raceWithAbort } from '@/utils/async';
 
@@ -32,13 +36,25 @@ const REASONS_BY_OBSTACLE: Record<Obstacle, Reason> = {
 
 async function authenticateUser(
   { biometrics }: Services,
+  biometricClass: BiometricClass,
   signal: AbortSignal
 ): Promise<AuthenticationOutcome | null> {
   if (!(await biometrics.isAvailable())) return 'unavailable';
   if (signal.aborted) return null;
-  const outcome = await raceWithAbort(biometrics.authenticateUser(), signal, 0);
+  const outcome = await raceWithAbort(biometrics.authenticateUser(biometricClass), signal, 0);
   if (outcome === null) await biometrics.cancelAuthentication();
   return outcome;
+}
+
+function getObstacleReason(
+  obstacle: Obstacle,
+  kind: BiometricsProgress['kind'],
+  isIos: boolean
+): Reason {
+  // iOS reports a refused Face ID permission as missing hardware. Touch ID needs no permission.
+  if (obstacle === 'unavailable' && isIos && kind !== 'fingerprint') return 'face_id_denied';
+  if (obstacle === 'notEnrolled' && kind === 'several') return 'fingerprint_not_enrolled';
+  return REASONS_BY_OBSTACLE[obstacle];
 }
 
 function createObstaclePrompt(
@@ -46,10 +62,7 @@ function createObstaclePrompt(
   obstacle: Obstacle,
   kind: BiometricsProgress['kind']
 ): SuspectPrompt {
-  // iOS reports a refused Face ID permission as missing hardware. Touch ID needs no permission.
-  const isFaceId = services.device.info.platform === 'ios' && kind !== 'fingerprint';
-  const isDenied = obstacle === 'unavailable' && isFaceId;
-  const reason = isDenied ? 'face_id_denied' : REASONS_BY_OBSTACLE[obstacle];
+  const reason = getObstacleReason(obstacle, kind, services.device.info.platform === 'ios');
   return createSettingPrompt(services, reason, 'security');
 }
 
@@ -61,30 +74,37 @@ export const biometricsStep: Step<BiometricsProgress, BiometricsInput> = {
   async runProcedure(context) {
     const { services, signal, reportProgress, waitUntimed } = context;
     const { biometrics, lifecycle } = services;
-    const [firstKind = 'face', ...otherKinds] = await biometrics.listKinds();
-    const kind = otherKinds.length === 0 ? firstKind : 'several';
+    const kinds = await biometrics.listKinds();
+    const kind = kinds.length > 1 ? 'several' : (kinds[0] ?? 'face');
+    // The weak class accepts the front camera, which would pass a dead fingerprint sensor.
+    const biometricClass = kinds.includes('fingerprint') ? 'strong' : 'weak';
+    // On some models a face is in the strong class too, and Android does not tell which.
+    const canFaceMatch = kinds.includes('fingerprint') && kind === 'several';
+    if (canFaceMatch) context.showInstruction('unlockWithFinger');
     const enrolmentRequest = createStoredFlag(services, 'enrolmentRequested');
     reportProgress({ kind, stage: 'scanning' });
 
-    if ((await biometrics.isAvailable()) && !(await biometrics.isEnrolled())) {
+    if ((await biometrics.isAvailable()) && !(await biometrics.isEnrolled(biometricClass))) {
       await enrolmentRequest.setFlag();
       await waitForPrecondition(context, async () =>
-        lifecycle.isForeground() && (await biometrics.isEnrolled())
+        lifecycle.isForeground() && (await biometrics.isEnrolled(biometricClass))
           ? null
           : createObstaclePrompt(services, 'notEnrolled', kind)
       );
     }
 
     // The system prompt has its own timeout, and covers the runner's buttons.
-    const outcome = await waitUntimed(authenticateUser(services, signal));
+    const outcome = await waitUntimed(authenticateUser(services, biometricClass, signal));
     if (outcome === null) return;
     if (outcome !== 'matched') {
       context.reportVerdict('biometrics', createObstaclePrompt(services, outcome, kind));
       return;
     }
 
-    const pass = { status: 'pass', measured: { biometricKind: kind } } as const;
-    context.reportProvisionalVerdict('biometrics', pass);
+    context.reportProvisionalVerdict('biometrics', {
+      status: canFaceMatch ? 'question' : 'pass',
+      measured: { biometricKind: kind },
+    });
     if (await enrolmentRequest.isSet()) {
       reportProgress({ kind, stage: 'reminder' });
       await waitUntimed(observeUntil(context.subscribeToInput, signal, () => true));

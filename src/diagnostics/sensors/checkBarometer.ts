@@ -1,36 +1,44 @@
 import { SENSOR_LIMITS } from '@probewise/core';
 
 import type { Services } from '@/services/services';
-import { observeUntil } from '@/utils/async';
+import { observeWithTimeout } from '@/utils/async';
 
 import type { Verdict } from '../runner/verdict';
 
 import { checkSensorAccess, SILENT_SENSOR_VERDICT } from './sensorAccess';
-/** A sensor that has just powered up can report 0 for its first samples. */
-const MAX_SAMPLE_COUNT = 5;
+
+/** iOS gives about one reading a second, and a sensor that has just powered up can report 0 at first. */
+const OBSERVATION_MS = 8000;
 
 function isPlausible(pressureHpa: number): boolean {
   return pressureHpa >= SENSOR_LIMITS.minPressureHpa && pressureHpa <= SENSOR_LIMITS.maxPressureHpa;
 }
 
+/** Passes on two different plausible readings, which the noise of a working sensor gives at rest. */
 export async function checkBarometer(services: Services, signal: AbortSignal): Promise<Verdict> {
   const blockedPrompt = await checkSensorAccess(services, signal);
   if (blockedPrompt !== null) return blockedPrompt;
 
-  let sampleCount = 0;
-  const pressureHpa = await observeUntil(
-    services.barometer.subscribeToReadings,
-    signal,
-    reading => {
-      if (!Number.isFinite(reading)) return false;
-      sampleCount += 1;
-      return isPlausible(reading) || sampleCount >= MAX_SAMPLE_COUNT;
-    }
-  );
-  if (pressureHpa === null) return SILENT_SENSOR_VERDICT;
+  const readingsHpa: number[] = [];
+  const addReading = (readingHpa: number) => {
+    if (Number.isFinite(readingHpa)) readingsHpa.push(readingHpa);
+    return new Set(readingsHpa.filter(isPlausible)).size > 1;
+  };
+  let changedReading = null;
+  while (readingsHpa.length === 0 && !signal.aborted) {
+    changedReading = await observeWithTimeout(
+      services.barometer.subscribeToReadings,
+      signal,
+      OBSERVATION_MS,
+      addReading
+    );
+  }
+  const pressureHpa = readingsHpa.at(-1);
+  if (pressureHpa === undefined) return SILENT_SENSOR_VERDICT;
 
   const measured = { pressureHpa: Math.round(pressureHpa) };
+  if (changedReading !== null) return { status: 'pass', measured };
   return isPlausible(pressureHpa)
-    ? { status: 'pass', measured }
+    ? { status: 'suspect', reason: 'barometer_stuck', measured }
     : { status: 'fail', reason: 'pressure_out_of_range', measured };
 }

@@ -13,8 +13,8 @@ export async function checkUltraWideband(
   if (outcome === 'unavailable') {
     return createSettingPrompt(services, 'uwb_off', 'main');
   }
-  const measured = { isUwbSessionOpened: outcome === 'opened' };
+  // A session exists before the chip has done any ranging, so a pass has no measurement.
   return outcome === 'opened'
-    ? { status: 'pass', measured }
-    : { status: 'fail', reason: 'uwb_session_failed', measured };
+    ? { status: 'pass' }
+    : { status: 'fail', reason: 'uwb_session_failed', measured: { isUwbSessionOpened: false } };
 }

@@ -1,4 +1,4 @@
-import { SENSOR_LIMITS } from '@probewise/core';
+import { SENSOR_LIMITS, type TestKey } from '@probewise/core';
 
 import type { Unsubscribe } from '@/utils/emitter';
 
@@ -6,6 +6,15 @@ import type { Step } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
 import { monitorSensors } from './monitorSensors';
+
+/** Sensors that infer an ear from touch, motion or ultrasound, and may ignore a hand. */
+const VIRTUAL_SENSOR_NAME_PATTERN = /palm|hover|elliptic|virtual/i;
+
+const NOT_COVERED_QUESTION = {
+  status: 'question',
+  reason: 'cover_not_detected',
+  dependsOnUser: true,
+} as const;
 
 export interface CoverProgress {
   /** Null before the first reading. */
@@ -22,11 +31,10 @@ export function isLightCovered(lux: number, roomLux: number): boolean {
 }
 
 function judgeLight(light: CoverProgress['light']): Verdict {
-  if (light === null) return { status: 'question', reason: 'cover_not_detected' };
+  if (light === null) return NOT_COVERED_QUESTION;
   const measured = { brightestLux: Math.round(light.maxLux), darkestLux: Math.round(light.minLux) };
   if (isLightCovered(light.minLux, light.maxLux)) return { status: 'pass', measured };
-  if (light.maxLux >= SENSOR_LIMITS.minRoomLux)
-    return { status: 'question', reason: 'cover_not_detected', measured };
+  if (light.maxLux >= SENSOR_LIMITS.minRoomLux) return { ...NOT_COVERED_QUESTION, measured };
 
   return { status: 'suspect', reason: 'room_too_dark', faultReason: 'light_sensor_dark', measured };
 }
@@ -34,9 +42,10 @@ function judgeLight(light: CoverProgress['light']): Verdict {
 function judgeProximity(proximity: CoverProgress['proximity'], name: string | null): Verdict {
   const hasProximityFlipped = proximity?.hasFlipped === true;
   const measured = { hasProximityFlipped, ...(name !== null && { proximitySensorName: name }) };
-  return hasProximityFlipped
-    ? { status: 'pass', measured }
-    : { status: 'question', reason: 'cover_not_detected', measured };
+  if (hasProximityFlipped) return { status: 'pass', measured };
+  return VIRTUAL_SENSOR_NAME_PATTERN.test(name ?? '')
+    ? { status: 'question', reason: 'proximity_virtual', measured }
+    : { ...NOT_COVERED_QUESTION, measured };
 }
 
 export const coverStep: Step<CoverProgress> = {
@@ -50,6 +59,8 @@ export const coverStep: Step<CoverProgress> = {
     const hasLightReading = device.info.platform === 'android';
     const sensorName = await proximitySensor.getName();
     const readings: CoverProgress = { proximity: null, light: null };
+    const isPending = (testKey: TestKey) =>
+      testKeys.includes(testKey) && context.getResults()[testKey] === undefined;
 
     // Only near to far counts: a sensor stuck on "near" also reports far to near as it powers up.
     const handleProximity = (isNear: boolean) => {
@@ -79,12 +90,16 @@ export const coverStep: Step<CoverProgress> = {
       subscribers,
       judgeReadings: () => {
         reportProgress({ ...readings });
-        const isProximitySettled =
-          !testKeys.includes('proximity') || context.getResults().proximity !== undefined;
-        if (!hasLightReading && isProximitySettled)
+        const proximity = judgeProximity(readings.proximity, sensorName);
+        // A question that no reading will replace waits only for the gesture of the other test.
+        if (!hasLightReading && !isPending('proximity')) {
           context.reportVerdict('ambient_light', { status: 'question' });
+        }
+        if (proximity.reason === 'proximity_virtual' && !isPending('ambient_light')) {
+          context.reportVerdict('proximity', proximity);
+        }
         return {
-          proximity: judgeProximity(readings.proximity, sensorName),
+          proximity,
           ambient_light: hasLightReading ? judgeLight(readings.light) : { status: 'question' },
         };
       },

@@ -1,11 +1,10 @@
 import { waitForDuration } from '@/utils/async';
 import type { Unsubscribe } from '@/utils/emitter';
 
-import { waitForPrecondition } from '../common/waitForPrecondition';
 import type { StepContext } from '../runner/step';
 import { isFinalVerdict, type Verdicts } from '../runner/verdict';
 
-import { checkSensorAccess, SILENT_SENSOR_VERDICT } from './sensorAccess';
+import { SILENT_SENSOR_VERDICT, waitForSensorAccess } from './sensorAccess';
 
 const UPDATE_INTERVAL_MS = 100;
 
@@ -21,8 +20,8 @@ export async function monitorSensors(
   context: StepContext,
   { subscribers, judgeReadings }: MonitorOptions
 ): Promise<void> {
-  const { services, signal } = context;
-  if (!(await waitForPrecondition(context, () => checkSensorAccess(services, signal)))) return;
+  const { signal } = context;
+  if (!(await waitForSensorAccess(context))) return;
 
   const subscriptions: Unsubscribe[] = [];
   try {

@@ -33,8 +33,10 @@ export const hardware = {
     drawing: 'The device shakes with each pulse',
     question: 'Did you feel it vibrate?',
     hints: {
-      ios: 'Vibration must be on in Settings, under Accessibility and Touch.',
-      android: 'Vibration must be on, and Battery Saver and Do Not Disturb off.',
+      ios: 'In Settings, Vibration must be on under Accessibility and Touch, and System Haptics under Sounds & Haptics.',
+      android: 'In Settings, vibration must be on, also for alarms.',
+      undetected:
+        'The motion sensor measured no shaking. In Settings, vibration must be on, also for alarms.',
     },
     pass: 'Yes, I felt it',
     fail: 'No, nothing',

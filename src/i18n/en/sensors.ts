@@ -2,15 +2,19 @@ export const sensors = {
   biometrics: {
     systemPrompt: 'Test the sensor',
     drawing: 'Scanner',
+    question: 'Did you unlock it with a finger?',
+    hint: 'This device can also recognise a face, and doesn’t say which it used. If it was your face, test again and look away.',
+    pass: 'Yes, a finger',
+    fail: 'A finger fails',
+    cannotTell: 'It was my face',
     reminder: {
       title: 'Added your face or finger for this test?',
       message: 'If the device isn’t yours, remove it in Settings now.',
     },
   },
-  turn: {
-    drawing: 'A dial that turns with the device',
-    angle: '{{degrees}}°',
-    target: 'of {{degrees}}°',
+  motion: {
+    drawing: 'A figure of eight, and a device that tilts as yours does',
+    axisCount: '{{respondingCount}} of 3 directions',
   },
   cover: {
     drawing: 'The sensors at the top of the screen',
@@ -33,13 +37,25 @@ export const sensors = {
 } as const;
 
 export const sensorInstructions = {
-  turnDevice: {
-    title: 'Turn it like a plate',
-    detail: 'Hold the device flat and turn it, either way.',
+  drawFigureOfEight: {
+    title: 'Draw a slow figure of eight',
+    detail: 'Turn your wrist as you go, so that the device tilts every way.',
+  },
+  tiltFurther: {
+    title: 'Tilt it further',
+    detail: 'Keep drawing, and turn the screen left, right, up and down.',
+  },
+  repeatSlowly: {
+    title: 'Once more, slower',
+    detail: 'Take about five seconds for the figure of eight.',
   },
   coverSensors: {
     title: 'Cover the top of the screen',
     detail: 'Hold your hand there for a moment, then lift it.',
+  },
+  unlockWithFinger: {
+    title: 'Unlock it with a finger',
+    detail: 'Use the owner’s finger, and keep the screen turned away from their face.',
   },
   unlockDevice: {
     title: 'Let its owner unlock it',

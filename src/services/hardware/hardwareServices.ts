@@ -34,17 +34,11 @@ export interface BatteryService {
   isLowPowerMode: () => Promise<boolean>;
 }
 
-/** A `tap` is one haptic impact; a `buzz` runs the motor at full strength. */
-export type VibrationPulse = 'tap' | 'buzz';
-
-/** iOS fixes the length of a buzz at this value. */
-export const BUZZ_DURATION_MS = 400;
-
 export interface VibratorService {
   isAvailable: () => Promise<boolean>;
-  /** Resolves when the pulse has been requested, whether or not the motor moves. */
-  startPulse: (pulse: VibrationPulse) => Promise<void>;
-  stopPulse: () => void;
+  /** Runs the motor at full strength. Resolves once requested, whether or not the motor moves. */
+  startPulse: (durationMs: number) => Promise<void>;
+  stopPulse: () => Promise<void>;
 }
 
 export interface ScreenService {

@@ -2,10 +2,8 @@ import {
   authenticateAsync,
   AuthenticationType,
   cancelAuthenticate,
-  getEnrolledLevelAsync,
   hasHardwareAsync,
   isEnrolledAsync,
-  SecurityLevel,
   supportedAuthenticationTypesAsync,
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
@@ -13,7 +11,12 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
+import { DeviceHardware } from '../../../modules/device-hardware';
+
 import type { AuthenticationOutcome, BiometricKind, BiometricsService } from './sensorsServices';
+
+/** From Android's `BiometricManager`. */
+const BIOMETRIC_ERROR_NONE_ENROLLED = 11;
 
 const BIOMETRIC_KINDS: Record<AuthenticationType, BiometricKind> = {
   [AuthenticationType.FINGERPRINT]: 'fingerprint',
@@ -38,12 +41,14 @@ export const biometricsAdapter: BiometricsService = {
   listKinds: async () =>
     (await supportedAuthenticationTypesAsync()).map(type => BIOMETRIC_KINDS[type]),
   isAvailable: hasHardwareAsync,
-  isEnrolled: isEnrolledAsync,
-  authenticateUser: async () => {
-    const isStrongEnrolled = (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
+  // expo-local-authentication gives the same answer for an unavailable sensor as for no enrolment.
+  isEnrolled: async biometricClass =>
+    Platform.OS === 'android' && biometricClass === 'strong'
+      ? (await DeviceHardware.getStrongBiometricStatus()) !== BIOMETRIC_ERROR_NONE_ENROLLED
+      : isEnrolledAsync(),
+  authenticateUser: async biometricClass => {
     const result = await authenticateAsync({
-      // Android's weak level accepts the selfie camera, which would pass a dead fingerprint sensor.
-      biometricsSecurityLevel: isStrongEnrolled ? 'strong' : 'weak',
+      biometricsSecurityLevel: biometricClass,
       // By default the passcode also succeeds, which would pass a dead sensor.
       disableDeviceFallback: true,
       fallbackLabel: '',

@@ -14,6 +14,7 @@ import { DeviceHardware } from '../../../modules/device-hardware';
 
 import { biometricsAdapter } from './biometricsAdapter';
 import {
+  ACCELEROMETER_INTERVAL_MS,
   MOTION_INTERVAL_MS,
   type MotionSample,
   type Sensor,
@@ -64,7 +65,7 @@ function createMagnetometer(): Sensor<MotionSample> {
 
 export function createSensorsServices(): SensorsServices {
   return {
-    accelerometer: adaptSensor(Accelerometer, MOTION_INTERVAL_MS, convertSample),
+    accelerometer: adaptSensor(Accelerometer, ACCELEROMETER_INTERVAL_MS, convertSample),
     gyroscope: adaptSensor(Gyroscope, MOTION_INTERVAL_MS, measurement =>
       convertSample(measurement, DEGREES_PER_RADIAN)
     ),

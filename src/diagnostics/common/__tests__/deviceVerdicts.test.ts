@@ -44,13 +44,13 @@ const PLATFORMS = [
       absentComponents: [],
     },
     testKeys: [...SHARED_KEYS, 'button_mute', 'button_camera'],
-    manualKeys: ['button_camera', 'vibration', 'ambient_light', 'cellular_call'],
+    manualKeys: ['button_camera', 'ambient_light', 'cellular_call'],
   },
   {
     platform: 'Android',
     spec: { ...DEVICE_SPECS['android-tof'], absentComponents: [] },
     testKeys: SHARED_KEYS,
-    manualKeys: ['vibration', 'cellular_call'],
+    manualKeys: ['cellular_call'],
   },
 ];
 

@@ -46,3 +46,49 @@ it('reminds a user who enrolled for the test to remove it', async () => {
 
   expect(run.getProgress().stage).toBe('reminder');
 });
+
+describe('with a face enrolled beside a fingerprint sensor', () => {
+  let simulator;
+  beforeEach(() => {
+    simulator = createSimulator('android-tof');
+    simulator.sensors.biometrics.enrolledFaceClass = 'weak';
+  });
+
+  it('does not let the face pass a sensor that never matches', async () => {
+    simulator.phone.brokenComponents.add('biometrics');
+
+    expect((await simulateTest(simulator, 'biometrics', 'affirming')).reason).toBe(
+      'biometrics_rejected'
+    );
+  });
+
+  it('does not let the face pass an unavailable sensor', async () => {
+    simulator.sensors.biometrics.isSensorUnavailable = true;
+
+    expect((await simulateTest(simulator, 'biometrics', 'affirming')).reason).toBe(
+      'biometrics_unavailable'
+    );
+  });
+
+  it('does not blame the sensor when no finger is enrolled', async () => {
+    simulator.sensors.biometrics.isEnrolled = false;
+
+    expect((await simulateTest(simulator, 'biometrics')).reason).toBe('fingerprint_not_enrolled');
+  });
+
+  it.each([
+    [[], 'pass'],
+    [['biometrics'], 'fail'],
+  ])(
+    'asks which was used when the face is strong, and with %j broken ends as %s',
+    async (components, outcome) => {
+      components.forEach(component => simulator.phone.brokenComponents.add(component));
+      simulator.sensors.biometrics.enrolledFaceClass = 'strong';
+
+      expect(await simulateTest(simulator, 'biometrics')).toMatchObject({
+        outcome,
+        method: 'manual',
+      });
+    }
+  );
+});

@@ -1,5 +1,6 @@
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateTest, simulateTests } from '../../../../test/support/simulateTests';
+import { startRun } from '../../../../test/support/startRun';
 
 let simulator;
 beforeEach(() => {
@@ -21,6 +22,24 @@ it('asks about a virtual proximity sensor and records its name', async () => {
     method: 'manual',
     measured: { proximitySensorName: 'Palm Proximity Sensor' },
   });
+});
+
+it('asks about a virtual proximity sensor at once, and holds nothing against it', async () => {
+  simulator.sensors.state.isProximityVirtual = true;
+  const run = startRun(simulator, ['proximity']);
+
+  await run.advanceTime(500);
+
+  expect(run.getPrompt()).toMatchObject({ status: 'question', reason: 'proximity_virtual' });
+});
+
+it('records a skip before the cover without a reason', async () => {
+  const run = startRun(simulator, ['proximity', 'ambient_light']);
+  await run.advanceTime(1000);
+
+  await run.sendCommand('skip');
+
+  expect(Object.values(run.results).map(({ reason }) => reason)).toEqual([undefined, undefined]);
 });
 
 it('does not pass a proximity sensor stuck on near', async () => {

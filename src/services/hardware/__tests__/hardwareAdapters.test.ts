@@ -1,7 +1,6 @@
 import * as Battery from 'expo-battery';
-import { impactAsync } from 'expo-haptics';
 import { openSettings, sendIntent } from 'expo-linking';
-import { Platform, Vibration } from 'react-native';
+import { Platform } from 'react-native';
 
 import { DeviceHardware } from '../../../../modules/device-hardware';
 import { batteryAdapter } from '../batteryAdapter';
@@ -9,16 +8,12 @@ import { openSystemSettings } from '../openSystemSettings';
 import { vibratorAdapter } from '../vibratorAdapter';
 
 jest.mock('../../../../modules/device-hardware', () => ({
-  DeviceHardware: { getBatteryStatus: jest.fn() },
+  DeviceHardware: { getBatteryStatus: jest.fn(), startVibration: jest.fn() },
 }));
 jest.mock('expo-battery', () => ({
   ...jest.requireActual('expo-battery'),
   getBatteryLevelAsync: jest.fn(),
   getBatteryStateAsync: jest.fn(),
-}));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 
@@ -77,16 +72,10 @@ it.each([
   expect(await batteryAdapter.getCondition()).toEqual(expectedCondition);
 });
 
-it('plays a tap as the heaviest haptic impact', async () => {
-  await vibratorAdapter.startPulse('tap');
+it('runs the motor through the native module', async () => {
+  await vibratorAdapter.startPulse(140);
 
-  expect(impactAsync).toHaveBeenCalledWith('heavy');
-});
-
-it('plays a buzz as a system vibration', async () => {
-  await vibratorAdapter.startPulse('buzz');
-
-  expect(Vibration.vibrate).toHaveBeenCalledWith(400);
+  expect(DeviceHardware.startVibration).toHaveBeenCalledWith(140);
 });
 
 it('opens the requested settings page on Android', async () => {

@@ -1,20 +1,17 @@
-import {
-  authenticateAsync,
-  getEnrolledLevelAsync,
-  SecurityLevel,
-  supportedAuthenticationTypesAsync,
-} from 'expo-local-authentication';
+import { authenticateAsync, supportedAuthenticationTypesAsync } from 'expo-local-authentication';
 import * as Sensors from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { DeviceHardware } from '../../../../modules/device-hardware';
 import { biometricsAdapter } from '../biometricsAdapter';
 import { createSensorsServices } from '../createSensorsServices';
 
-jest.mock('../../../../modules/device-hardware', () => ({ DeviceHardware: {} }));
+jest.mock('../../../../modules/device-hardware', () => ({
+  DeviceHardware: { getStrongBiometricStatus: jest.fn() },
+}));
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: jest.fn(),
-  getEnrolledLevelAsync: jest.fn(),
   supportedAuthenticationTypesAsync: jest.fn(),
 }));
 jest.mock('expo-sensors', () => {
@@ -82,7 +79,7 @@ it('removes the listener of the library on unsubscription', () => {
 it('disables the passcode fallback of the biometric prompt', async () => {
   authenticateAsync.mockResolvedValue({ success: true });
 
-  await biometricsAdapter.authenticateUser();
+  await biometricsAdapter.authenticateUser('strong');
 
   expect(authenticateAsync.mock.lastCall[0]).toMatchObject({
     disableDeviceFallback: true,
@@ -91,16 +88,23 @@ it('disables the passcode fallback of the biometric prompt', async () => {
   });
 });
 
-it.each([
-  ['BIOMETRIC_STRONG', 'strong'],
-  ['BIOMETRIC_WEAK', 'weak'],
-])('with %s enrolled requires the %s security level', async (enrolledLevel, expectedLevel) => {
-  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel[enrolledLevel]);
+it.each(['strong', 'weak'])('requires the %s class when asked to', async biometricClass => {
   authenticateAsync.mockResolvedValue({ success: true });
 
-  await biometricsAdapter.authenticateUser();
+  await biometricsAdapter.authenticateUser(biometricClass);
 
-  expect(authenticateAsync.mock.lastCall[0].biometricsSecurityLevel).toBe(expectedLevel);
+  expect(authenticateAsync.mock.lastCall[0].biometricsSecurityLevel).toBe(biometricClass);
+});
+
+it.each([
+  ['BIOMETRIC_SUCCESS', true, 0],
+  ['BIOMETRIC_ERROR_HW_UNAVAILABLE', true, 1],
+  ['BIOMETRIC_ERROR_NONE_ENROLLED', false, 11],
+])('converts %s on Android to an enrolment of %s', async (_name, isEnrolled, status) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  DeviceHardware.getStrongBiometricStatus.mockResolvedValue(status);
+
+  expect(await biometricsAdapter.isEnrolled('strong')).toBe(isEnrolled);
 });
 
 it.each([
@@ -114,7 +118,7 @@ it.each([
 ])('converts the authentication error "%s" to %s', async (error, expectedOutcome) => {
   authenticateAsync.mockResolvedValue({ success: false, error });
 
-  expect(await biometricsAdapter.authenticateUser()).toBe(expectedOutcome);
+  expect(await biometricsAdapter.authenticateUser('strong')).toBe(expectedOutcome);
 });
 
 it('converts authentication types', async () => {
