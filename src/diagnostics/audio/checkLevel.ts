@@ -59,7 +59,10 @@ export function checkLevel(log: TrialLog, part: AudioPart): Finding | null {
   const isNearReference = REFERENCE_LEVEL_DB - levelDb <= getMaxDeficitDb(part, Infinity);
   if (loudestTrial === undefined || isNearReference) return null;
 
+  // Until the baseline is complete, a low level can be that of a distant partner.
   const baselineRequests = filterUntried(log, listBaselinePairs(log));
+  if (baselineRequests.length > 0) return { requests: baselineRequests };
+
   const counterparts = listPeers(log, part).filter(peer => peer !== part);
   const otherTrials = counterparts.flatMap(counterpart => listDetections(log, counterpart));
   const referenceDb =
@@ -67,12 +70,8 @@ export function checkLevel(log: TrialLog, part: AudioPart): Finding | null {
       ? REFERENCE_LEVEL_DB
       : Math.max(...otherTrials.map(getCorrectedLevelDb));
   const otherNoiseDb = Math.max(...otherTrials.map(({ analysis }) => analysis.noiseDb));
-  if (
-    referenceDb - levelDb <=
-    getMaxDeficitDb(part, otherNoiseDb - loudestTrial.analysis.noiseDb)
-  ) {
-    return baselineRequests.length > 0 ? { requests: baselineRequests } : null;
-  }
+  const noiseDeficitDb = otherNoiseDb - loudestTrial.analysis.noiseDb;
+  if (referenceDb - levelDb <= getMaxDeficitDb(part, noiseDeficitDb)) return null;
   return {
     reason: isSource(part) ? 'speaker_weak' : 'microphone_weak',
     measured: { levelDeficitDb: Math.round(referenceDb - levelDb) },

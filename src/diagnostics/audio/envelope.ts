@@ -13,7 +13,7 @@ const SETTLED_START_MS = 850;
 
 const MIN_ANALYSIS_RATE_HZ = 4000;
 
-/** The sum of the integer kernel. Products of integers are twice as fast in an interpreter. */
+/** The sum of the integer kernel. An interpreter multiplies integers without allocating. */
 const KERNEL_SUM = 2 ** 15;
 const KERNEL_GAIN_AT_TONE = 0.25 / 0.42;
 
@@ -42,13 +42,16 @@ export function getEnvelopeIndex(timeMs: number): number {
   return Math.floor(timeMs / ENVELOPE_STEP_MS);
 }
 
-/** A Blackman window of 1 ms passes 1 kHz and rejects 3 kHz and above, which would alias onto it. */
+/**
+ * A Blackman window of 1 ms passes 1 kHz and rejects 3 kHz and above, which would alias onto it.
+ * It is symmetric, so only the half from its center on is returned.
+ */
 function createLowPassKernel(sampleRateHz: number): Int16Array {
-  const tapCount = Math.round(sampleRateHz / AUDIO_LIMITS.toneHz);
-  return new Int16Array(tapCount).map((_, index) => {
-    const angle = (2 * Math.PI * index) / tapCount;
-    const weight = 0.42 - 0.5 * Math.cos(angle) + 0.08 * Math.cos(2 * angle);
-    return Math.round((KERNEL_SUM * weight) / (0.42 * tapCount));
+  const windowLength = sampleRateHz / AUDIO_LIMITS.toneHz;
+  return new Int16Array(Math.ceil(windowLength / 2)).map((_, index) => {
+    const angle = (2 * Math.PI * index) / windowLength;
+    const weight = 0.42 + 0.5 * Math.cos(angle) + 0.08 * Math.cos(2 * angle);
+    return Math.round((KERNEL_SUM * weight) / (0.42 * windowLength));
   });
 }
 
@@ -57,12 +60,14 @@ export function decimateAudio({ samples, sampleRateHz }: PcmAudio): Waveform {
   const factor = Math.floor(sampleRateHz / MIN_ANALYSIS_RATE_HZ);
   const kernel = createLowPassKernel(sampleRateHz);
   const tapCount = kernel.length;
-  const values = new Float64Array(Math.max(0, Math.floor((samples.length - tapCount) / factor)));
+  const values = new Float64Array(
+    Math.max(0, Math.floor((samples.length - 2 * tapCount) / factor))
+  );
   for (let index = 0; index < values.length; index += 1) {
-    const offset = index * factor;
-    let sum = 0;
-    for (let tap = 0; tap < tapCount; tap += 1) {
-      sum += (kernel[tap] ?? 0) * (samples[offset + tap] ?? 0);
+    const center = index * factor + tapCount;
+    let sum = (kernel[0] ?? 0) * (samples[center] ?? 0);
+    for (let tap = 1; tap < tapCount; tap += 1) {
+      sum += (kernel[tap] ?? 0) * ((samples[center - tap] ?? 0) + (samples[center + tap] ?? 0));
     }
     values[index] = sum / (KERNEL_SUM * KERNEL_GAIN_AT_TONE);
   }

@@ -1,3 +1,5 @@
+import { isUnconfirmed } from '@probewise/core';
+
 import { AUDIO_CONDITIONS, AUDIO_FAULTS } from '../../../../dev/faults/audio';
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
@@ -149,6 +151,25 @@ it('keeps a buzz that was recorded before a skip', async () => {
   await run.sendCommand('skip');
 
   expect(run.results.loudspeaker).toMatchObject({ outcome: 'skipped', reason: 'speaker_buzz' });
+});
+
+describe.each(['iphone-pro', 'android-budget', 'tablet-wifi'])('a healthy %s', deviceId => {
+  it.each([500, 2000, 3500, 5000])(
+    'has no unconfirmed result after a skip at %i ms',
+    async timeMs => {
+      const simulator = createSimulator(deviceId);
+      const run = startRun(
+        simulator,
+        [...SPEAKERS, ...MICROPHONES].filter(key => simulator.phone.components.has(key))
+      );
+      await run.advanceTime(timeMs);
+
+      await run.sendCommand('skip');
+
+      expect(run.results.loudspeaker.outcome).toBe('skipped');
+      expect(Object.values(run.results).filter(isUnconfirmed)).toEqual([]);
+    }
+  );
 });
 
 it('lets the user judge the loudspeaker without the microphone permission', async () => {
