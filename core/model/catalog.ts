@@ -44,7 +44,7 @@ export const TEST_DEFINITIONS = [
   defineTest('camera_front', 'hardware', 'camera_front', 'auto_then_manual', 2),
   defineTest('camera_extra', 'hardware', 'camera_extra', 'auto_then_manual', 1),
   defineTest('autofocus', 'hardware', 'autofocus', 'auto_then_manual', 2),
-  defineTest('flash', 'hardware', 'flash', 'manual', 1),
+  defineTest('flash', 'hardware', 'flash', 'auto_then_manual', 1),
   defineTest('vibration', 'hardware', 'vibration', 'auto_then_manual', 1),
   defineTest('storage', 'hardware', 'storage', 'auto', 1),
   defineTest('battery_level', 'hardware', 'battery', 'auto', 1),

@@ -5,6 +5,7 @@ import type { Surroundings } from '../fakes/depth/createFakeDepth';
 import { READING_DISTANCE_MM } from '../fakes/depth/faceScene';
 import type { PartialDepthFaultId } from '../fakes/depth/partialDepthFaults';
 
+import { REAR_CAMERA_TEST_KEYS } from './camera';
 import { setMembership, type Condition, type Fault } from './row';
 
 function createFault(
@@ -28,9 +29,10 @@ function createLidarFault(faultId: PartialDepthFaultId, label: string): Fault {
 function createSurroundings(surroundings: Surroundings, label: string): Condition {
   return {
     label,
-    testKeys: ['depth_sensor'],
-    setEnabled: ({ depth }, isEnabled) => {
+    testKeys: ['depth_sensor', ...REAR_CAMERA_TEST_KEYS],
+    setEnabled: ({ depth, camera }, isEnabled) => {
       depth.state.surroundings = isEnabled ? surroundings : 'room';
+      camera.hardware.aims.back.scene = depth.state.surroundings;
     },
   };
 }
@@ -50,8 +52,9 @@ export const DEPTH_FAULTS: Record<PartialDepthFaultId, Fault> = {
 export const DEPTH_CONDITIONS: Record<string, Condition> = {
   no_face: {
     label: 'Nobody in view',
-    testKeys: ['face_mapping'],
-    setEnabled: ({ depth }, isEnabled) => {
+    testKeys: ['face_mapping', 'camera_front'],
+    setEnabled: ({ depth, camera }, isEnabled) => {
+      camera.hardware.aims.front.scene = isEnabled ? 'plainWall' : 'portrait';
       depth.state.faceDistanceMm = isEnabled ? null : READING_DISTANCE_MM;
     },
   },

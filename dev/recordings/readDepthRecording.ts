@@ -1,6 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 
 import { z } from 'zod';
 
@@ -10,7 +9,8 @@ import {
   type DepthCameraSide,
   type DepthFrame,
 } from '@/services/depth/depthServices';
-import { convertToError } from '@/utils/async';
+
+import { decodeFile, decompressPixels } from './recordingFiles';
 
 const CONFIDENCE_FILE_NAME = 'confidence.u8.gz';
 const POSES_FILE_NAME = 'poses.json';
@@ -40,29 +40,6 @@ export interface DepthRecording {
   frames: DepthFrame[];
   /** `pass` when the frames suffice for one; `not_fail` for a healthy sensor in a poor scene. */
   expected: string | undefined;
-}
-
-function decodeFile<Content>(
-  directory: string,
-  fileName: string,
-  decode: (bytes: Buffer) => Content
-) {
-  try {
-    return decode(readFileSync(path.join(directory, fileName)));
-  } catch (error) {
-    throw new Error(`${fileName}: ${convertToError(error).message}`);
-  }
-}
-
-function decompressPixels(compressedBytes: Buffer, meta: Meta, bytesPerPixel: number): Buffer {
-  const { frameCount, height, width } = meta;
-  const bytes = gunzipSync(compressedBytes);
-  if (bytes.length !== frameCount * height * width * bytesPerPixel) {
-    throw new Error(
-      `length ${bytes.length / bytesPerPixel} does not match frameCount ${frameCount} × height ${height} × width ${width}`
-    );
-  }
-  return bytes;
 }
 
 function decodeConfidence(compressedBytes: Buffer, meta: Meta): Buffer {

@@ -2,7 +2,6 @@ import type { TestKey } from '@probewise/core';
 
 import { headphonesStep } from './audio/headphonesStep';
 import { loopbackStep } from './audio/loopbackStep';
-import { flashStep } from './camera/flashStep';
 import { frontLensStep, rearLensesStep } from './camera/lensSteps';
 import { callStep } from './connectivity/callStep';
 import { cableStep, padStep } from './connectivity/chargingSteps';
@@ -43,11 +42,12 @@ export const STEPS_BY_TEST: Record<TestKey, Step> = {
 
   depth_sensor: depthSensorStep,
   camera_main: rearLensesStep,
+  // These two follow the main camera, so that its lens is opened only once.
   autofocus: rearLensesStep,
+  flash: rearLensesStep,
   camera_ultrawide: rearLensesStep,
   camera_telephoto: rearLensesStep,
   camera_extra: rearLensesStep,
-  flash: flashStep,
   accelerometer: motionStep,
   gyroscope: motionStep,
   compass: motionStep,

@@ -6,11 +6,12 @@ import {
 import type { AreaTexts } from '../areaTexts';
 
 const LENS_TEXTS = {
-  description: 'Must show a live picture with detail',
-  passed: 'Live picture with detail',
+  description: 'Must show a sharp, live picture with no fixed marks',
+  passed: 'Sharp, live picture with no lines or spots',
   passedManually: 'The picture looked clear and live',
   failedManually: 'The picture was missing or faulty',
-  limitation: 'Dust, scratches and image stabilisation were not tested.',
+  limitation:
+    'Haze, faint dust or lines, colours and a shaking stabiliser cannot be seen by this test.',
 } as const;
 
 const AIM_ADVICE = 'Uncover the lens and point it at something well lit, with detail.';
@@ -32,7 +33,13 @@ export const cameraTexts = {
       name: 'Telephoto camera',
       affects: 'Zoomed photos and portraits.',
     },
-    camera_front: { ...LENS_TEXTS, name: 'Front camera', affects: 'Selfies and video calls.' },
+    camera_front: {
+      ...LENS_TEXTS,
+      name: 'Front camera',
+      passed: 'Sharp, live picture with no lines',
+      limitation: 'Spots, haze, faint lines and colours cannot be seen by this test.',
+      affects: 'Selfies and video calls.',
+    },
     camera_extra: {
       ...LENS_TEXTS,
       name: 'Other cameras',
@@ -44,12 +51,14 @@ export const cameraTexts = {
       passed: '{{sharpnessRatio}} times sharper in focus',
       passedManually: 'Near and far things came into focus',
       failedManually: 'The picture stayed blurred',
-      limitation: 'Only the main camera’s focus was tested.',
+      limitation: 'Only the main camera’s focus was tested, and not whether its stabiliser shakes.',
       affects: 'Sharp photos, and scanning codes and documents.',
     },
     flash: {
       name: 'Flash',
-      description: 'You watch the light on the back blink',
+      description: 'Blinks the light on the back while the camera watches',
+      passed: 'The camera saw the light blink',
+      limitation: 'The light’s full strength and its colour were not tested.',
       passedManually: 'The light blinked',
       failedManually: 'No light was seen',
       affects: 'The torch, and photos in the dark.',
@@ -66,6 +75,26 @@ export const cameraTexts = {
       summary: 'The picture was frozen',
       advice: 'A working camera’s picture follows when you move the device.',
     },
+    picture_band: {
+      summary: 'Part of the picture was blank or stuck',
+      advice: 'Check that no case or finger covers the lens, and point it at something else.',
+    },
+    picture_stripes: {
+      summary: 'Fixed lines ran across the picture',
+      advice: 'Lines that stay in every view come from a damaged sensor, which needs replacing.',
+    },
+    picture_blurred: {
+      summary: 'The picture stayed blurred',
+      advice: 'Wipe the lens, take off any film and retest. If it stays blurred, it needs repair.',
+    },
+    picture_spot: {
+      summary: 'A dark spot stayed in the picture',
+      advice: 'Wipe the lens and retest. A spot that stays is dust or damage inside the camera.',
+    },
+    view_unchanged: {
+      summary: 'Too little movement to check for spots',
+      advice: 'Sweep slowly from side to side. A spot on the lens stays put while the room moves.',
+    },
     lens_unavailable: {
       summary: 'This camera would not open',
       advice: 'Some makers keep a lens for their own Camera app. Check whether it works there.',
@@ -77,6 +106,10 @@ export const cameraTexts = {
     focus_unchanged: {
       summary: 'Focusing did not change the picture',
       advice: 'The lens may be stuck, which often follows a drop.',
+    },
+    focus_unmeasured: {
+      summary: 'The focus could not be measured',
+      advice: 'Check in the Camera app that near and far things come into focus.',
     },
     needs_main_camera: {
       summary: 'Needs a picture from the main camera',
@@ -95,6 +128,21 @@ export const cameraTexts = {
       limit: `At least ${CAMERA_LIMITS.minBrightnessPercent}%`,
     },
     pictureDetail: { label: 'Detail score', limit: `At least ${CAMERA_LIMITS.minDetail}` },
+    pictureBlurPercent: {
+      label: 'Blur',
+      value: '{{value}}% of the picture',
+      limit: `At most ${CAMERA_LIMITS.maxBlurPercent}%`,
+    },
+    spotDarknessPercent: {
+      label: 'Darkest patch',
+      value: '{{value}}% darker',
+      limit: `At most ${CAMERA_LIMITS.maxSpotDarknessPercent}%`,
+    },
+    flashStepPercent: {
+      label: 'Change in brightness',
+      value: '{{value}}%',
+      limit: `At least ${CAMERA_LIMITS.minFlashStepPercent}%`,
+    },
     isFocusLocked: { label: 'Found focus' },
     sharpnessRatio: {
       label: 'Sharper in focus than out of it',

@@ -19,13 +19,21 @@ const OPTICS = {
   camera_extra: { type: 'wide', focalLengthMm: 2.1, sensorWidthMm: 2.8 },
 } as const;
 
+/** Along the frame's long side. */
+export function getFieldOfViewDeg(lensKey: LensKey): number {
+  const { focalLengthMm, sensorWidthMm } = OPTICS[lensKey];
+  return (360 / Math.PI) * Math.atan(sensorWidthMm / (2 * focalLengthMm));
+}
+
 export function describeLens(phone: SimulatedPhone, lensKey: LensKey): LensDescriptor {
   const { type, ...dimensions } = OPTICS[lensKey];
   const hasTorch = lensKey !== 'camera_front' && phone.components.has('flash');
+  const hasAutofocus = lensKey === 'camera_main' && phone.components.has('autofocus');
   return {
     id: LENS_IDS[lensKey],
     facing: lensKey === 'camera_front' ? 'front' : 'back',
-    hasAutofocus: lensKey === 'camera_main' && phone.components.has('autofocus'),
+    hasAutofocus,
+    hasManualFocus: hasAutofocus,
     hasTorch,
     isTorchAvailable: hasTorch,
     optics:

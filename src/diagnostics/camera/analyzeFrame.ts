@@ -2,67 +2,121 @@ import { CAMERA_LIMITS } from '@probewise/core';
 
 import type { CameraFrame } from '@/services/camera/cameraServices';
 
-type LumaFrame = Pick<CameraFrame, 'luma' | 'width' | 'height'>;
+const { ceil, floor, min, round, sqrt } = Math;
 
-/** Static from a broken sensor averages out within each block; a scene does not. */
-const MIN_BLOCK_VARIANCE_SHARE = 0.2;
+export type LumaFrame = Pick<CameraFrame, 'luma' | 'width' | 'height'>;
 
-const BLOCK_COLUMN_COUNT = 16;
+const MAX_LUMA = 255;
 
-export interface FrameAnalysis {
-  isDark: boolean;
-  hasDetail: boolean;
-  brightness: number;
-  detail: number;
+/** Along the frame's short side. The smallest spot of interest is three cells wide. */
+const CELL_COUNT = 24;
+
+/**
+ * The variance of the cell means, over that of independent pixels. A broken sensor's static gives 1;
+ * in a real texture, however fine, neighbouring pixels are correlated.
+ */
+const MIN_CELL_VARIANCE_RATIO = 1.4;
+
+/** The mean luma of square cells, row-major. */
+export interface CellGrid {
+  means: Float64Array;
+  columnCount: number;
+  rowCount: number;
+  cellSizePx: number;
 }
 
-function computeMoments(values: Uint8Array | Float64Array) {
+/** A rectangle in a frame's pixels. */
+export interface Region {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface FrameAnalysis {
+  problem: 'picture_black' | 'picture_flat' | 'picture_frozen' | null;
+  brightnessPercent: number;
+  detail: number;
+  blocks: CellGrid;
+}
+
+/** Uses every `stride`th value. */
+function computeMoments(values: Uint8Array | Float64Array, stride = 1) {
   let sum = 0;
   let squareSum = 0;
-  for (const value of values) {
+  for (let index = 0; index < values.length; index += stride) {
+    const value = values[index] ?? 0;
     sum += value;
     squareSum += value * value;
   }
-  const mean = sum / values.length;
-  return { mean, variance: squareSum / values.length - mean * mean };
+  const count = ceil(values.length / stride);
+  return { mean: sum / count, variance: squareSum / count - (sum / count) ** 2 };
 }
 
-function computeBlockMeans({ luma, width, height }: LumaFrame): Float64Array {
-  const blockSize = Math.floor(width / BLOCK_COLUMN_COUNT);
-  const blockCount = BLOCK_COLUMN_COUNT * Math.floor(height / blockSize);
-  return new Float64Array(blockCount).map((_, index) => {
-    const left = (index % BLOCK_COLUMN_COUNT) * blockSize;
-    const top = Math.floor(index / BLOCK_COLUMN_COUNT) * blockSize;
-    let sum = 0;
-    for (let y = top; y < top + blockSize; y += 1) {
-      for (let x = left; x < left + blockSize; x += 1) sum += luma[y * width + x] ?? 0;
+export function computeCellGrid({ luma, width, height }: LumaFrame, cellSizePx: number): CellGrid {
+  const columnCount = floor(width / cellSizePx);
+  const rowCount = floor(height / cellSizePx);
+  const means = new Float64Array(columnCount * rowCount);
+  for (let row = 0; row < rowCount; row += 1) {
+    for (let column = 0; column < columnCount; column += 1) {
+      let sum = 0;
+      for (let y = row * cellSizePx; y < (row + 1) * cellSizePx; y += 1) {
+        const end = y * width + (column + 1) * cellSizePx;
+        for (let index = end - cellSizePx; index < end; index += 1) sum += luma[index] ?? 0;
+      }
+      means[row * columnCount + column] = sum / (cellSizePx * cellSizePx);
     }
-    return sum / blockSize ** 2;
-  });
-}
-
-/** The mixed second difference, which is zero for a gradient and for a failed sensor's stripes. */
-function measureDetail(blockMeans: Float64Array): number {
-  const getStep = (index: number) => (blockMeans[index] ?? 0) - (blockMeans[index - 1] ?? 0);
-  const differences: number[] = [];
-  for (let index = BLOCK_COLUMN_COUNT; index < blockMeans.length; index += 1) {
-    if (index % BLOCK_COLUMN_COUNT === 0) continue;
-    differences.push((getStep(index) - getStep(index - BLOCK_COLUMN_COUNT)) / 2);
   }
-  return Math.hypot(...differences) / Math.sqrt(differences.length);
+  return { means, columnCount, rowCount, cellSizePx };
 }
 
-export function analyzeFrame(frame: LumaFrame): FrameAnalysis {
-  const { mean: brightness, variance } = computeMoments(frame.luma);
-  const blockMeans = computeBlockMeans(frame);
-  const isScene = computeMoments(blockMeans).variance >= MIN_BLOCK_VARIANCE_SHARE * variance;
-  const detail = isScene ? measureDetail(blockMeans) : 0;
-  return {
-    isDark: brightness < (255 * CAMERA_LIMITS.minBrightnessPercent) / 100,
-    hasDetail: detail >= CAMERA_LIMITS.minDetail,
-    brightness,
-    detail,
-  };
+/** The means of overlapping blocks of 2 × 2 cells. */
+function computeBlockGrid({ means, columnCount, rowCount, cellSizePx }: CellGrid): CellGrid {
+  const blockMeans = new Float64Array((columnCount - 1) * (rowCount - 1)).map((_, blockIndex) => {
+    const index = blockIndex + floor(blockIndex / (columnCount - 1));
+    const upperSum = (means[index] ?? 0) + (means[index + 1] ?? 0);
+    const lowerSum = (means[index + columnCount] ?? 0) + (means[index + columnCount + 1] ?? 0);
+    return (upperSum + lowerSum) / 4;
+  });
+  return { means: blockMeans, columnCount: columnCount - 1, rowCount: rowCount - 1, cellSizePx };
+}
+
+/**
+ * The RMS of the mixed second difference between adjoining blocks, which is zero for a gradient and
+ * for a failed sensor's stripes.
+ */
+function measureDetail({ means, columnCount, rowCount }: CellGrid): number {
+  let squareSum = 0;
+  for (let index = 2 * columnCount; index < means.length; index += 1) {
+    if (index % columnCount < 2) continue;
+    const upperIndex = index - 2 * columnCount;
+    const step = (means[index] ?? 0) - (means[index - 2] ?? 0);
+    const upperStep = (means[upperIndex] ?? 0) - (means[upperIndex - 2] ?? 0);
+    squareSum += (step - upperStep) * (step - upperStep);
+  }
+  return sqrt(squareSum / ((columnCount - 2) * (rowCount - 2))) / 2;
+}
+
+/** Tells whether `frame` shows a live scene, which every other check of the picture needs. */
+export function analyzeFrame(frame: LumaFrame, previousFrame: LumaFrame | null): FrameAnalysis {
+  const cells = computeCellGrid(frame, round(min(frame.width, frame.height) / CELL_COUNT));
+  const blocks = computeBlockGrid(cells);
+  const { mean, variance: cellVariance } = computeMoments(cells.means);
+  const staticVariance = computeMoments(frame.luma, 7).variance / cells.cellSizePx ** 2;
+  const detail =
+    cellVariance >= MIN_CELL_VARIANCE_RATIO * staticVariance ? measureDetail(blocks) : 0;
+  const analysis = { brightnessPercent: (100 * mean) / MAX_LUMA, detail, blocks };
+
+  if (analysis.brightnessPercent < CAMERA_LIMITS.minBrightnessPercent) {
+    return { ...analysis, problem: 'picture_black' };
+  }
+  if (detail < CAMERA_LIMITS.minDetail) return { ...analysis, problem: 'picture_flat' };
+  const isFrozen = previousFrame?.luma.every((value, index) => value === frame.luma[index]);
+  return { ...analysis, problem: isFrozen === true ? 'picture_frozen' : null };
+}
+
+export function measureBrightnessPercent({ luma }: LumaFrame): number {
+  return (100 * computeMoments(luma).mean) / MAX_LUMA;
 }
 
 /** The gradient energy relative to the brightness, so that a change of exposure leaves it alone. */

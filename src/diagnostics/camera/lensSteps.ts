@@ -1,101 +1,79 @@
-import type { CameraFrame } from '@/services/camera/cameraServices';
+import type { TestKey } from '@probewise/core';
+
+import type { InstructionId } from '@/i18n/en/instructions';
 import { waitForAbort, waitForDuration } from '@/utils/async';
 
-import type { Step, StepContext } from '../runner/step';
+import type { Step } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
-import { pollFrames, runWithLens, runWithPreview, type CameraSession } from './cameraSession';
+import {
+  CameraSession,
+  OPEN_FAILURE_PROMPTS,
+  type LensContext,
+  type LensProgress,
+} from './CameraSession';
 import { checkAutofocus } from './checkAutofocus';
+import { checkFlash } from './checkFlash';
 import { checkPicture } from './checkPicture';
 import { listLenses, type Lens } from './lenses';
 
-const PREVIEW_DURATION_MS = 400;
+/** How long a lens that is tested by itself shows its full preview after a pass. */
+const PREVIEW_DURATION_MS = 1500;
 
-const OPEN_FAILURE_PROMPTS = {
-  busy: { status: 'blocked', reason: 'interrupted' },
-  // Vendors keep some working lenses from apps, so a refusal alone is no evidence of a fault.
-  refused: { status: 'suspect', reason: 'lens_unavailable' },
-} satisfies Record<string, Verdict>;
-
-export interface LensProgress {
-  lens: Lens;
-  /** The latest frames of `lens`, oldest first. */
-  frames: readonly CameraFrame[];
-}
-
-type Context = StepContext<LensProgress>;
-
-/** Puts `lens` on screen. */
-function startSession(context: Context, lens: Lens, signal: AbortSignal): CameraSession {
-  let frames: CameraFrame[] = [];
-  context.reportProgress({ lens, frames });
-  const showFrame = (frame: CameraFrame) => {
-    frames = [...frames.slice(-1), frame];
-    context.reportProgress({ lens, frames });
-  };
-  return { services: context.services, signal, showFrame };
-}
-
-/** Shows the prompt for a bad picture, and goes on until the picture passes or the user answers. */
-async function testLens(context: Context, lens: Lens): Promise<Verdict> {
-  const session = startSession(context, lens, context.getTestSignal(lens.testKey));
-  const result = await runWithLens(session, lens.id, async () => {
-    for (;;) {
-      const verdict = await checkPicture(session);
-      const isStopped =
-        session.signal.aborted || (await session.services.cameraProbe.wasInterrupted());
-      if (verdict.status !== 'suspect' || isStopped) return verdict;
-      context.reportVerdict(lens.testKey, { ...verdict, isLive: true });
-    }
-  });
-  if (typeof result === 'string') return OPEN_FAILURE_PROMPTS[result];
-
-  if (result.status === 'pass' && lens.previewTarget !== null && !session.signal.aborted) {
-    await runWithPreview(session, lens.previewTarget, () =>
-      waitForDuration(PREVIEW_DURATION_MS, session.signal)
-    );
-  }
-  return result;
+function selectInstruction(testKeys: readonly TestKey[]): InstructionId {
+  if (testKeys.includes('camera_front')) return 'faceScreen';
+  const needsSweep = testKeys.some(testKey => testKey !== 'autofocus' && testKey !== 'flash');
+  return needsSweep ? 'lookAround' : 'aimAtDetail';
 }
 
 /** A test that covers several lenses passes only when each of them does. */
-async function testLenses(context: Context, lenses: readonly Lens[]): Promise<Verdict> {
+async function testLenses(session: CameraSession, lenses: readonly Lens[]): Promise<Verdict> {
+  const { context } = session;
+  const isSingleTest = context.testKeys.length + Object.keys(context.getResults()).length === 1;
   let verdict: Verdict = OPEN_FAILURE_PROMPTS.refused;
   for (const lens of lenses) {
-    verdict = await testLens(context, lens);
+    verdict = await checkPicture(session, lens);
+    session.updateProgress({ finding: undefined });
     if (verdict.status !== 'pass') break;
+    context.withdrawPrompt(lens.testKey);
+    // Replaces this lens's earlier findings, which a skip would otherwise keep.
+    const isLastLens = lens === lenses.at(-1);
+    context.reportProvisionalVerdict(lens.testKey, isLastLens ? verdict : { status: 'skipped' });
+    if (!isSingleTest) continue;
+    const signal = context.getTestSignal(lens.testKey);
+    await session.runWithPreview(lens, signal, () => waitForDuration(PREVIEW_DURATION_MS, signal));
   }
   return verdict;
 }
 
-async function testAutofocus(context: Context, mainLens: Lens | undefined): Promise<Verdict> {
-  const mainResult = context.getResults().camera_main;
-  if (mainLens === undefined || (mainResult !== undefined && mainResult.outcome !== 'pass')) {
-    return { status: 'skipped', reason: 'needs_main_camera' };
+async function runTest(
+  session: CameraSession,
+  lenses: readonly Lens[],
+  testKey: TestKey
+): Promise<Verdict> {
+  const selectLenses = (key: TestKey) => lenses.filter(lens => lens.testKey === key);
+  if (testKey !== 'autofocus' && testKey !== 'flash') {
+    return testLenses(session, selectLenses(testKey));
   }
-  const session = startSession(context, mainLens, context.getTestSignal('autofocus'));
-  const result = await runWithLens(session, mainLens.id, async (): Promise<Verdict> => {
-    if ((await checkPicture(session)).status !== 'pass') {
-      return { status: 'blocked', reason: 'needs_main_camera' };
-    }
-    const verdict = await checkAutofocus(session);
-    context.reportVerdict('autofocus', verdict);
-    await pollFrames(session, Infinity, () => false);
-    return verdict;
-  });
-  return typeof result === 'string' ? OPEN_FAILURE_PROMPTS[result] : result;
+  const [mainLens] = selectLenses('camera_main');
+  if (mainLens === undefined) return { status: 'skipped', reason: 'needs_main_camera' };
+  return testKey === 'flash' ? checkFlash(session, mainLens) : checkAutofocus(session, mainLens);
 }
 
-async function testCameras(context: Context): Promise<void> {
+async function testCameras(context: LensContext): Promise<void> {
+  const session = new CameraSession(context);
   const lenses = await listLenses(context.services.cameraProbe);
-  const selectLenses = (key: string) => lenses.filter(({ testKey }) => testKey === key);
-  for (const testKey of context.testKeys) {
-    const verdict = await (testKey === 'autofocus'
-      ? testAutofocus(context, selectLenses('camera_main')[0])
-      : testLenses(context, selectLenses(testKey)));
-    context.reportVerdict(testKey, verdict);
-    await waitForAbort(context.getTestSignal(testKey));
-    if (context.signal.aborted) return;
+  try {
+    for (const testKey of context.testKeys) {
+      const signal = context.getTestSignal(testKey);
+      if (signal.aborted) continue;
+      // Replaces a hint about the previous lens.
+      context.showInstruction(selectInstruction(context.testKeys));
+      context.reportVerdict(testKey, await runTest(session, lenses, testKey));
+      await waitForAbort(signal);
+    }
+  } finally {
+    await session.closeLens();
   }
 }
 
@@ -103,13 +81,13 @@ export const rearLensesStep: Step<LensProgress> = {
   id: 'rearLenses',
   stage: 'look',
   isSequential: true,
-  getInstruction: () => 'lookAround',
+  getInstruction: selectInstruction,
   runProcedure: testCameras,
 };
 
 export const frontLensStep: Step<LensProgress> = {
   id: 'frontLens',
   stage: 'face',
-  getInstruction: () => 'faceScreen',
+  getInstruction: selectInstruction,
   runProcedure: testCameras,
 };

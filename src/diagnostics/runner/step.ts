@@ -17,7 +17,6 @@ export type StepId =
   | 'loopback'
   | 'depthSensor'
   | 'rearLenses'
-  | 'flash'
   | 'motion'
   | 'faceMapping'
   | 'frontLens'

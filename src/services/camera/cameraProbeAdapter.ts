@@ -14,4 +14,6 @@ export const cameraProbeAdapter: CameraProbeService = {
   subscribeToFocusLock: listener =>
     convertSubscription(CameraProbe.addListener('onFocusLock', listener)),
   setLensPosition: lensPosition => CameraProbe.setLensPosition(lensPosition),
+  lockExposure: () => CameraProbe.lockExposure(),
+  setTorch: isOn => CameraProbe.setTorch(isOn),
 };

@@ -23,6 +23,9 @@ export interface CameraProbeService {
   startAutofocus: () => Promise<void>;
   subscribeToFocusLock: Subscribe<FocusLockEvent>;
   setLensPosition: (lensPosition: number) => Promise<void>;
+  /** Both last until the lens is closed. */
+  lockExposure: () => Promise<void>;
+  setTorch: (isOn: boolean) => Promise<void>;
 }
 
 export interface PreviewTarget {

@@ -1,3 +1,4 @@
+import { simulateCheckup } from '../../../../dev/simulateCheckup';
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateOutcomes } from '../../../../test/support/simulateOutcomes';
 import { simulateAffirmedTest, simulateTest } from '../../../../test/support/simulateTests';
@@ -17,8 +18,7 @@ describe.each(['iphone-pro', 'android-tof'])('on %s', deviceId => {
   it.each(TEST_KEYS)('passes a working %s', async testKey => {
     const result = await simulateTest(createCameraPhone({}, deviceId), testKey);
 
-    const method = testKey === 'flash' ? 'manual' : 'auto';
-    expect(result).toMatchObject({ outcome: 'pass', method });
+    expect(result).toMatchObject({ outcome: 'pass', method: 'auto' });
   });
 
   it.each(TEST_KEYS)('fails a broken %s and nothing else', async testKey => {
@@ -44,16 +44,44 @@ it.each([
   expect(result).toMatchObject({ outcome: 'fail', method: 'manual', reason });
 });
 
-it('opens a live preview of every lens on iOS', async () => {
+it.each(LENS_KEYS)('opens the full preview in the single test of %s on iOS', async testKey => {
   const simulator = createCameraPhone({}, 'iphone-pro');
   const openPreview = jest.spyOn(simulator.services.cameraPreview, 'openPreview');
 
-  await simulateOutcomes(simulator, LENS_KEYS);
+  await simulateTest(simulator, testKey);
 
-  expect(openPreview.mock.calls.map(([{ lensName }]) => lensName).sort()).toEqual(
-    [...LENS_KEYS].sort()
-  );
+  expect(openPreview.mock.calls.map(([{ lensName }]) => lensName)).toEqual([testKey]);
 });
+
+it('opens each lens once for all camera tests', async () => {
+  const simulator = createCameraPhone();
+  const openLens = jest.spyOn(simulator.services.cameraProbe, 'openLens');
+
+  await simulateOutcomes(simulator, TEST_KEYS);
+
+  expect(openLens).toHaveBeenCalledTimes(LENS_KEYS.length);
+});
+
+it.each(['iphone-pro', 'android-tof', 'android-budget', 'tablet-wifi'])(
+  'needs one instruction for each side of a healthy %s, and no tap',
+  async deviceId => {
+    const checkup = await simulateCheckup(createSimulator(deviceId), TEST_KEYS);
+
+    expect(checkup).toMatchObject({ instructionCount: 2, tapCount: 0 });
+  }
+);
+
+it.each(['black', 'flat', 'frozen', 'noFrames', 'refused'])(
+  'ignores a pass command for a lens whose fault is %s',
+  async fault => {
+    const run = startRun(createCameraPhone({ faults: { camera_main: fault } }), ['camera_main']);
+    await run.advanceTime(15_000);
+
+    await run.sendCommand('pass');
+
+    expect(run.getPhase()).toMatchObject({ kind: 'prompt', answers: ['skip', 'fail'] });
+  }
+);
 
 it('skips a working lens that the vendor keeps from apps', async () => {
   const simulator = createCameraPhone({ faults: { camera_ultrawide: 'refused' } });
@@ -132,6 +160,23 @@ describe('autofocus', () => {
     });
   });
 
+  it('asks with a neutral reason where the system cannot move the lens', async () => {
+    const result = await simulateTest(createCameraPhone({ hasManualFocus: false }), 'autofocus');
+
+    expect(result).toMatchObject({ outcome: 'pass', method: 'manual', reason: 'focus_unmeasured' });
+  });
+
+  it('continues by itself once its covered lens is uncovered', async () => {
+    const simulator = createCameraPhone({ faults: { camera_main: 'black' } });
+    const run = startRun(simulator, ['autofocus']);
+    await run.advanceTime(10_000);
+
+    simulator.camera.hardware.faults = {};
+    await run.advanceTime(3000);
+
+    expect(run.results.autofocus).toMatchObject({ outcome: 'pass', method: 'auto' });
+  });
+
   it('asks the user when no focus lock arrives', async () => {
     const result = await simulateAffirmedTest(
       createCameraPhone({ canLockFocus: false }),
@@ -140,12 +185,6 @@ describe('autofocus', () => {
 
     expect(result).toMatchObject({ outcome: 'pass', method: 'manual' });
   });
-});
-
-it('skips the flash while heat keeps the torch off', async () => {
-  const result = await simulateTest(createCameraPhone({ isOverheated: true }), 'flash');
-
-  expect(result).toMatchObject({ outcome: 'skipped', reason: 'torch_unavailable' });
 });
 
 it('passes a covered main lens and its autofocus once the lens is uncovered', async () => {

@@ -1,24 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, G, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { useServices } from '@/contexts/RuntimeContext';
-import type { FlashProgress } from '@/diagnostics/camera/flashStep';
 import type { Size } from '@/hooks/useLayoutSize';
 import { colors, durationsMs } from '@/theme';
-
-import { Stage } from '../common/Stage';
-import type { StepViewProps } from '../runner/stepPresentation';
-
-import { StageLabel } from './StageLabel';
 
 const DRAWING_SIZE = 240;
 const LED = { cx: 4, cy: -40 };
 const OUTLINE = { stroke: colors.borderStrong, strokeWidth: 1.5 };
 
+interface FlashDrawingProps extends Size {
+  isTorchOn: boolean;
+}
+
 /** The upper back of a phone, whose flash glows while the torch is on. */
-function FlashDrawing({ isTorchOn, width, height }: FlashProgress & Size) {
+export function FlashDrawing({ isTorchOn, width, height }: FlashDrawingProps) {
   const scale = Math.min(width, height) / DRAWING_SIZE;
   const transform = `translate(${width / 2} ${height / 2}) scale(${scale})`;
   const glowStyle = useAnimatedStyle(() => ({
@@ -59,26 +55,5 @@ function FlashDrawing({ isTorchOn, width, height }: FlashProgress & Size) {
         </Svg>
       </Animated.View>
     </View>
-  );
-}
-
-export function FlashView({ progress }: StepViewProps<FlashProgress>) {
-  const { t } = useTranslation();
-  const { cameraPreview } = useServices();
-  const isTorchOn = progress?.isTorchOn === true;
-  return (
-    <Stage label={t('camera.flash.drawing')}>
-      {size => (
-        <>
-          <cameraPreview.View />
-          <FlashDrawing isTorchOn={isTorchOn} {...size} />
-          <StageLabel
-            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
-            color={isTorchOn ? 'warning' : 'textSecondary'}
-            text={t(isTorchOn ? 'camera.flash.on' : 'camera.flash.off')}
-          />
-        </>
-      )}
-    </Stage>
   );
 }

@@ -1,0 +1,108 @@
+import { CAMERA_LIMITS, type Measured } from '@probewise/core';
+
+import type { LensDescriptor } from '@/services/camera/cameraServices';
+
+import { analyzeFrame, type FrameAnalysis, type LumaFrame, type Region } from './analyzeFrame';
+import { LineAnalyzer, WINDOW_FRAME_COUNT } from './LineAnalyzer';
+import { LINE_DIRECTIONS } from './lineLayout';
+import { measureBlurPercent } from './measureBlur';
+import { SpotAnalyzer } from './SpotAnalyzer';
+
+export type PictureProblem =
+  | NonNullable<FrameAnalysis['problem']>
+  | 'picture_missing'
+  | 'picture_band'
+  | 'picture_stripes'
+  | 'picture_blurred'
+  | 'picture_spot';
+
+export interface PictureAssessment {
+  /** Null for a pass. */
+  reason: PictureProblem | 'too_few_frames' | null;
+  /** Where the band, the stripes or the spot are. */
+  regions: readonly Region[];
+  measured: Measured;
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(10 * value) / 10;
+}
+
+/** Judges the frames of one lens. The scene can cause each of its findings, so it never fails a lens. */
+export class PictureAnalyzer {
+  private frameCount = 0;
+  private lastFrame: LumaFrame | null = null;
+  private lastAnalysis: FrameAnalysis | null = null;
+  private recentProblems: FrameAnalysis['problem'][] = [];
+  private lineAnalyzers: LineAnalyzer[] | null = null;
+  private spotAnalyzer: SpotAnalyzer | null = null;
+  /** Of the latest frames that showed a live scene. */
+  private blurPercents: number[] = [];
+  /** The lowest median of a full `blurPercents`. */
+  private blurPercent = Infinity;
+
+  constructor(private readonly facing: LensDescriptor['facing']) {}
+
+  /** How many different views the lens has shown. */
+  get viewCount(): number {
+    return this.spotAnalyzer?.viewCount ?? 0;
+  }
+
+  addFrame(frame: LumaFrame): void {
+    const analysis = analyzeFrame(frame, this.lastFrame);
+    this.frameCount += 1;
+    this.lastFrame = frame;
+    this.lastAnalysis = analysis;
+    this.recentProblems = [...this.recentProblems, analysis.problem].slice(-WINDOW_FRAME_COUNT);
+    if (analysis.problem !== null) return;
+
+    this.lineAnalyzers ??= LINE_DIRECTIONS.map(direction => new LineAnalyzer(frame, direction));
+    for (const lineAnalyzer of this.lineAnalyzers) lineAnalyzer.addFrame(frame);
+    this.spotAnalyzer ??= new SpotAnalyzer(analysis.blocks);
+    this.spotAnalyzer.addFrame(analysis.blocks);
+    this.addBlur(measureBlurPercent(frame));
+  }
+
+  getAssessment(): PictureAssessment {
+    const measured: Measured = { pictureCount: this.frameCount };
+    const conclude = (reason: PictureAssessment['reason'], regions: Region[] = []) => ({
+      reason,
+      regions,
+      measured,
+    });
+    if (this.lastAnalysis === null) return conclude('picture_missing');
+
+    const { brightnessPercent, detail } = this.lastAnalysis;
+    measured.pictureBrightnessPercent = Math.floor(brightnessPercent);
+    measured.pictureDetail = Math.floor(10 * detail) / 10;
+    const problems = this.recentProblems.filter(problem => problem !== null);
+    const isMostlyLive = problems.length < WINDOW_FRAME_COUNT / 2;
+    if (!isMostlyLive || this.blurPercents.length < WINDOW_FRAME_COUNT) {
+      return conclude(problems.at(-1) ?? 'too_few_frames');
+    }
+
+    const lineDefects = this.lineAnalyzers?.map(analyzer => analyzer.findDefects()) ?? [];
+    const bands = lineDefects.flatMap(defects => defects.bands);
+    if (bands.length > 0) return conclude('picture_band', bands);
+    const stripes = lineDefects.flatMap(defects => defects.stripes);
+    if (stripes.length > 0) return conclude('picture_stripes', stripes);
+
+    measured.pictureBlurPercent = this.blurPercent;
+    if (this.blurPercent > CAMERA_LIMITS.maxBlurPercent) return conclude('picture_blurred');
+
+    // The user's eyes and hair stay in place in a front lens's picture, as a spot would.
+    if (this.facing === 'front' || this.spotAnalyzer === null) return conclude(null);
+    const spot = this.spotAnalyzer.findDarkestSpot();
+    measured.spotDarknessPercent = Math.ceil(spot.darknessPercent);
+    const hasSpot = spot.darknessPercent > CAMERA_LIMITS.maxSpotDarknessPercent;
+    return hasSpot ? conclude('picture_spot', [spot.region]) : conclude(null);
+  }
+
+  private addBlur(blurPercent: number): void {
+    this.blurPercents = [...this.blurPercents, blurPercent].slice(-WINDOW_FRAME_COUNT);
+    if (this.blurPercents.length < WINDOW_FRAME_COUNT) return;
+    const sortedPercents = [...this.blurPercents].sort((first, second) => first - second);
+    const median = sortedPercents[WINDOW_FRAME_COUNT / 2] ?? Infinity;
+    this.blurPercent = Math.min(this.blurPercent, roundToTenth(median));
+  }
+}
