@@ -28,6 +28,7 @@ export const AUDIO_REASONS = {
   recorder_refused: 'adverse',
   microphone_muted: 'neutral',
   microphones_mixed: 'neutral',
+  microphone_level_unknown: 'neutral',
   microphone_weak: 'adverse',
   speaker_buzz: 'adverse',
   speaker_dropout: 'adverse',

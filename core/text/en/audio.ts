@@ -133,6 +133,10 @@ export const audioTexts = {
       advice:
         'A working one could hide a dead one. Make a call, record a video with each camera, and listen for faint sound.',
     },
+    microphone_level_unknown: {
+      summary: 'It is quiet, with no other microphone to compare',
+      advice: 'Record a voice memo, and listen to whether it is faint.',
+    },
     microphone_weak: {
       summary: 'It picks up sound only faintly',
       advice:

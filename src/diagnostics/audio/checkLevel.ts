@@ -72,8 +72,11 @@ export function checkLevel(log: TrialLog, part: AudioPart): Finding | null {
   const otherNoiseDb = Math.max(...otherTrials.map(({ analysis }) => analysis.noiseDb));
   const noiseDeficitDb = otherNoiseDb - loudestTrial.analysis.noiseDb;
   if (referenceDb - levelDb <= getMaxDeficitDb(part, noiseDeficitDb)) return null;
+  // Without a counterpart, a low level can be normal for the model, and is not adverse.
+  const microphoneReason =
+    counterparts.length === 0 ? 'microphone_level_unknown' : 'microphone_weak';
   return {
-    reason: isSource(part) ? 'speaker_weak' : 'microphone_weak',
+    reason: isSource(part) ? 'speaker_weak' : microphoneReason,
     measured: { levelDeficitDb: Math.round(referenceDb - levelDb) },
     analysis: loudestTrial.analysis,
     requests: [...listUntriedPairs(log, part), ...requestRepeat(log, loudestTrial)],

@@ -14,7 +14,7 @@ import {
   createSpeakerQuestion,
   createUnselectedPrompt,
 } from './manualChecks';
-import { listMicrophones } from './microphones';
+import { listMicrophones, type Microphone } from './microphones';
 import {
   addSettingsButton,
   createProblemPrompt,
@@ -29,9 +29,6 @@ import {
   type AudioPart,
   type TrialRequest,
 } from './trials';
-
-/** A passing noise spoils one recording; this many in a row mean that the room is too loud. */
-const MAX_LOUD_TRIAL_COUNT = 2;
 
 function listTestMicrophones({ microphones }: LoopbackRun, testKey: TestKey) {
   return microphones.filter(microphone => microphone.testKey === testKey);
@@ -75,25 +72,40 @@ function assessTests(run: LoopbackRun, testKeys: readonly TestKey[]): TrialReque
   return baselineRequests[0] ?? requests[0];
 }
 
+async function runVisibleTrial(run: LoopbackRun, request: TrialRequest) {
+  const { source, microphone } = request;
+  run.updateProgress({ activity: { kind: 'trial', source, microphoneKey: microphone.testKey } });
+  const trial = await runTrial(run, request, run.signal);
+  if (typeof trial !== 'string') run.updateProgress({ analysis: trial.analysis });
+  return trial;
+}
+
 /** Appends to `run.trials` until no recording can add evidence. Returns what cut that short, if any. */
 async function runTrials(
   run: LoopbackRun,
   testKeys: readonly TestKey[]
 ): Promise<RecordingProblem | null> {
-  let loudTrialCount = 0;
-  while (loudTrialCount < MAX_LOUD_TRIAL_COUNT) {
+  const noisyMicrophones = new Set<Microphone>();
+  for (;;) {
     const request = assessTests(run, testKeys);
     if (request === undefined) return null;
-
-    const { source, microphone } = request;
-    run.updateProgress({ activity: { kind: 'trial', source, microphoneKey: microphone.testKey } });
-    const trial = await runTrial(run, request, run.signal);
+    const trial = await runVisibleTrial(run, request);
     if (typeof trial === 'string') return trial;
-    run.updateProgress({ analysis: trial.analysis });
-    loudTrialCount = isRoomTooLoud(trial.analysis) ? loudTrialCount + 1 : 0;
-    if (loudTrialCount === 0) run.trials.push(trial);
+    if (!isRoomTooLoud(trial.analysis)) {
+      run.trials.push(trial);
+      continue;
+    }
+
+    // The room is too loud if a second recording, by another microphone where there is one, is too.
+    const { source, microphone } = request;
+    const otherMicrophone = run.microphones.find(other => other !== microphone) ?? microphone;
+    const secondTrial = await runVisibleTrial(run, { source, microphone: otherMicrophone });
+    if (typeof secondTrial === 'string') return secondTrial;
+    if (isRoomTooLoud(secondTrial.analysis)) return 'room_too_loud';
+    // The first such noise may have been a passing sound. Further ones are the microphone's own.
+    if (noisyMicrophones.has(microphone)) run.trials.push(trial);
+    noisyMicrophones.add(microphone);
   }
-  return 'room_too_loud';
 }
 
 /** In a loud room, a person can still judge a speaker. A finding that was confirmed earlier stands. */

@@ -8,6 +8,7 @@ import type { LoopbackRun } from './loopbackProgress';
 import type { Microphone } from './microphones';
 import { createProblemPrompt } from './obstacles';
 import {
+  isRoomTooLoud,
   isRouteVerified,
   MAX_ROOM_NOISE_DB,
   recordBuiltInAudio,
@@ -96,7 +97,10 @@ async function recordVoice(
   if (!isRouteVerified(recording, 'input', id))
     return createUnselectedPrompt('microphone_not_selected');
   if (hasVoice(recording)) return recording;
-  return measureNoiseDb(recording) > MAX_ROOM_NOISE_DB
+  const hasOwnNoise = run.trials.some(
+    trial => trial.microphone.id === id && isRoomTooLoud(trial.analysis)
+  );
+  return measureNoiseDb(recording) > MAX_ROOM_NOISE_DB && !hasOwnNoise
     ? createProblemPrompt(services, testKey, 'room_too_loud')
     : { status: 'suspect', reason, measured };
 }
