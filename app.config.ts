@@ -65,8 +65,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    // The screen tests must cover the whole display, and Split View interrupts the cameras.
-    requireFullScreen: true,
+    // With `true`, iPadOS scales the app into a window and reports the size of the whole screen.
+    requireFullScreen: false,
     infoPlist: {
       NSBluetoothAlwaysUsageDescription: PURPOSES.bluetooth,
       NSNearbyInteractionUsageDescription: PURPOSES.nearbyInteraction,

@@ -5,6 +5,12 @@ const SCAN_PERMISSION = {
   'android:usesPermissionFlags': 'neverForLocation',
 };
 
+/** RxAndroidBle declares the app's location permissions again, which Google Play rejects. */
+const DUPLICATE_PERMISSIONS = [
+  'android.permission.ACCESS_COARSE_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+];
+
 /** The plugin of react-native-ble-plx would also limit the location permissions to Android 11. */
 const withBluetoothScan: ConfigPlugin = config =>
   withAndroidManifest(config, manifestConfig => {
@@ -13,6 +19,9 @@ const withBluetoothScan: ConfigPlugin = config =>
       permission => permission.$['android:name'] !== SCAN_PERMISSION['android:name']
     );
     manifest['uses-permission'] = [...otherPermissions, { $: SCAN_PERMISSION }];
+    manifest['uses-permission-sdk-23'] = DUPLICATE_PERMISSIONS.map(name => ({
+      $: { 'android:name': name, 'tools:node': 'remove' },
+    }));
     return manifestConfig;
   });
 

@@ -98,6 +98,14 @@ describe('Android', () => {
     ]);
   });
 
+  it('removes the second declaration of each location permission', () => {
+    const removals = manifest['uses-permission-sdk-23'].filter(
+      ({ $ }) => $['tools:node'] === 'remove'
+    );
+
+    expect(listNames(removals)).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']);
+  });
+
   it('requires no hardware feature', () => {
     expect(manifest['uses-feature'].filter(({ $ }) => $['android:required'] !== 'false')).toEqual(
       []
@@ -182,6 +190,11 @@ describe('iOS', () => {
 
   it('adopts the scene life cycle', () => {
     expect(iosConfig.infoPlist.UIApplicationSceneManifest).toBeDefined();
+  });
+
+  it('stays out of the compatibility mode that hides the size of an iPad window', () => {
+    expect(iosConfig.infoPlist.UIRequiresFullScreen).toBe(false);
+    expect(iosConfig.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   });
 
   it('declares no background mode', () => {
