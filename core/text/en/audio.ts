@@ -126,7 +126,8 @@ export const audioTexts = {
     },
     microphone_muted: {
       summary: 'Microphone access is switched off',
-      advice: 'Turn on “Microphone access” in Quick Settings, or under Privacy in Settings.',
+      advice:
+        'Turn on “Microphone access” in Quick Settings, or under Privacy in Settings. If it is on, close any app that is recording.',
     },
     microphones_mixed: {
       summary: 'The device only records with several microphones at once',

@@ -46,6 +46,7 @@ export class FakeAudioHardware {
   private readonly accessoryChanges = createEmitter<AudioAccessory[]>();
   private recordingController = new AbortController();
   private selectedSpeaker: Speaker = 'loudspeaker';
+  private wasRecordingSilenced = false;
 
   constructor(
     private readonly phone: SimulatedPhone,
@@ -71,7 +72,6 @@ export class FakeAudioHardware {
       ),
     hasEarpiece: () => Promise.resolve(this.phone.components.has('earpiece')),
     isMonoAudioEnabled: () => Promise.resolve(this.soundPath.isMonoAudio),
-    isMicrophoneMuted: () => Promise.resolve(this.isMicrophoneMuted),
     listAccessories: () => Promise.resolve(this.listAccessories()),
     subscribeToAccessories: this.accessoryChanges.subscribe,
     selectRoute: (_, speaker) => {
@@ -84,6 +84,7 @@ export class FakeAudioHardware {
     },
     recordAudio: request => this.recordAudio(request),
     cancelRecording: () => this.recordingController.abort(),
+    wasRecordingSilenced: () => Promise.resolve(this.wasRecordingSilenced),
   };
 
   readonly playerService: AudioPlayerService = {
@@ -144,6 +145,7 @@ export class FakeAudioHardware {
     const { signal } = this.recordingController;
     const initialRoute = readRoute();
     await this.runActivity('Recording', ROUTE_SETUP_MS + durationMs, signal);
+    this.wasRecordingSilenced = this.isMicrophoneMuted && !this.isBusy;
     if (signal.aborted || this.isBusy || this.isMicrophoneMuted) return null;
 
     const sound = toneChannel && this.playSound(output, toneChannel);

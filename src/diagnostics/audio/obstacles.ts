@@ -37,16 +37,13 @@ export function createProblemPrompt(
 /** `wiredPrompt` applies while a wired accessory is listed. */
 async function findObstacle(services: Services, wiredPrompt: Obstacle): Promise<Obstacle | null> {
   const accessories = await services.audioLoopback.listAccessories();
-  if (accessories.length > 0) return accessories.includes('wired') ? wiredPrompt : ACCESSORY_PROMPT;
-  const isMuted = await services.audioLoopback.isMicrophoneMuted();
-  return isMuted
-    ? addSettingsButton(services, { status: 'blocked', reason: 'microphone_muted' })
-    : null;
+  if (accessories.length === 0) return null;
+  return accessories.includes('wired') ? wiredPrompt : ACCESSORY_PROMPT;
 }
 
 /**
- * Resolves when no accessory is connected and the microphone is on, or when the attempt ends. A
- * wired accessory that is listed without being there is a fault, recorded only against the speakers.
+ * Resolves when no accessory is connected, or when the attempt ends. A wired accessory that is
+ * listed without being there is a fault, recorded only against the speakers.
  */
 export async function waitForBuiltInAudio(context: StepContext): Promise<void> {
   const waitForTests = (testKeys: readonly TestKey[], wiredPrompt: Obstacle) =>

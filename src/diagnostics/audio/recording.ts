@@ -56,7 +56,7 @@ export async function recordBuiltInAudio(
     if (!(await audioLoopback.selectRoute(request.microphoneId, request.speaker)))
       return 'interrupted';
     const recording = await runAtTestVolume(services, request.speaker, recordAudio, volume);
-    if (await audioLoopback.isMicrophoneMuted()) return 'microphone_muted';
+    if (await audioLoopback.wasRecordingSilenced()) return 'microphone_muted';
     if (recording === null || !lifecycle.isForeground()) return 'interrupted';
     const devices = recording.routes.flatMap(({ input, output }) => [input, output]);
     return devices.includes('external') ? 'audio_accessory_connected' : recording;

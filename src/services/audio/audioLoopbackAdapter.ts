@@ -12,7 +12,6 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
     })),
   hasEarpiece: () => AudioLoopback.hasEarpiece(),
   isMonoAudioEnabled: () => AudioLoopback.isMonoAudioEnabled(),
-  isMicrophoneMuted: () => AudioLoopback.isMicrophoneMuted(),
   listAccessories: () => AudioLoopback.listAccessories(),
   subscribeToAccessories: listener =>
     convertSubscription(
@@ -29,4 +28,5 @@ export const audioLoopbackAdapter: AudioLoopbackService = {
     return { ...details, samples: new Int16Array(pcm.slice().buffer) };
   },
   cancelRecording: () => AudioLoopback.cancelRecording(),
+  wasRecordingSilenced: () => AudioLoopback.wasRecordingSilenced(),
 };

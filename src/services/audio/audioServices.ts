@@ -64,8 +64,6 @@ export interface AudioLoopbackService {
   listMicrophones: () => Promise<MicrophoneDescriptor[]>;
   hasEarpiece: () => Promise<boolean>;
   isMonoAudioEnabled: () => Promise<boolean>;
-  /** Android's privacy switch, which silences every microphone. */
-  isMicrophoneMuted: () => Promise<boolean>;
   listAccessories: () => Promise<AudioAccessory[]>;
   subscribeToAccessories: Subscribe<AudioAccessory[]>;
   /** Precedes `recordAudio`. Resolves to false while a call or another app holds the audio. */
@@ -74,6 +72,8 @@ export interface AudioLoopbackService {
   /** Resolves to null when a call, another app or `cancelRecording` takes the audio away. */
   recordAudio: (request: LoopbackRequest) => Promise<LoopbackRecording | null>;
   cancelRecording: () => void;
+  /** Android's privacy switch cannot be read. It shows only by silencing the latest recording. */
+  wasRecordingSilenced: () => Promise<boolean>;
 }
 
 /** Each call resolves when the sound has ended, or has stopped because `signal` aborted. */

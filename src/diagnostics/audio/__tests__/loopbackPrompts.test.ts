@@ -182,13 +182,21 @@ it('lets the user judge the loudspeaker without the microphone permission', asyn
   });
 });
 
-it('waits for the privacy switch of Android, then measures by itself', async () => {
+it('names the privacy switch of Android after a silenced recording', async () => {
   const simulator = createDevice('android-tof', AUDIO_CONDITIONS.microphone_muted);
   const run = startRun(simulator, ['microphone_bottom']);
-  await run.advanceTime(1000);
+  await run.advanceTime(3000);
+
   expect(run.getPrompt()).toMatchObject({ status: 'blocked', reason: 'microphone_muted' });
+});
+
+it('measures on a retry once microphone access is on', async () => {
+  const simulator = createDevice('android-tof', AUDIO_CONDITIONS.microphone_muted);
+  const run = startRun(simulator, ['microphone_bottom']);
+  await run.advanceTime(3000);
 
   AUDIO_CONDITIONS.microphone_muted.setEnabled(simulator, false);
+  await run.sendCommand('retry');
   await run.advanceTime(4000);
 
   expect(run.results.microphone_bottom.outcome).toBe('pass');
