@@ -3,8 +3,10 @@ import { getLineLayout, type LineDirection } from './lineLayout';
 
 const { abs, floor, max, min } = Math;
 
+const WINDOW_BIT_COUNT = 3;
+
 /** The frames over which a line is averaged, and for which it must not change to count as stuck. */
-export const WINDOW_FRAME_COUNT = 8;
+export const WINDOW_FRAME_COUNT = 2 ** WINDOW_BIT_COUNT;
 
 const SAMPLES_PER_LINE = 24;
 
@@ -29,8 +31,8 @@ const MAX_STRIPE_LINE_COUNT = 4;
 const MAX_WINDOW_COUNT = 50;
 
 interface Line {
-  /** The running mean of each sampled pixel. */
-  means: Float64Array;
+  /** Each sampled pixel's running mean times `WINDOW_FRAME_COUNT`. Integers are faster without a JIT. */
+  sums: Uint16Array;
   lastChangeFrameNumber: number;
   isBlank: boolean;
   isClipped: boolean;
@@ -67,7 +69,7 @@ export class LineAnalyzer {
       (_, sample) => floor(((sample + 0.5) * lineLength) / SAMPLES_PER_LINE) * pixelStride
     );
     this.lines = Array.from({ length: lineCount }, () => ({
-      means: new Float64Array(SAMPLES_PER_LINE),
+      sums: new Uint16Array(SAMPLES_PER_LINE),
       lastChangeFrameNumber: 0,
       isBlank: false,
       isClipped: false,
@@ -97,28 +99,33 @@ export class LineAnalyzer {
 
   private updateLine(line: Line, lineIndex: number, { luma }: LumaFrame): void {
     const { sampleOffsets } = this;
-    const { means } = line;
-    const neighbourMeans = this.lines[lineIndex - 1]?.means ?? means;
+    const { sums } = line;
+    const neighbourSums = this.lines[lineIndex - 1]?.sums ?? sums;
     const previousLuma = this.previousFrame.luma;
-    const weight = 1 / min(this.frameCount, WINDOW_FRAME_COUNT);
+    const isWindowFull = this.frameCount > WINDOW_FRAME_COUNT;
+    const minStep = MIN_STEP_LUMA * WINDOW_FRAME_COUNT;
     const lineStart = lineIndex * this.layout.lineStride;
-    let [sum, squareSum, riseCount, fallCount] = [0, 0, 0, 0];
+    let total = 0;
+    let squareTotal = 0;
+    let riseCount = 0;
+    let fallCount = 0;
     let hasChanged = false;
     for (let sample = 0; sample < SAMPLES_PER_LINE; sample += 1) {
       const index = lineStart + (sampleOffsets[sample] ?? 0);
       const value = luma[index] ?? 0;
       hasChanged ||= value !== previousLuma[index];
-      const mean = (1 - weight) * (means[sample] ?? 0) + weight * value;
-      means[sample] = mean;
-      sum += mean;
-      squareSum += mean * mean;
-      const step = mean - (neighbourMeans[sample] ?? 0);
-      if (step >= MIN_STEP_LUMA) riseCount += 1;
-      else if (step <= -MIN_STEP_LUMA) fallCount += 1;
+      const previousSum = sums[sample] ?? 0;
+      const sum = previousSum + value - (isWindowFull ? previousSum >> WINDOW_BIT_COUNT : 0);
+      sums[sample] = sum;
+      total += sum;
+      squareTotal += sum * sum;
+      const step = sum - (neighbourSums[sample] ?? 0);
+      if (step >= minStep) riseCount += 1;
+      else if (step <= -minStep) fallCount += 1;
     }
     if (hasChanged) line.lastChangeFrameNumber = this.frameCount;
-    const lineMean = sum / SAMPLES_PER_LINE;
-    const variance = squareSum / SAMPLES_PER_LINE - lineMean ** 2;
+    const lineMean = total / SAMPLES_PER_LINE / WINDOW_FRAME_COUNT;
+    const variance = squareTotal / SAMPLES_PER_LINE / WINDOW_FRAME_COUNT ** 2 - lineMean ** 2;
     line.isClipped = lineMean < MIN_UNCLIPPED_LUMA || lineMean > MAX_UNCLIPPED_LUMA;
     line.isBlank = variance <= MAX_BLANK_DEVIATION_LUMA ** 2;
     line.stepFraction = (riseCount + fallCount) / SAMPLES_PER_LINE;

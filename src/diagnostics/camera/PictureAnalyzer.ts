@@ -38,7 +38,7 @@ export class PictureAnalyzer {
   private spotAnalyzer: SpotAnalyzer | null = null;
   /** Of the latest frames that showed a live scene. */
   private blurPercents: number[] = [];
-  /** The lowest median of a full `blurPercents`. */
+  /** The lowest median of a full `blurPercents`, until one is within the limit. */
   private blurPercent = Infinity;
 
   constructor(private readonly facing: LensDescriptor['facing']) {}
@@ -60,7 +60,7 @@ export class PictureAnalyzer {
     for (const lineAnalyzer of this.lineAnalyzers) lineAnalyzer.addFrame(frame);
     this.spotAnalyzer ??= new SpotAnalyzer(analysis.blocks);
     this.spotAnalyzer.addFrame(analysis.blocks);
-    this.addBlur(measureBlurPercent(frame));
+    if (this.blurPercent > CAMERA_LIMITS.maxBlurPercent) this.addBlur(measureBlurPercent(frame));
   }
 
   getAssessment(): PictureAssessment {

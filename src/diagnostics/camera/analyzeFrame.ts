@@ -17,6 +17,9 @@ const CELL_COUNT = 24;
  */
 const MIN_CELL_VARIANCE_RATIO = 1.4;
 
+/** A prime, so that the sampled pixels do not line up in columns. */
+const VARIANCE_STRIDE = 17;
+
 /** The mean luma of square cells, row-major. */
 export interface CellGrid {
   means: Float64Array;
@@ -56,17 +59,18 @@ function computeMoments(values: Uint8Array | Float64Array, stride = 1) {
 export function computeCellGrid({ luma, width, height }: LumaFrame, cellSizePx: number): CellGrid {
   const columnCount = floor(width / cellSizePx);
   const rowCount = floor(height / cellSizePx);
-  const means = new Float64Array(columnCount * rowCount);
-  for (let row = 0; row < rowCount; row += 1) {
-    for (let column = 0; column < columnCount; column += 1) {
-      let sum = 0;
-      for (let y = row * cellSizePx; y < (row + 1) * cellSizePx; y += 1) {
-        const end = y * width + (column + 1) * cellSizePx;
-        for (let index = end - cellSizePx; index < end; index += 1) sum += luma[index] ?? 0;
-      }
-      means[row * columnCount + column] = sum / (cellSizePx * cellSizePx);
+  const sums = new Uint32Array(columnCount * rowCount);
+  for (let y = 0; y < rowCount * cellSizePx; y += 1) {
+    const endCell = (floor(y / cellSizePx) + 1) * columnCount;
+    let index = y * width;
+    for (let cell = endCell - columnCount; cell < endCell; cell += 1) {
+      let sum = sums[cell] ?? 0;
+      for (const end = index + cellSizePx; index < end; index += 1) sum += luma[index] ?? 0;
+      sums[cell] = sum;
     }
   }
+  const pixelCount = cellSizePx ** 2;
+  const means = new Float64Array(sums).map(sum => sum / pixelCount);
   return { means, columnCount, rowCount, cellSizePx };
 }
 
@@ -102,7 +106,8 @@ export function analyzeFrame(frame: LumaFrame, previousFrame: LumaFrame | null):
   const cells = computeCellGrid(frame, round(min(frame.width, frame.height) / CELL_COUNT));
   const blocks = computeBlockGrid(cells);
   const { mean, variance: cellVariance } = computeMoments(cells.means);
-  const staticVariance = computeMoments(frame.luma, 7).variance / cells.cellSizePx ** 2;
+  const staticVariance =
+    computeMoments(frame.luma, VARIANCE_STRIDE).variance / cells.cellSizePx ** 2;
   const detail =
     cellVariance >= MIN_CELL_VARIANCE_RATIO * staticVariance ? measureDetail(blocks) : 0;
   const analysis = { brightnessPercent: (100 * mean) / MAX_LUMA, detail, blocks };
