@@ -24,7 +24,7 @@ interface Row {
 
 /** Leaves out empty rows. */
 function parseRows(content: string): Row[] {
-  const { data, errors } = parse<string[]>(content, {
+  const { data, errors } = parse<string[]>(content.replace(/\r\n?/g, '\n'), {
     delimiter: parse(content, { preview: 1, skipEmptyLines: true }).meta.delimiter,
   });
   const [error] = errors;
@@ -63,12 +63,12 @@ export function parseMotionCsv(content: string): MotionSamples {
   let previousSec = -Infinity;
   for (const row of rows) {
     const { rowNumber, cells } = row;
+    const timestampSec = readNumber(header, row, TIME_FIELD);
     if (cells.slice(header.cells.length).some(cell => cell !== '')) {
       throw new Error(
         `row ${rowNumber}: expected ${header.cells.length} fields, found ${cells.length}`
       );
     }
-    const timestampSec = readNumber(header, row, TIME_FIELD);
     if (timestampSec < previousSec) {
       throw new Error(
         `row ${rowNumber}: ${TIME_FIELD} falls from ${previousSec} to ${timestampSec}`

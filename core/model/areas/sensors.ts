@@ -3,8 +3,8 @@ import type { ReasonEvidence } from './evidence';
 export const SENSOR_LIMITS = {
   minGravityG: 0.8,
   maxGravityG: 1.2,
-  /** Data sheets allow up to about 0.15 g. */
-  maxOffsetG: 0.2,
+  /** Data sheets allow about 0.15 g, and the hand's acceleration adds to the estimate. */
+  maxOffsetG: 0.25,
   /** The gyroscope's rates, as a percentage of those that the movement of gravity gives. */
   minTurnRatePercent: 70,
   maxTurnRatePercent: 135,
@@ -31,6 +31,7 @@ export const SENSOR_REASONS = {
   motion_axis_dead: 'adverse',
   motion_noisy: 'adverse',
   accelerometer_offset: 'adverse',
+  accelerometer_scale: 'adverse',
   gyroscope_scale: 'adverse',
   gyroscope_bias: 'adverse',
   turn_rate_unchecked: 'neutral',

@@ -111,7 +111,7 @@ export const sensorsTexts = {
     motion_axis_dead: {
       summary: 'Senses {{respondingAxisCount}} of 3 directions',
       advice:
-        'A working sensor follows the movement in all three. Take off any magnetic case before you try again.',
+        'A working sensor follows the movement in all three. With the compass, a magnetic case can be the cause.',
     },
     motion_noisy: {
       summary: 'Its readings jump about',
@@ -122,6 +122,11 @@ export const sensorsTexts = {
       summary: 'Misreads gravity by {{accelerometerOffsetG}} g',
       advice:
         'Gravity should read 1 g however the device is tilted. With this error it misjudges which way is up.',
+    },
+    accelerometer_scale: {
+      summary: 'Misreads gravity in one direction',
+      advice:
+        'Gravity should read 1 g however the device is tilted. One direction reads far too much or too little.',
     },
     gyroscope_scale: {
       summary: 'Measures turns at {{turnRatePercent}}% of their size',
@@ -233,7 +238,7 @@ export const sensorsTexts = {
     changingAxisCount: { label: 'Directions with changing readings', limit: 'All 3' },
     respondingAxisCount: { label: 'Directions that followed the movement', limit: 'All 3' },
     accelerometerOffsetG: {
-      label: 'Error in one direction',
+      label: 'Constant error',
       value: '{{value}} g',
       limit: `At most ${SENSOR_LIMITS.maxOffsetG} g`,
     },

@@ -47,8 +47,8 @@ const PLATFORM_STATES = {
   },
 };
 
-function computeSine(frequencyHz: number): number {
-  return Math.sin((2 * Math.PI * frequencyHz * Date.now()) / 1000);
+function computeSine(frequencyHz: number, startTimeMs = 0): number {
+  return Math.sin((2 * Math.PI * frequencyHz * (Date.now() - startTimeMs)) / 1000);
 }
 
 /** A phone that lies flat until the user moves it. A broken sensor repeats one reading. */
@@ -76,7 +76,9 @@ export function createFakeMotion(phone: SimulatedPhone) {
   function readAcceleration(): Vector {
     const { startTimeMs, endTimeMs } = phone.motorPulse;
     const isMotorOn = Date.now() >= startTimeMs && Date.now() < endTimeMs;
-    const motorG = isMotorOn ? Math.SQRT2 * state.motorRmsG * computeSine(state.motorHz) : 0;
+    const motorG = isMotorOn
+      ? Math.SQRT2 * state.motorRmsG * computeSine(state.motorHz, startTimeMs)
+      : 0;
     const shakeG = addScaled(state.readShakeG(), MOTOR_DIRECTION, motorG);
     return addScaled(shakeG, readMotion().accelerationG, platform === 'ios' ? -1 : 1);
   }

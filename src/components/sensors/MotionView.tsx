@@ -24,7 +24,7 @@ import type { StepViewProps } from '../runner/stepPresentation';
 import { AxisGauges } from './AxisGauges';
 
 const FIGURE_HALF_WIDTH = 108;
-const FIGURE_HALF_HEIGHT = 58;
+const FIGURE_HALF_HEIGHT = 48;
 const SEGMENT_COUNT = 96;
 const MAX_TILT_DEG = 50;
 const TILT_TIMING = { duration: durationsMs.fast, easing: Easing.linear };
@@ -90,7 +90,7 @@ function TiltingDevice({ upward }: Pick<MotionProgress, 'upward'>) {
   }));
   return (
     <DrawingLayer style={style}>
-      <G transform="scale(0.56)">
+      <G transform="scale(0.48)">
         <DeviceOutline />
       </G>
     </DrawingLayer>

@@ -38,8 +38,8 @@ export const sensors = {
 
 export const sensorInstructions = {
   drawFigureOfEight: {
-    title: 'Draw a slow figure of eight',
-    detail: 'Turn your wrist as you go, so that the device tilts every way.',
+    title: 'Draw a figure of eight',
+    detail: 'Go slowly, and turn your wrist so that the device tilts every way.',
   },
   tiltFurther: {
     title: 'Tilt it further',

@@ -9,8 +9,8 @@ import { AXES } from '../vector';
 import { createObstacle, judgeMotion, type MotionAssessment } from './judgeMotion';
 import { appendSample, mapSensors, type MotionSamples, type MotionSensor } from './motionSamples';
 
-/** Two thirds of a figure of eight; a shorter arc can hide an offset or a wrong scale. */
-const MIN_PASS_DURATION_MS = 3000;
+/** Three quarters of a figure of eight; a shorter arc can hide an offset or a wrong scale. */
+const MIN_PASS_DURATION_MS = 3400;
 
 /** A whole figure of eight. */
 export const MEASUREMENT_DURATION_MS = 4500;
@@ -25,7 +25,6 @@ export type MotionInstruction = 'drawFigureOfEight' | 'tiltFurther' | 'repeatSlo
 
 /** A verdict against the sensor, or a pass that rests on one against the accelerometer. */
 function isFinding(verdict: Verdict): boolean {
-  if (verdict === SILENT_SENSOR_VERDICT) return false;
   return isAdverseReason(verdict.reason) || verdict.reason === 'turn_rate_unchecked';
 }
 
@@ -53,7 +52,8 @@ export class MotionJudge {
   private samples: MotionSamples = mapSensors(() => []);
   private readonly reportingSensors = new Set<MotionSensor>();
   private previousFindingSensors: readonly MotionSensor[] = [];
-  /** Counts from the measurement's first movement or finding; null before it. */
+  private hasMoved = false;
+  /** Counts from the measurement's first movement or, until then, its first finding. */
   private durationMs: number | null = null;
   private lastSampleTimeMs = Date.now();
 
@@ -88,16 +88,21 @@ export class MotionJudge {
     for (const sensor of pendingSensors) {
       this.spanFractions[sensor] = axes[sensor]?.spanFractions ?? this.spanFractions[sensor];
     }
-    if (hasMoved || pendingSensors.some(sensor => isFinding(verdicts[sensor])))
-      this.durationMs ??= 0;
-    if (this.durationMs === null || this.durationMs < MIN_PASS_DURATION_MS) return;
+    if (hasMoved && !this.hasMoved) this.durationMs = 0;
+    this.hasMoved ||= hasMoved;
+    if (pendingSensors.some(sensor => isFinding(verdicts[sensor]))) this.durationMs ??= 0;
+    const durationMs = this.durationMs ?? 0;
 
     for (const sensor of pendingSensors) {
       const verdict = verdicts[sensor];
-      if (verdict.status === 'pass' && !isFinding(verdict))
-        this.confirmedVerdicts.set(sensor, verdict);
+      const isCleanPass = this.hasMoved && verdict.status === 'pass' && !isFinding(verdict);
+      // Only a whole measurement overturns a finding.
+      const minDurationMs = this.previousFindingSensors.includes(sensor)
+        ? MEASUREMENT_DURATION_MS
+        : MIN_PASS_DURATION_MS;
+      if (isCleanPass && durationMs >= minDurationMs) this.confirmedVerdicts.set(sensor, verdict);
     }
-    if (this.durationMs >= MEASUREMENT_DURATION_MS) this.completeMeasurement(verdicts);
+    if (durationMs >= MEASUREMENT_DURATION_MS) this.completeMeasurement(verdicts);
   }
 
   private listPendingSensors(): MotionSensor[] {
@@ -123,6 +128,7 @@ export class MotionJudge {
     this.previousFindingSensors = findingSensors;
     this.instruction = 'repeatSlowly';
     this.samples = mapSensors(() => []);
+    this.hasMoved = false;
     this.durationMs = null;
   }
 }

@@ -8,13 +8,14 @@ import { computeMean } from '../series';
 import { AXES, computeMagnitude } from '../vector';
 
 import { compareRotation } from './compareRotation';
+import { findCalibrationError } from './findCalibrationError';
 import { measureAxes, type AxesMeasurement } from './measureAxes';
 import { measureGravity } from './measureGravity';
 import { mapSensors, type MotionSamples, type MotionSensor } from './motionSamples';
 import {
   AXIS_LIMITS,
   MAX_GRAVITY_DEVIATION_G,
-  MAX_SLOW_GESTURE_DEVIATION_G,
+  MAX_SHAKEN_NOISE_RATIO,
   MIN_MAGNET_FIELD_UT,
   MIN_SHAKEN_NOISE_RATIO,
 } from './thresholds';
@@ -27,7 +28,7 @@ export interface MotionAssessment {
   hasMoved: boolean;
 }
 
-/** What other sensors show of the gesture. The compass is never one: a field can change by itself. */
+/** What reference sensors show of the gesture. The compass is none: a field can change by itself. */
 interface Gesture {
   /** `full` is a turn about all three axes. `unknown` means that no such sensor gives readings. */
   extent: 'none' | 'partial' | 'full' | 'unknown';
@@ -41,12 +42,10 @@ const UNRESPONSIVE_REASONS = {
   compass: 'compass_unresponsive',
 } as const;
 
-function isFrozen(axes: AxesMeasurement): boolean {
-  return axes.constantCount === AXES.length;
-}
-
 function measureGesture(references: readonly (AxesMeasurement | null)[]): Gesture {
-  const liveReferences = references.filter(axes => axes !== null).filter(axes => !isFrozen(axes));
+  const liveReferences = references
+    .filter(axes => axes !== null)
+    .filter(axes => axes.constantCount < AXES.length);
   const isShaken = liveReferences.some(({ noiseRatio }) => noiseRatio >= MIN_SHAKEN_NOISE_RATIO);
   const axisCounts = liveReferences.map(({ respondingCount }) => respondingCount);
   if (axisCounts.length === 0) return { extent: 'unknown', isShaken };
@@ -66,21 +65,23 @@ export function createObstacle(sensor: MotionSensor, reason: Reason, measured?: 
 /** The rules that all three sensors share. A pass means that each axis followed the gesture. */
 function judgeAxes(sensor: MotionSensor, axes: AxesMeasurement, gesture: Gesture): Verdict {
   const measured = { respondingAxisCount: axes.respondingCount };
+  // Without a reference, only the sensor's other axes or exactly constant readings are evidence.
   const isSignalExpected =
     gesture.extent === 'unknown'
-      ? axes.respondingCount > 0 || isFrozen(axes)
+      ? axes.hasWideSpan || axes.constantCount + axes.respondingCount === AXES.length
       : gesture.extent === 'full';
   const hasDeadAxis = isSignalExpected && axes.flatCount > 0;
+  const isNoisy = axes.noiseRatio > (gesture.isShaken ? MAX_SHAKEN_NOISE_RATIO : 1);
 
   // A magnet can hold an axis of a working compass at the end of its range.
   if (gesture.extent === 'full' && axes.constantCount > 0 && sensor !== 'compass') {
     return { status: 'fail', reason: 'motion_axis_dead', measured };
   }
   // Shaking looks like noise, and can hide the signal of a working axis.
-  if (gesture.isShaken && axes.constantCount === 0 && (axes.noiseRatio > 1 || hasDeadAxis)) {
+  if (gesture.isShaken && axes.constantCount === 0 && (isNoisy || hasDeadAxis)) {
     return createObstacle(sensor, 'motion_too_fast');
   }
-  if (axes.noiseRatio > 1) return createSuspicion('motion_noisy');
+  if (isNoisy) return createSuspicion('motion_noisy');
   if (hasDeadAxis) return createSuspicion('motion_axis_dead', measured);
   return axes.respondingCount === AXES.length
     ? { status: 'pass', measured }
@@ -91,21 +92,17 @@ function judgeAccelerometer(axesVerdict: Verdict, samples: readonly MotionSample
   const isGestureSmall = axesVerdict.reason === 'motion_too_small';
   if (axesVerdict.status !== 'pass' && !isGestureSmall) return axesVerdict;
 
-  const { meanG, rawDeviationG, smoothedDeviationG, offsetG } = measureGravity(samples);
+  const { meanG, isGestureSlow, deviationG } = measureGravity(samples);
   const measured = { ...axesVerdict.measured, gravityG: Number(meanG.toFixed(2)) };
   const isInRange = meanG >= SENSOR_LIMITS.minGravityG && meanG <= SENSOR_LIMITS.maxGravityG;
-  if (!isGestureSmall && offsetG > SENSOR_LIMITS.maxOffsetG) {
-    const accelerometerOffsetG = Number(offsetG.toFixed(2));
-    return createSuspicion('accelerometer_offset', {
-      ...axesVerdict.measured,
-      accelerometerOffsetG,
-    });
-  }
-  if (!isInRange && rawDeviationG <= MAX_SLOW_GESTURE_DEVIATION_G) {
-    return createSuspicion('gravity_out_of_range', measured);
-  }
+  if (!isInRange && isGestureSlow) return createSuspicion('gravity_out_of_range', measured);
   if (isGestureSmall) return axesVerdict;
-  return isInRange && smoothedDeviationG <= MAX_GRAVITY_DEVIATION_G
+
+  const error = findCalibrationError(samples);
+  if (error !== undefined && measureGravity(error.correctedSamples).isGestureSlow) {
+    return createSuspicion(error.reason, error.measured);
+  }
+  return error === undefined && isInRange && deviationG <= MAX_GRAVITY_DEVIATION_G
     ? { status: 'pass', measured }
     : createObstacle('accelerometer', 'motion_too_fast');
 }
@@ -135,8 +132,7 @@ function judgeGyroscope(
   if (accelerometerVerdict.status === 'suspect') {
     return { status: 'blocked', reason: accelerometerVerdict.reason };
   }
-  const isGestureSlow =
-    measureGravity(samples.accelerometer).rawDeviationG <= MAX_SLOW_GESTURE_DEVIATION_G;
+  const { isGestureSlow } = measureGravity(samples.accelerometer);
   if (!isGestureSlow) return createObstacle('gyroscope', 'motion_too_fast');
   if (isCorrelated && !isRateInRange) return createSuspicion('gyroscope_scale', measured);
   return biasDps > maxBiasDps
@@ -147,14 +143,14 @@ function judgeGyroscope(
 function judgeCompass(
   axesVerdict: Verdict,
   axes: AxesMeasurement | null,
-  gesture: Gesture,
+  isAtRest: boolean,
   samples: readonly MotionSample[]
 ): Verdict {
   if (axes === null) return axesVerdict;
   const magneticFieldUt = Math.round(computeMean(samples.map(computeMagnitude)));
   const measured = { ...axesVerdict.measured, magneticFieldUt };
   const isSaturated = axes.flatCount === AXES.length && magneticFieldUt >= MIN_MAGNET_FIELD_UT;
-  const isChangingAtRest = gesture.extent === 'none' && axes.respondingCount > 0;
+  const isChangingAtRest = isAtRest && axes.respondingCount > 0;
   return isSaturated || isChangingAtRest
     ? createObstacle('compass', 'magnetic_interference', measured)
     : { ...axesVerdict, measured };
@@ -179,7 +175,7 @@ export function judgeMotion(samples: MotionSamples): MotionAssessment {
   const compass = judgeCompass(
     axesVerdicts.compass,
     axes.compass,
-    gestures.compass,
+    gestures.accelerometer.extent === 'none' && gestures.gyroscope.extent === 'none',
     samples.compass
   );
   return {

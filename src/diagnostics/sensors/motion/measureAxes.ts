@@ -14,6 +14,7 @@ import {
   MIN_SPAN_TO_NOISE_RATIO,
   MIN_SAMPLE_COUNT,
   MIN_STUCK_SAMPLE_COUNT,
+  MIN_WIDE_SPAN_RATIO,
   SAMPLES_PER_SECOND,
   SMOOTHING_SAMPLE_COUNT,
   type AxisLimits,
@@ -29,6 +30,8 @@ export interface AxesMeasurement {
   respondingCount: number;
   /** The axes without any signal, as on a device at rest. */
   flatCount: number;
+  /** Whether one axis has moved so far that the other two cannot have stayed flat. */
+  hasWideSpan: boolean;
   /** The axes that repeat exactly one value. */
   constantCount: number;
   /** The noise of the noisiest axis, as a multiple of `maxNoise`. */
@@ -63,15 +66,17 @@ export function measureAxes(
   if (samples.length < MIN_SAMPLE_COUNT) return null;
   const axes = AXES.map(axis => samples.map(sample => sample[axis]));
   const noises = axes.map(measureNoise);
-  const spanFractions = axes.map((values, index) => {
+  const spanRatios = axes.map((values, index) => {
     const span = computeSpan(listMovingMeans(values, SMOOTHING_SAMPLE_COUNT));
     const isNoise = span < MIN_SPAN_TO_NOISE_RATIO * (noises[index] ?? 0);
-    return isNoise || hasStuckRun(values, axes, minSpan) ? 0 : Math.min(1, span / minSpan);
+    return isNoise || hasStuckRun(values, axes, minSpan) ? 0 : span / minSpan;
   });
+  const spanFractions = spanRatios.map(ratio => Math.min(1, ratio));
   return {
     spanFractions,
     respondingCount: spanFractions.filter(fraction => fraction === 1).length,
     flatCount: spanFractions.filter(fraction => fraction <= MAX_DEAD_SPAN_FRACTION).length,
+    hasWideSpan: Math.max(...spanRatios) >= MIN_WIDE_SPAN_RATIO,
     constantCount: axes.filter(values => computeSpan(values) === 0).length,
     noiseRatio: Math.max(...noises) / maxNoise,
   };

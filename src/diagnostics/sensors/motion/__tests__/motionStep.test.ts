@@ -69,10 +69,12 @@ const FAULTS = [
   ),
   ['accelerometer', 'an offset on y', 'accelerometer_offset', () => offsetAxes(['y'], -0.4)],
   ['accelerometer', 'an offset on z', 'accelerometer_offset', () => offsetAxes(['z'], 0.4)],
+  ['accelerometer', 'a halved y axis', 'accelerometer_scale', () => scaleAxes(['y'], 0.5)],
   ['accelerometer', 'noise', 'motion_noisy', random => addNoise(AXES, 0.3, random)],
   ['gyroscope', 'halved rates', 'gyroscope_scale', () => scaleAxes(AXES, 0.5)],
   ['gyroscope', 'doubled rates on x', 'gyroscope_scale', () => scaleAxes(['x'], 2)],
   ['gyroscope', 'a bias', 'gyroscope_bias', () => offsetAxes(['y'], 20)],
+  ['gyroscope', 'noise', 'motion_noisy', random => addNoise(['x'], 40, random)],
   ['compass', 'noise', 'motion_noisy', random => addNoise(['z'], 15, random)],
 ];
 
