@@ -1,4 +1,4 @@
-import { TEST_DEFINITIONS } from '@probewise/core';
+import { isUnconfirmed, TEST_DEFINITIONS } from '@probewise/core';
 
 import { FULLY_EQUIPPED_SPECS, listComponents } from '../../dev/devices';
 import { createSimulator } from '../../dev/simulator';
@@ -56,8 +56,12 @@ describe.each(['skip', 'exit'])('on %s', action => {
       expect(phone.listActivities()).toEqual([]);
     });
 
-    it('records no failure', () => {
-      expect(run.savedOutcomes).not.toContain('fail');
+    it('records nothing against the part', () => {
+      const results = Object.values(run.results);
+
+      expect(results.filter(result => result.outcome === 'fail' || isUnconfirmed(result))).toEqual(
+        []
+      );
     });
   });
 });
