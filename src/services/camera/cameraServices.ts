@@ -3,13 +3,18 @@ import type { ComponentType } from 'react';
 import type { Subscribe } from '@/utils/emitter';
 
 import type {
-  CameraFrame,
   FocusLockEvent,
   LensDescriptor,
+  NativeCameraFrame,
   OpenStatus,
 } from '../../../modules/camera-probe';
 
-export type { CameraFrame, LensDescriptor, OpenStatus };
+export type { LensDescriptor, OpenStatus };
+
+export type CameraFrame = Omit<NativeCameraFrame, 'sensorRotationDeg' | 'isFrontCamera'> & {
+  /** The clockwise rotation that makes the image upright on the screen. */
+  rotationDeg: number;
+};
 
 /** Raw access to one lens at a time. */
 export interface CameraProbeService {

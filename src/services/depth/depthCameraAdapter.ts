@@ -3,6 +3,7 @@ import {
   type NativeDepthFrame,
   type NativeDepthReading,
 } from '../../../modules/depth-camera';
+import { readUprightRotation } from '../camera/readUprightRotation';
 
 import {
   MAX_FRAME_SIDE_PX,
@@ -38,14 +39,12 @@ function convertState({
   return frame != null && isMisaligned(frame) ? 'misaligned' : state;
 }
 
-function convertFrame(nativeFrame: NativeDepthFrame, side: DepthCameraSide): DepthFrame {
-  const { depthBytes, sensorRotationDegrees, displayRotationDegrees, ...fields } = nativeFrame;
-  // The two cameras face opposite ways, so turning the device turns their pictures oppositely.
-  const turnDegrees = side === 'front' ? displayRotationDegrees : 360 - displayRotationDegrees;
+async function convertFrame(frame: NativeDepthFrame, side: DepthCameraSide): Promise<DepthFrame> {
+  const { depthBytes, sensorRotationDegrees, ...fields } = frame;
   return {
     ...fields,
     depthMm: new Uint16Array(depthBytes.buffer, depthBytes.byteOffset, depthBytes.length / 2),
-    rotationDegrees: (sensorRotationDegrees + turnDegrees) % 360,
+    rotationDegrees: await readUprightRotation(sensorRotationDegrees, side === 'front'),
     confidence: fields.confidence ?? null,
     focalLengthPx: fields.focalLengthPx ?? null,
     faceBounds: fields.faceBounds ?? null,
@@ -67,7 +66,7 @@ export function createDepthCameraAdapter(): DepthCamera {
       const { frame, error, hasColorFrames = false } = reading;
       return {
         state: convertState(reading),
-        frame: frame == null ? null : convertFrame(frame, activeSide),
+        frame: frame == null ? null : await convertFrame(frame, activeSide),
         hasColorFrames,
         error: error == null ? null : Object.assign(new Error(error.message), { code: error.code }),
       };

@@ -1,8 +1,12 @@
 import { DepthCameraModule } from '../../../../modules/depth-camera';
+import { DeviceHardware } from '../../../../modules/device-hardware';
 import { createDepthCameraAdapter } from '../depthCameraAdapter';
 
 jest.mock('../../../../modules/depth-camera', () => ({
   DepthCameraModule: { startCapture: jest.fn(), readFrame: jest.fn() },
+}));
+jest.mock('../../../../modules/device-hardware', () => ({
+  DeviceHardware: { getDisplayRotationDegrees: jest.fn() },
 }));
 
 const NATIVE_FRAME = {
@@ -12,7 +16,6 @@ const NATIVE_FRAME = {
   timestampMs: 5,
   depthBytes: Uint8Array.of(0xe8, 0x03, 0, 0),
   sensorRotationDegrees: 90,
-  displayRotationDegrees: 0,
 };
 
 async function readConvertedFrame(side, fields = {}) {
@@ -52,7 +55,8 @@ test.each([
 ])(
   'turns a %s sensor at %i° on a display at %i° by %i°',
   async (side, sensorRotationDegrees, displayRotationDegrees, expectedDegrees) => {
-    const frame = await readConvertedFrame(side, { sensorRotationDegrees, displayRotationDegrees });
+    DeviceHardware.getDisplayRotationDegrees.mockResolvedValue(displayRotationDegrees);
+    const frame = await readConvertedFrame(side, { sensorRotationDegrees });
     expect(frame.rotationDegrees).toBe(expectedDegrees);
   }
 );
