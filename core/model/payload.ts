@@ -97,9 +97,9 @@ export function createPayload(record: SessionRecord): Payload {
 }
 
 function sortKeys<Value>(record: Record<string, Value>): Record<string, Value> {
-  return Object.fromEntries(
-    Object.entries(record).sort(([left], [right]) => (left < right ? -1 : 1))
-  );
+  const sortedRecord: Record<string, Value> = {};
+  for (const key of Object.keys(record).sort()) sortedRecord[key] = record[key] as Value;
+  return sortedRecord;
 }
 
 /**

@@ -3,11 +3,13 @@ import { Pool } from 'pg';
 
 import { checkupVersions } from './migrations/checkupVersions';
 import { initialSchema } from './migrations/initialSchema';
+import { payloadCompression } from './migrations/payloadCompression';
 
 /** A released migration is never edited; a change is a new entry. */
 const MIGRATIONS = {
   '0001_initial_schema': initialSchema,
   '0002_checkup_versions': checkupVersions,
+  '0003_payload_compression': payloadCompression,
 };
 
 /**

@@ -14,6 +14,8 @@ export const MAX_VALID_DAYS = 365;
 export const MAX_TICKET_LENGTH = 60;
 
 export type PairingCode = Selectable<PairingCodesTable>;
+/** The columns that decide whether a code accepts a checkup, and under which ticket. */
+export type CodeTerms = Omit<PairingCode, 'id' | 'sequence_number' | 'request_key'>;
 export type CodeState = 'active' | 'used' | 'expired' | 'revoked';
 
 interface CodeOptions {
@@ -22,7 +24,7 @@ interface CodeOptions {
   isReusable: boolean;
 }
 
-export function getCodeState(pairingCode: PairingCode): CodeState {
+export function getCodeState(pairingCode: CodeTerms): CodeState {
   if (pairingCode.revoked_at !== null) return 'revoked';
   if (pairingCode.expires_at <= new Date()) return 'expired';
   return pairingCode.session_id === null ? 'active' : 'used';
@@ -61,9 +63,10 @@ export async function issueCode(
 }
 
 export async function findCode(pool: Pool, code: string) {
-  const { rows } = await pool.query<PairingCode & { shopName: string }>({
+  const { rows } = await pool.query<CodeTerms & { shopName: string }>({
     name: 'find_code',
-    text: `select pairing_codes.*, shops.name as "shopName"
+    text: `select code, shop_id, ticket, is_reusable, expires_at, revoked_at, session_id,
+        shops.name as "shopName"
       from pairing_codes join shops on shops.id = shop_id where code = $1`,
     values: [code],
   });
