@@ -10,7 +10,7 @@ import {
   type ResultTranslator,
 } from '@probewise/core';
 
-import { getRevision, type StoredCheckup } from './storeCheckup';
+import type { StoredCheckup } from './storeCheckup';
 
 /** The model is the sender's text. Without quotes, bars or padding it cannot pass for another field. */
 function quoteModel(model: string): string {
@@ -20,12 +20,13 @@ function quoteModel(model: string): string {
 function describeVersion(
   t: ResultTranslator,
   payload: Payload,
-  { otherVersion }: StoredCheckup
+  { reportPath, latestReportPath, previousPayload }: StoredCheckup
 ): string[] {
-  if (otherVersion === null) return [];
-  return getRevision(otherVersion.payload) > getRevision(payload)
-    ? [`OLDER VERSION: the latest is ${path.basename(otherVersion.reportPath)}`]
-    : [`Update: ${summarizeChanges(listChanges(t, otherVersion.payload, payload))}`];
+  if (reportPath !== latestReportPath) {
+    return [`OLDER VERSION: the latest is ${path.basename(latestReportPath)}`];
+  }
+  if (previousPayload === undefined) return [];
+  return [`Update: ${summarizeChanges(listChanges(t, previousPayload, payload))}`];
 }
 
 /** The line that the clerk reads. */

@@ -11,13 +11,19 @@ import {
   type ResultTranslator,
 } from '@probewise/core';
 
-export interface StoredCheckup {
+interface Version {
+  payload: Payload;
   reportPath: string;
-  /** The latest of the session's other versions in the output directory. */
-  otherVersion: { payload: Payload; reportPath: string } | null;
 }
 
-export function getRevision({ session }: Payload): number {
+export interface StoredCheckup {
+  reportPath: string;
+  /** Differs from `reportPath` when the output directory has a later version of the session. */
+  latestReportPath: string;
+  previousPayload: Payload | undefined;
+}
+
+function getRevision({ session }: Payload): number {
   return session.revision ?? 0;
 }
 
@@ -36,7 +42,6 @@ async function writeFilesDurably(directory: string, contentsByPath: Record<strin
     temporaryPath: path.join(directory, `.${randomUUID()}.tmp`),
   }));
   try {
-    await fs.mkdir(directory, { recursive: true });
     for (const file of files) await fs.writeFile(file.temporaryPath, file.content, { flush: true });
     for (const file of files) await fs.rename(file.temporaryPath, file.filePath);
   } catch (error) {
@@ -56,40 +61,53 @@ async function readVersion(jsonPath: string) {
   }
 }
 
-/** The session's latest version apart from `ownPath`, by revision and then by arrival. */
-async function findOtherVersion(sessionId: string, ownPath: string) {
-  const directory = path.dirname(ownPath);
+/** The session's stored versions apart from `excludedPath`, in order of arrival. */
+async function listOtherVersions(sessionId: string, excludedPath: string): Promise<Version[]> {
+  const directory = path.dirname(excludedPath);
   const jsonPaths = (await fs.readdir(directory))
     .filter(name => name.startsWith(formatSessionId(sessionId)) && name.endsWith('.json'))
     .map(name => path.join(directory, name))
-    .filter(jsonPath => jsonPath !== ownPath);
-  const versions = (await Promise.all(jsonPaths.map(readVersion)))
+    .filter(jsonPath => jsonPath !== excludedPath);
+  return (await Promise.all(jsonPaths.map(readVersion)))
     .filter(version => version !== null)
     .filter(({ payload }) => payload.session.id === sessionId)
-    .sort((first, second) => first.arrivalTimeMs - second.arrivalTimeMs)
-    .sort((first, second) => getRevision(first.payload) - getRevision(second.payload));
-  return versions.at(-1) ?? null;
+    .sort((first, second) => first.arrivalTimeMs - second.arrivalTimeMs);
 }
 
-/**
- * Writes the payload and its report. The names depend only on the payload, so a repeated one
- * replaces its own files.
- */
+/** Depends only on `payload`, so that a repeated one replaces its own files. */
+function getBaseName(payload: Payload): string {
+  const hash = createHash('sha256').update(serializePayload(payload)).digest('hex').slice(0, 16);
+  const revision = String(getRevision(payload)).padStart(3, '0');
+  return `${formatSessionId(payload.session.id)}-v${revision}-${hash}`;
+}
+
+/** Writes `payload` and its report, and adds a warning to the report of every version but the latest. */
 export async function storeCheckup(
   t: ResultTranslator,
   outputDirectory: string,
   payload: Payload
 ): Promise<StoredCheckup> {
-  const sessionId = payload.session.id;
-  const hash = createHash('sha256').update(serializePayload(payload)).digest('hex').slice(0, 16);
-  const revision = String(getRevision(payload)).padStart(3, '0');
-  const basePath = path.join(outputDirectory, `${formatSessionId(sessionId)}-v${revision}-${hash}`);
-  const reportPath = `${basePath}.html`;
+  const basePath = path.join(outputDirectory, getBaseName(payload));
   const jsonPath = `${basePath}.json`;
-  await writeFilesDurably(outputDirectory, {
-    [reportPath]: renderReportDocument(t, payload),
-    [jsonPath]: JSON.stringify(payload, null, 2),
-  });
+  const receivedVersion = { payload, reportPath: `${basePath}.html` };
+  await fs.mkdir(outputDirectory, { recursive: true });
+
+  const versions = [...(await listOtherVersions(payload.session.id, jsonPath)), receivedVersion];
+  // The sort is stable, so equal revisions stay in order of arrival.
+  versions.sort((first, second) => getRevision(first.payload) - getRevision(second.payload));
+  const latestVersion = versions.at(-1) ?? receivedVersion;
+  const warning = `This is an older version. The latest is ${path.basename(latestVersion.reportPath)}.`;
+
+  const contentsByPath = { [jsonPath]: JSON.stringify(payload, null, 2) };
+  for (const version of versions) {
+    const options = version === latestVersion ? {} : { warning };
+    contentsByPath[version.reportPath] = renderReportDocument(t, version.payload, options);
+  }
+  await writeFilesDurably(outputDirectory, contentsByPath);
   await syncDirectory(outputDirectory);
-  return { reportPath, otherVersion: await findOtherVersion(sessionId, jsonPath) };
+  return {
+    reportPath: receivedVersion.reportPath,
+    latestReportPath: latestVersion.reportPath,
+    previousPayload: versions[versions.indexOf(receivedVersion) - 1]?.payload,
+  };
 }

@@ -43,6 +43,7 @@ export const REPORT_STYLES = `
 .report .pin text { fill: var(--ink); font-size: 11px; text-anchor: middle; }
 .report span.pin { float: left; width: 1.6em; margin-left: -2.2em; border-radius: 1em; background: var(--pin); font-size: 0.84em; line-height: 1.6; text-align: center; white-space: nowrap; }
 .report .notice { margin-top: 6px; padding: 5px 10px; border-radius: 8px; background: #fff5d6; }
+.report .warning { margin-bottom: 8px; padding: 6px 10px; border: 2px solid; border-radius: 8px; color: var(--fail); font-weight: 700; }
 .report table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 1em; }
 .report tr, .report .closing, .report .tick { break-inside: avoid; }
 .report th, .report td { padding: 0.2em 10px 0.2em 0; border-top: 1px solid var(--line); text-align: start; vertical-align: top; }

@@ -146,6 +146,25 @@ describe('the line for the clerk', () => {
   });
 });
 
+describe('the reports of two versions', () => {
+  const olderPayload = createTestPayload();
+  const newerPayload = revisePayload(olderPayload, { flash: 'fail' });
+
+  it.each([
+    ['in order', [olderPayload, newerPayload]],
+    ['out of order', [newerPayload, olderPayload]],
+  ])('warn only on the older one when they arrive %s', async (_name, payloads) => {
+    await deliverChunks(payloads.map(encodeSession));
+
+    const fileNames = (await station.listFiles()).filter(name => name.endsWith('.html')).sort();
+    const [olderReport, newerReport] = await Promise.all(
+      fileNames.map(name => fs.readFile(`${station.options.outputDirectory}/${name}`, 'utf8'))
+    );
+    expect(olderReport).toContain(`This is an older version. The latest is ${fileNames[1]}.`);
+    expect(newerReport).not.toContain('older version');
+  });
+});
+
 it('stores an update beside an earlier file that has been damaged', async () => {
   const payload = createTestPayload();
   await deliverChunks([encodeSession(payload)]);
