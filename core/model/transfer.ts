@@ -36,6 +36,8 @@ export const shopTransferSchema = z.object({
   isOutdated: z.boolean().optional(),
   /** True when a payload left for this code and no reply came, so the shop may have it. */
   hasUnansweredRequest: z.boolean().optional(),
+  /** True when it failed after a later transfer of its session had started, until it is dismissed. */
+  isFailureUnacknowledged: z.boolean().optional(),
 });
 
 export type ShopTransfer = z.infer<typeof shopTransferSchema>;

@@ -100,6 +100,44 @@ describe('a mistyped code that was queued offline', () => {
   });
 });
 
+describe.each([
+  ['invalid', 'Code not recognised'],
+  ['rejected', 'Failed to send'],
+])('the older of two queued codes, whose reply is %s,', (status, expectedTitle) => {
+  beforeEach(async () => {
+    simulator.connectivity.setOnline(false);
+    for (const code of ['ZZZ23XYZ', 'ABC23XYZ']) {
+      await sendByCode(code);
+      await pressButton('Done');
+    }
+    jest
+      .spyOn(simulator.services.shopGateway, 'validateCode')
+      .mockImplementation(async code =>
+        code === 'ABC23XYZ' ? { status: 'valid', shopName: 'Stand-in Repairs' } : { status }
+      );
+    act(() => simulator.connectivity.setOnline(true));
+    await waitForText(SENT_TITLE);
+  });
+
+  it('shows its failure on Results', () => {
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('shows its failure in History', async () => {
+    await pressButton('Back');
+
+    await pressButton(/History/);
+
+    expect(screen.getByRole('button', { name: new RegExp(expectedTitle) })).toBeOnTheScreen();
+  });
+
+  it('can be dismissed', async () => {
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(expectedTitle)).toBeNull();
+  });
+});
+
 it('replaces a failed cable attempt with a later send by code', async () => {
   simulator.station.state.latencyMs = 5000;
   act(() => simulator.station.setAttached(true));

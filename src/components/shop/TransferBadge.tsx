@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCurrentTransfer } from '@/store/selectors/transferSelectors';
+import { selectVisibleTransfers } from '@/store/selectors/transferSelectors';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
@@ -14,20 +14,21 @@ interface TransferBadgeProps {
   sessionId: string;
 }
 
-/** A checkup's current transfer state in one line, or nothing when it was never sent. */
+/** One line for each of a checkup's visible transfers, or nothing when it was never sent. */
 export function TransferBadge({ sessionId }: TransferBadgeProps) {
   const { t } = useTranslation();
-  const transfer = useAppSelector(state => selectCurrentTransfer(state, sessionId));
-  if (transfer === undefined) return null;
-  const { icon, color } = STATE_ICONS[getTransferState(transfer)];
-  return (
-    <View style={styles.badge}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color}>
-        {getTransferTitle(t, transfer)}
-      </AppText>
-    </View>
-  );
+  const transfers = useAppSelector(state => selectVisibleTransfers(state, sessionId));
+  return transfers.map(transfer => {
+    const { icon, color } = STATE_ICONS[getTransferState(transfer)];
+    return (
+      <View key={transfer.id} style={styles.badge}>
+        <Icon name={icon} size={16} color={color} />
+        <AppText variant="caption" color={color}>
+          {getTransferTitle(t, transfer)}
+        </AppText>
+      </View>
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
-import { cancelTransfer, queueTransfer, removeTransfer } from '@/store/thunks/transferQueue';
+import {
+  cancelTransfer,
+  dismissFailure,
+  isRemovable,
+  queueTransfer,
+} from '@/store/thunks/transferQueue';
 
 import { ActionPanel } from '../common/ActionPanel';
 import { Button } from '../common/Button';
@@ -38,7 +43,7 @@ interface TransferCardProps {
 export function TransferCard({ transfer, record }: TransferCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { status, code, isOutdated = false } = transfer;
+  const { status, code, isOutdated = false, isFailureUnacknowledged = false } = transfer;
   const state = getTransferState(transfer);
   const nowMs = useCountdownTimeMs(status === 'queued' || status === 'sending');
   const sending = useAction((sameCode: string) => dispatch(queueTransfer(record, sameCode)));
@@ -50,8 +55,7 @@ export function TransferCard({ transfer, record }: TransferCardProps) {
 
   const canUpdate = state === 'outdated' || (state === 'queued' && isOutdated);
   const canRetry = state === 'failed' || state === 'cancelled';
-  // A failed transfer with a validated code stays, because only it can use that code again.
-  const canDismiss = state === 'invalidCode' || (state === 'failed' && code === undefined);
+  const canDismiss = status === 'failed' && (isRemovable(transfer) || isFailureUnacknowledged);
   return (
     <ActionPanel
       {...STATE_ICONS[state]}
@@ -77,7 +81,7 @@ export function TransferCard({ transfer, record }: TransferCardProps) {
         <Button
           variant="link"
           label={t('shop.transfer.dismiss')}
-          onPress={() => void dispatch(removeTransfer(transfer))}
+          onPress={() => void dispatch(dismissFailure(transfer))}
         />
       )}
     </ActionPanel>

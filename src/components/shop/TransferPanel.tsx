@@ -1,7 +1,7 @@
 import type { SessionRecord } from '@probewise/core';
 
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCurrentTransfer } from '@/store/selectors/transferSelectors';
+import { selectVisibleTransfers } from '@/store/selectors/transferSelectors';
 
 import { StationOffer } from './StationOffer';
 import { TransferCard } from './TransferCard';
@@ -10,15 +10,15 @@ interface TransferPanelProps {
   record: SessionRecord;
 }
 
-/** A checkup's one current transfer state, and the offer to send it to a connected station. */
+/** A checkup's transfer states, and the offer to send it to a connected station. */
 export function TransferPanel({ record }: TransferPanelProps) {
-  const transfer = useAppSelector(state => selectCurrentTransfer(state, record.session.id));
+  const transfers = useAppSelector(state => selectVisibleTransfers(state, record.session.id));
   return (
     <>
-      {transfer !== undefined && (
+      {transfers.map(transfer => (
         <TransferCard key={transfer.id} transfer={transfer} record={record} />
-      )}
-      <StationOffer record={record} currentTransfer={transfer} />
+      ))}
+      <StationOffer record={record} currentTransfer={transfers[0]} />
     </>
   );
 }

@@ -17,7 +17,6 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
 import { CodeInput } from '@/components/shop/CodeInput';
 import { ConsentSummary } from '@/components/shop/ConsentSummary';
-import { TransferCard } from '@/components/shop/TransferCard';
 import { TransferPanel } from '@/components/shop/TransferPanel';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
@@ -58,9 +57,7 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
   });
   if (record === undefined) return null;
 
-  const [currentTransfer, ...earlierTransfers] = transfers;
-  // These still go to their shops, so they stay in view and can be cancelled.
-  const otherQueuedTransfers = earlierTransfers.filter(({ status }) => status === 'queued');
+  const [currentTransfer] = transfers;
   const isSending = sending.isRunning || currentTransfer?.status === 'sending';
   const submittedTransfer =
     code === submittedCode ? transfers.find(transfer => transfer.code === code) : undefined;
@@ -83,9 +80,6 @@ export function SendToShopScreen({ route, navigation }: ScreenProps<'SendToShop'
       contentKey={currentTransfer?.id}
     >
       <TransferPanel record={record} />
-      {otherQueuedTransfers.map(transfer => (
-        <TransferCard key={transfer.id} transfer={transfer} record={record} />
-      ))}
       {hasServer && !isSubmitted && (
         <Section
           title={t('shop.codeLabel')}

@@ -23,3 +23,11 @@ export function selectCurrentTransfer(
 ): ShopTransfer | undefined {
   return selectSessionTransfers(state, sessionId)[0];
 }
+
+/** The current transfer, then the earlier ones that are pending or have an unacknowledged failure. */
+export const selectVisibleTransfers = createSelector([selectSessionTransfers], transfers =>
+  transfers.filter(
+    ({ status, isFailureUnacknowledged = false }, index) =>
+      index === 0 || status === 'queued' || status === 'sending' || isFailureUnacknowledged
+  )
+);

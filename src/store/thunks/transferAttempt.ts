@@ -3,7 +3,7 @@ import { payloadSchema, type ShopTransfer } from '@probewise/core';
 import type { CodeRefusalReply, GatewayProblem } from '@/services/shop/shopGateway';
 
 import { getPayloadKey } from '../persistence/storageKeys';
-import { selectTransfer } from '../selectors/transferSelectors';
+import { selectCurrentTransfer, selectTransfer } from '../selectors/transferSelectors';
 import { transferUpdated } from '../slices/transfersSlice';
 
 import type { AppThunk } from './appThunk';
@@ -108,7 +108,10 @@ function attemptTransfer(id: string): AppThunk {
     dispatch(transferUpdated({ id, status: 'sending', lastError: undefined, retryAt: undefined }));
     const reply = await dispatch(requestDelivery(transfer, transfer.code));
     const attempts = transfer.attempts + 1;
-    dispatch(transferUpdated({ id, attempts, ...getReplyChanges(reply, attempts) }));
+    const changes = getReplyChanges(reply, attempts);
+    const isCurrent = selectCurrentTransfer(getState(), transfer.sessionId)?.id === id;
+    if (changes.status === 'failed' && !isCurrent) changes.isFailureUnacknowledged = true;
+    dispatch(transferUpdated({ id, attempts, ...changes }));
 
     const updatedTransfer = selectTransfer(getState(), id);
     if (updatedTransfer?.status !== 'queued') return dispatch(removePayload(transfer));

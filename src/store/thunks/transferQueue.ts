@@ -7,10 +7,22 @@ import { transferAdded, transferRemoved, transferUpdated } from '../slices/trans
 import type { AppThunk } from './appThunk';
 import { removePayload, startTransfer } from './transferAttempt';
 
-export function removeTransfer(transfer: ShopTransfer): AppThunk {
+function removeTransfer(transfer: ShopTransfer): AppThunk {
   return dispatch => {
     dispatch(transferRemoved(transfer.id));
     return dispatch(removePayload(transfer));
+  };
+}
+
+/** A failed transfer whose code may be valid stays stored, because a used code fails validation. */
+export function isRemovable({ code, lastError }: ShopTransfer): boolean {
+  return code === undefined || lastError === 'invalid_code';
+}
+
+export function dismissFailure(transfer: ShopTransfer): AppThunk {
+  return async dispatch => {
+    if (isRemovable(transfer)) await dispatch(removeTransfer(transfer));
+    else dispatch(transferUpdated({ id: transfer.id, isFailureUnacknowledged: undefined }));
   };
 }
 
