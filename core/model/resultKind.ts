@@ -30,7 +30,7 @@ export function getResultKind(result: ResultContent): ResultKind | null {
  * reason counts on a manual pass, so that a reader never shows a later release's doubt as a clean pass.
  */
 export function isUnconfirmed({ outcome, method, reason }: ResultContent): boolean {
-  if (outcome === 'fail' || reason == null) return false;
+  if (outcome === 'fail' || outcome === 'pending' || reason == null) return false;
   return isKnownReason(reason)
     ? isAdverseReason(reason)
     : outcome === 'pass' && method === 'manual';

@@ -3,6 +3,7 @@ import {
   computeGrade,
   getTestDefinition,
   isAnswered,
+  isDeclaredAbsent,
   isKnownResult,
   isUnconfirmed,
   listTestKeys,
@@ -14,6 +15,7 @@ import {
   type TestResult,
 } from '@probewise/core';
 
+import { keepAdverseEvidence } from '@/diagnostics/runner/keepAdverseEvidence';
 import type { ResultUpdate } from '@/diagnostics/runner/verdict';
 
 export function listPendingKeys({ results }: SessionRecord): TestKey[] {
@@ -75,20 +77,18 @@ function removeNonFiniteValues(measured: Measured): Measured {
 
 /** Whether `update`, from a later attempt, takes the place of `result`. */
 export function canReplaceResult(result: ResultContent, update: ResultContent): boolean {
-  if (!isAnswered(result)) {
-    const isUninformedSkip = update.outcome === 'skipped' && !isUnconfirmed(update);
-    return !(isUninformedSkip && isUnconfirmed(result));
+  if (result.outcome === 'pending') return true;
+  if (result.outcome === 'fail' && result.method === 'auto') {
+    return isAnswered(update) && update.method === 'auto';
   }
-  const isMeasuredFailure = result.outcome === 'fail' && result.method === 'auto';
+  const hasEvidence = isAnswered(result) || isUnconfirmed(result);
   switch (update.outcome) {
-    case 'pass':
-      return update.method === 'auto' || !isMeasuredFailure;
     case 'skipped':
-      return result.outcome === 'pass' && isUnconfirmed(update);
+      return isUnconfirmed(update) ? result.outcome !== 'fail' : !hasEvidence;
     case 'unsupported':
-      return result.outcome === 'fail' && !isMeasuredFailure;
+      return isDeclaredAbsent(update) ? result.outcome !== 'pass' : !hasEvidence;
     default:
-      return true;
+      return isAnswered(update);
   }
 }
 
@@ -96,8 +96,9 @@ function mergeResult(result: TestResult, update: ResultUpdate): TestResult {
   if (!canReplaceResult(result, update)) return result;
 
   const { id, sessionId } = result;
-  const measured = update.measured && removeNonFiniteValues(update.measured);
-  const merged = { id, sessionId, ...update, measured, updatedAt: new Date().toISOString() };
+  const content = keepAdverseEvidence(update, result);
+  const measured = content.measured && removeNonFiniteValues(content.measured);
+  const merged = { id, sessionId, ...content, measured, updatedAt: new Date().toISOString() };
   const hasFailedBefore = result.outcome === 'fail' || result.hasFailedBefore === true;
   return hasFailedBefore ? { ...merged, hasFailedBefore } : merged;
 }

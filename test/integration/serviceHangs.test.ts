@@ -1,3 +1,7 @@
+import { isUnconfirmed, TEST_KEYS } from '@probewise/core';
+
+import { planCheckup } from '@/diagnostics/checkupPlan';
+
 import { simulateCheckup } from '../../dev/simulateCheckup';
 import { createSimulator } from '../../dev/simulator';
 import { simulateTest } from '../support/simulateTests';
@@ -26,6 +30,7 @@ describe.each(Object.keys(REPLACEMENTS))('a call that %s', behavior => {
     ['cellular.getStatus', 'cellular_network'],
     ['cellular.openDialer', 'cellular_call'],
     ['nfc.isEnabled', 'nfc'],
+    ['ultraWideband.isAvailable', 'ultra_wideband'],
     ['location.isEnabled', 'gps'],
     ['location.watchFixes', 'gps'],
     ['biometrics.listKinds', 'biometrics'],
@@ -56,6 +61,60 @@ describe.each(Object.keys(REPLACEMENTS))('a call that %s', behavior => {
     }
   );
 });
+
+/** Passes each call of `owner`, at any depth, through `interceptCall(path, makeCall)`. */
+function interceptCalls(owner, interceptCall, prefix = '') {
+  for (const [name, member] of Object.entries(owner)) {
+    if (member?.constructor === Object) interceptCalls(member, interceptCall, `${prefix}${name}.`);
+    if (typeof member !== 'function') continue;
+    owner[name] = (...callArguments) =>
+      interceptCall(prefix + name, () => member.apply(owner, callArguments));
+  }
+}
+
+/** Intercepts the calls that follow `setKeepAwake`, which is the first one of a run. */
+async function simulateIntercepted(testKeys, interceptCall) {
+  const simulator = createSimulator('android-tof');
+  let isRunning = false;
+  interceptCalls(simulator.services, (path, makeCall) => {
+    const isIntercepted = isRunning && path !== 'setKeepAwake';
+    isRunning ||= path === 'setKeepAwake';
+    return isIntercepted ? interceptCall(path, makeCall) : makeCall();
+  });
+  return (await simulateCheckup(simulator, testKeys)).record.results;
+}
+
+it.each(planCheckup(TEST_KEYS).map(({ step, testKeys }) => [step.id, testKeys]))(
+  'blames no part when any call of the step %s hangs, from its first or its second use',
+  async (_stepId, testKeys) => {
+    const callCounts = {};
+    await simulateIntercepted(testKeys, (path, makeCall) => {
+      const result = makeCall();
+      if (result instanceof Promise) callCounts[path] = (callCounts[path] ?? 0) + 1;
+      return result;
+    });
+
+    const blames = [];
+    for (const [hungPath, totalCount] of Object.entries(callCounts)) {
+      for (const settledCount of totalCount > 1 ? [0, 1] : [0]) {
+        let callCount = 0;
+        const results = await simulateIntercepted(testKeys, (path, makeCall) => {
+          if (path !== hungPath) return makeCall();
+          callCount += 1;
+          return callCount > settledCount ? REPLACEMENTS.hangs() : makeCall();
+        });
+        const blamedResults = results.filter(
+          result => result.outcome === 'fail' || isUnconfirmed(result)
+        );
+        blames.push(...blamedResults.map(({ testKey }) => `${hungPath}: ${testKey}`));
+      }
+    }
+
+    expect(callCounts).not.toEqual({});
+    expect(blames).toEqual([]);
+  },
+  120_000
+);
 
 it('refuses to start a checkup when the list of features hangs', async () => {
   await expect(simulateCheckup(createFaultySimulator('device.listFeatures'))).rejects.toThrow(

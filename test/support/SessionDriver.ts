@@ -16,8 +16,8 @@ export class SessionDriver {
   shownOutcomes = {};
   unreleasedHardware = [];
 
-  constructor(deviceId, brokenComponents) {
-    Object.assign(this, { deviceId, brokenComponents });
+  constructor(deviceId, brokenComponents, role = 'truthful') {
+    Object.assign(this, { deviceId, brokenComponents, role });
   }
 
   /** The previous process keeps the old storage, so nothing that it writes later survives. */
@@ -31,7 +31,7 @@ export class SessionDriver {
       this.simulator.phone.brokenComponents.add(component);
     const { store, runnerChannel } = await launchRuntime(this.simulator.services);
     Object.assign(this, { store, runnerChannel, initialVolumes: this.readVolumes() });
-    attachSimulatedUser(this.simulator, runnerChannel, 'truthful');
+    attachSimulatedUser(this.simulator, runnerChannel, this.role);
     this.unsubscribe = runnerChannel.subscribeToChanges(() => {
       for (const result of Object.values(runnerChannel.getState()?.results ?? {})) {
         const { testKey, outcome } = result;

@@ -71,13 +71,14 @@ export async function detectDeviceProfile(services: Services): Promise<DevicePro
   };
 }
 
-/** Whether the system does not list `component`, even after a retry. */
+/** Whether the system does not list `component`, even after a retry. Rejects when its probe does. */
 export async function isComponentMissing(
   services: Services,
   component: ComponentKey,
   signal: AbortSignal
 ): Promise<boolean> {
-  if ((await probeComponent(services, component)) !== false) return false;
+  const isUnlisted = async () => (await PROBES[component]?.(services)) === false;
+  if (!(await isUnlisted())) return false;
   await waitForDuration(PROBE_RETRY_DELAY_MS, signal);
-  return !signal.aborted && (await probeComponent(services, component)) === false;
+  return !signal.aborted && isUnlisted();
 }

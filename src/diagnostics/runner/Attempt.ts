@@ -65,6 +65,8 @@ export class Attempt {
     this.testControllers.get(testKey)?.signal ?? this.signal;
 
   readonly reportVerdict = (testKey: TestKey, verdict: Verdict): void => {
+    // A tap that was aimed at this test's prompt must not answer the next test.
+    if (isFinalVerdict(verdict) && this.prompts.has(testKey)) this.run.channel.debounceTaps();
     this.applyVerdicts([testKey], () => verdict);
   };
 
@@ -101,14 +103,8 @@ export class Attempt {
   }
 
   private isClockPaused(): boolean {
-    const { channel, services } = this.run;
     const isWaitingForUser = this.untimedWaitCount > 0 || this.findShownPrompt() !== null;
-    return (
-      !this.isMeasuring ||
-      isWaitingForUser ||
-      channel.isPaused ||
-      !services.lifecycle.isForeground()
-    );
+    return !this.isMeasuring || isWaitingForUser || this.run.isCovered();
   }
 
   private listActiveKeys(): TestKey[] {

@@ -5,6 +5,8 @@ import type { Services } from '@/services/services';
 import { observeUntil } from '@/utils/async';
 
 import { addCallTimeouts } from './addCallTimeouts';
+import { getSkipReason } from './answers';
+import { keepAdverseEvidence } from './keepAdverseEvidence';
 import type { RunnerChannel } from './RunnerChannel';
 import type { RunnerCommand, RunnerPhase } from './runnerState';
 import type { RunResults } from './step';
@@ -42,13 +44,16 @@ export class CheckupRun {
     this.signal = options.signal;
   }
 
+  readonly isCovered = (): boolean =>
+    this.channel.isPaused || !this.services.lifecycle.isForeground();
+
   listPendingKeys(testKeys = this.testKeys): TestKey[] {
     return testKeys.filter(testKey => this.results[testKey] === undefined);
   }
 
-  /** Keeps adverse readings for a later skip, so that a retry or a change of scene hides none. */
-  retainEvidence(testKey: TestKey, { reason, measured }: Evidence): void {
-    if (isAdverseReason(reason)) this.adverseEvidence.set(testKey, { reason, measured });
+  /** Keeps adverse readings for the result, so that a retry or a change of scene hides none. */
+  retainEvidence(testKey: TestKey, evidence: Evidence): void {
+    if (isAdverseReason(getSkipReason(evidence))) this.adverseEvidence.set(testKey, evidence);
   }
 
   /** For a `reason` that later readings have disproved. */
@@ -58,13 +63,20 @@ export class CheckupRun {
 
   recordVerdict(testKey: TestKey, verdict: FinalVerdict): void {
     const { status, reason, measured, method = status === 'skipped' ? 'manual' : 'auto' } = verdict;
-    const update = { testKey, outcome: status, method, reason, measured };
-    if (status === 'skipped') {
-      this.retainEvidence(testKey, verdict);
-      Object.assign(update, this.adverseEvidence.get(testKey));
-    }
-    this.pendingWrites = Promise.all([this.pendingWrites, this.options.saveResult(update)]);
+    const update = keepAdverseEvidence(
+      { testKey, outcome: status, method, reason, measured },
+      this.adverseEvidence.get(testKey)
+    );
+    this.saveResult(update);
     this.setResults({ ...this.results, [testKey]: update });
+  }
+
+  /** Saves the adverse readings of the tests that an exit leaves pending, for their resumption. */
+  savePendingEvidence(): void {
+    for (const [testKey, { reason, measured }] of this.adverseEvidence) {
+      if (this.results[testKey] !== undefined) continue;
+      this.saveResult({ testKey, outcome: 'pending', method: 'auto', reason, measured });
+    }
   }
 
   /** Makes `testKeys` pending in this run. Their saved results stay until others replace them. */
@@ -84,6 +96,10 @@ export class CheckupRun {
     return observeUntil(this.channel.subscribeToCommands, signal, command =>
       commands.includes(command)
     );
+  }
+
+  private saveResult(update: ResultUpdate): void {
+    this.pendingWrites = Promise.all([this.pendingWrites, this.options.saveResult(update)]);
   }
 
   private setResults(results: RunResults): void {

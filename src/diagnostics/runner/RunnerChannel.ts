@@ -9,7 +9,7 @@ const TAP_DEBOUNCE_MS = 350;
 export class RunnerChannel {
   private state: RunnerState | null = null;
   private progress: unknown = null;
-  private lastTapTimeMs = -Infinity;
+  private debounceStartTimeMs = -Infinity;
   private readonly changes = createEmitter();
   private readonly commands = createEmitter<RunnerCommand>();
   private readonly inputs = createEmitter<unknown>();
@@ -38,9 +38,14 @@ export class RunnerChannel {
 
   /** Like `sendTap`, for a button that is meant to be pressed in quick succession. */
   readonly sendRepeatableTap = (input: unknown): void => {
-    this.lastTapTimeMs = Date.now();
+    this.debounceTaps();
     this.inputs.emit(input);
   };
+
+  /** Ignores the taps of the next `TAP_DEBOUNCE_MS`. */
+  debounceTaps(): void {
+    this.debounceStartTimeMs = Date.now();
+  }
 
   setPaused(isPaused: boolean): void {
     this.isPaused = isPaused;
@@ -64,8 +69,8 @@ export class RunnerChannel {
   }
 
   private acceptTap(): boolean {
-    if (Math.abs(Date.now() - this.lastTapTimeMs) < TAP_DEBOUNCE_MS) return false;
-    this.lastTapTimeMs = Date.now();
+    if (Math.abs(Date.now() - this.debounceStartTimeMs) < TAP_DEBOUNCE_MS) return false;
+    this.debounceTaps();
     return true;
   }
 }

@@ -1,6 +1,6 @@
 import { isAdverseReason } from '@probewise/core';
 
-import type { FinalVerdict, Prompt, Verdict } from './verdict';
+import type { Evidence, FinalVerdict, Prompt, Verdict } from './verdict';
 
 export type Answer = 'pass' | 'fail' | 'cannotTell' | 'absent' | 'skip';
 
@@ -14,9 +14,18 @@ export function listAnswers(prompt: Prompt, hasStimulusPlayed: boolean): Answer[
   return canJudge ? ['skip', 'pass', 'fail', 'cannotTell'] : ['skip'];
 }
 
+export function getSkipReason({ reason, dependsOnUser }: Evidence): Evidence['reason'] {
+  return dependsOnUser === true ? undefined : reason;
+}
+
+function filterAdverse(reason: Evidence['reason']): Evidence['reason'] {
+  return isAdverseReason(reason) ? reason : undefined;
+}
+
 export function applyAnswer(prompt: Prompt, answer: Answer): FinalVerdict {
   const { reason, measured } = prompt;
-  const adverseReason = isAdverseReason(reason) ? reason : undefined;
+  const adverseReason = filterAdverse(reason);
+  const skipReason = getSkipReason(prompt);
   const verdict = { method: 'manual', measured } as const;
   switch (answer) {
     case 'pass':
@@ -27,18 +36,17 @@ export function applyAnswer(prompt: Prompt, answer: Answer): FinalVerdict {
       return { ...verdict, status: 'fail', reason: faultReason };
     }
     case 'cannotTell':
-      return { ...verdict, status: 'skipped', reason: adverseReason ?? 'cannot_tell' };
+      return { ...verdict, status: 'skipped', reason: filterAdverse(skipReason) ?? 'cannot_tell' };
     case 'absent':
       return { ...verdict, status: 'unsupported', reason: adverseReason ?? 'declared_absent' };
     case 'skip':
-      return { ...verdict, status: 'skipped', reason };
+      return { ...verdict, status: 'skipped', reason: skipReason };
   }
 }
 
 /** The verdict of a test that is skipped while it is being measured. */
 export function applySkip(provisionalVerdict: Verdict | undefined): FinalVerdict {
   if (provisionalVerdict?.status === 'pass') return provisionalVerdict;
-  const { reason, measured, dependsOnUser = false } = provisionalVerdict ?? {};
-  const isAdverse = isAdverseReason(reason) && !dependsOnUser;
-  return { status: 'skipped', measured, reason: isAdverse ? reason : undefined };
+  const reason = filterAdverse(getSkipReason(provisionalVerdict ?? {}));
+  return { status: 'skipped', measured: provisionalVerdict?.measured, reason };
 }

@@ -30,6 +30,7 @@ function createContext(
     reportProvisionalVerdict: attempt.reportProvisionalVerdict,
     withdrawPrompt: attempt.withdrawPrompt,
     waitUntimed: attempt.waitUntimed,
+    isCovered: run.isCovered,
     subscribeToInput: channel.subscribeToInput,
     showInstruction: instruction => {
       const isChanged = channel.getState()?.instruction !== instruction;
@@ -45,9 +46,14 @@ function createContext(
 async function listPresentKeys(run: CheckupRun, attempt: Attempt, testKeys: readonly TestKey[]) {
   const keyLists = await Promise.all(
     run.listPendingKeys(testKeys).map(async testKey => {
-      const verdict = await judgeMissingComponent(run.services, testKey, attempt.signal);
-      if (verdict === null) return [testKey];
-      attempt.reportVerdict(testKey, verdict);
+      try {
+        const verdict = await judgeMissingComponent(run.services, testKey, attempt.signal);
+        if (verdict === null) return [testKey];
+        attempt.reportVerdict(testKey, verdict);
+      } catch (error) {
+        // The part may not be fitted, and measuring it would then fail it.
+        attempt.reportError(error, [testKey]);
+      }
       return [];
     })
   );

@@ -116,5 +116,6 @@ export async function runCheckup(options: CheckupOptions): Promise<void> {
   } finally {
     unsubscribe();
     controller.abort();
+    run.savePendingEvidence();
   }
 }

@@ -62,6 +62,8 @@ export interface StepContext<Progress = never, Input = unknown> {
   showInstruction: (instruction: InstructionId) => void;
   reportProgress: (progress: Progress) => void;
   subscribeToInput: Subscribe<Input>;
+  /** True in the background and under the exit dialog, where no touch reaches the step. */
+  isCovered: () => boolean;
   /** Stops the timeout clock until `promise` settles, for waits that depend on the user. */
   waitUntimed: <Result>(promise: Promise<Result>) => Promise<Result>;
 }

@@ -5,7 +5,7 @@ import type { PermissionKind } from '@/services/permissions/permissionService';
 export interface Evidence {
   reason?: Reason;
   measured?: Measured;
-  /** True when the readings mean nothing until the user has acted, so an early skip drops `reason`. */
+  /** True when an idle user gives the same readings. Only a pass or a failure then keeps `reason`. */
   dependsOnUser?: boolean;
 }
 

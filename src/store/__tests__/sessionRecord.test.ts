@@ -49,6 +49,8 @@ const RESULTS = {
   'a plain skip': { outcome: 'skipped', method: 'manual', reason: 'no_face' },
   'an unconfirmed skip': { outcome: 'skipped', method: 'manual', reason: 'no_signal' },
   'a declared absence': { outcome: 'unsupported', method: 'manual' },
+  'an unlisted part': { outcome: 'unsupported', method: 'auto' },
+  'an exit': { outcome: 'pending', method: 'auto', reason: 'no_signal' },
 };
 
 it.each([
@@ -56,6 +58,10 @@ it.each([
   ['a manual pass', 'a measured failure', false],
   ['a plain skip', 'a measured failure', false],
   ['a declared absence', 'a measured failure', false],
+  ['a manual failure', 'a measured failure', false],
+  ['an unlisted part', 'a manual failure', false],
+  ['an unlisted part', 'an unconfirmed skip', false],
+  ['an exit', 'a plain skip', false],
   ['a manual pass', 'a manual failure', true],
   ['a declared absence', 'a manual failure', true],
   ['a plain skip', 'a plain skip', true],

@@ -145,6 +145,19 @@ describe('prompts', () => {
     expect(run.savedOutcomes).toEqual(['pass']);
   });
 
+  it('ignores a tap that arrives just after its prompt has passed by itself', async () => {
+    const runProcedure = context => {
+      setTimeout(() => context.reportVerdict(FIRST_KEY, { status: 'pass' }), 1000);
+      return reportInOrder(QUESTION)(context);
+    };
+    const run = await startStep(runProcedure, [FIRST_KEY, SECOND_KEY]);
+
+    await run.advanceTime(1200);
+    await run.sendCommand('fail');
+
+    expect(run.savedOutcomes).toEqual(['pass']);
+  });
+
   it('never times out', async () => {
     const run = await startStep(reportInOrder(BLOCKED));
 
