@@ -1,8 +1,11 @@
 import type { TestKey } from '@probewise/core';
 
+import { findAppleModel } from '@/config/appleModels';
+import type { DeviceInfo } from '@/services/device/deviceService';
 import { observeUntil } from '@/utils/async';
 
 import type { Step, StepContext } from '../runner/step';
+import type { QuestionPrompt } from '../runner/verdict';
 
 import { watchPowerButton } from './watchPowerButton';
 import { watchVolumeKeys, type VolumeKeyProgress } from './watchVolumeKeys';
@@ -24,12 +27,19 @@ export function findFirstButton(testKeys: readonly TestKey[]): ButtonTestKey | u
   return BUTTON_TEST_KEYS.find(testKey => testKeys.includes(testKey));
 }
 
-/** An Action button may be set to another action, so no change is not adverse. */
+/** An Action button may be set to another action, so its lack of an event is not adverse. */
+function createTimeoutQuestion(testKey: TestKey, { modelId }: DeviceInfo): QuestionPrompt {
+  const canBeActionButton =
+    testKey === 'button_mute' && findAppleModel(modelId)?.hardware.action_button !== false;
+  return canBeActionButton
+    ? { status: 'question' }
+    : { status: 'question', reason: 'no_key_event', dependsOnUser: true };
+}
+
 async function watchRingSwitch(context: StepContext): Promise<void> {
   const signal = context.getTestSignal('button_mute');
   const startTimeMs = Date.now();
   const isRecent = () => Date.now() - startTimeMs >= STALE_CHANGE_MS;
-  context.reportProvisionalVerdict('button_mute', { status: 'question' });
   await observeUntil(context.services.subscribeToSilentModeChanges, signal, isRecent);
   if (!signal.aborted) context.reportVerdict('button_mute', { status: 'pass' });
 }
@@ -44,7 +54,13 @@ export const buttonsStep: Step<VolumeKeyProgress> = {
     return (testKeys.length === 1 ? findFirstButton(testKeys) : undefined) ?? 'pressButtons';
   },
   async runProcedure(context) {
-    const { testKeys } = context;
+    const { testKeys, services } = context;
+    for (const testKey of testKeys) {
+      context.reportProvisionalVerdict(
+        testKey,
+        createTimeoutQuestion(testKey, services.device.info)
+      );
+    }
     // The system does not report this button to apps.
     context.reportVerdict('button_camera', { status: 'question' });
     await Promise.all([

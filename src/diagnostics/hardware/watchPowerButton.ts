@@ -16,11 +16,6 @@ export async function watchPowerButton(context: StepContext): Promise<void> {
       isForeground => isForeground === expected
     );
   const lock = observeUntil(subscribeToScreenLock, signal, () => true).then(() => !signal.aborted);
-  context.reportProvisionalVerdict('button_power', {
-    status: 'question',
-    reason: 'no_key_event',
-    dependsOnUser: true,
-  });
 
   while (!signal.aborted) {
     await Promise.race([lock, waitForForeground(false)]);

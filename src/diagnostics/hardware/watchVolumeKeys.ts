@@ -48,7 +48,7 @@ async function judgeKeyEvents(context: Context, testKeys: readonly TestKey[]): P
   const eventTimes = new Map<TestKey, { firstMs: number; lastMs: number }>();
   let level = await services.volume.getVolume();
 
-  const unsubscribe = services.volume.subscribeToVolume(nextLevel => {
+  const unsubscribeFromVolume = services.volume.subscribeToVolume(nextLevel => {
     const change = Math.abs(nextLevel - level);
     const testKey = nextLevel > level ? 'button_volume_up' : 'button_volume_down';
     // A first press leaves the middle; only a late event from `applyVolume` approaches it.
@@ -62,6 +62,11 @@ async function judgeKeyEvents(context: Context, testKeys: readonly TestKey[]): P
       lastMs: Date.now(),
     });
     context.reportProgress({ pressedKeys: [...eventTimes.keys()] });
+  });
+  // Behind the lock screen the events of a stuck key stop too, so earlier events are discarded.
+  const unsubscribeFromForeground = services.lifecycle.subscribeToForeground(() => {
+    eventTimes.clear();
+    context.reportProgress({ pressedKeys: [] });
   });
 
   try {
@@ -78,7 +83,8 @@ async function judgeKeyEvents(context: Context, testKeys: readonly TestKey[]): P
       await waitForDuration(POLL_INTERVAL_MS, signal);
     }
   } finally {
-    unsubscribe();
+    unsubscribeFromVolume();
+    unsubscribeFromForeground();
   }
 }
 
@@ -87,13 +93,6 @@ export async function watchVolumeKeys(context: Context): Promise<void> {
   const { volume, setVolumeKeysIntercepted } = context.services;
   const testKeys = VOLUME_TEST_KEYS.filter(testKey => context.testKeys.includes(testKey));
   if (testKeys.length === 0) return;
-  for (const testKey of testKeys) {
-    context.reportProvisionalVerdict(testKey, {
-      status: 'question',
-      reason: 'no_key_event',
-      dependsOnUser: true,
-    });
-  }
 
   const originalLevel = await volume.getVolume();
   try {

@@ -1,4 +1,4 @@
-import { TOUCH_LIMITS } from '@probewise/core';
+import { TOUCH_LIMITS, type Measured } from '@probewise/core';
 
 import { observeUntil, waitForAbort, waitForDuration } from '@/utils/async';
 
@@ -13,6 +13,8 @@ import { waitForFullScreen } from './waitForFullScreen';
 /** The time to read the instruction and lift the hand. */
 const HANDS_OFF_DELAY_MS = 3000;
 
+const TICK_MS = 100;
+
 export interface TouchGridProgress extends TouchGrid {
   /** `finishing` follows the report of a dead area, while the user fills the other cells. */
   stage: 'filling' | 'finishing' | 'handsOff';
@@ -23,20 +25,45 @@ export type TouchGridInput =
 
 type Context = StepContext<TouchGridProgress, TouchGridInput>;
 
+/** Waits for `durationMs` in which touches can reach the grid. */
+async function waitUncovered({ signal, isCovered }: Context, durationMs: number): Promise<void> {
+  let remainingMs = durationMs;
+  while (remainingMs > 0 && !signal.aborted) {
+    await waitForDuration(TICK_MS, signal);
+    if (!isCovered()) remainingMs -= TICK_MS;
+  }
+}
+
 /** Counts the points that are down, or land, while the user is asked to touch nothing. */
-async function countGhostTouches(context: Context, tracker: TouchTracker): Promise<number> {
-  let touchCount = 0;
+async function checkGhostTouches(
+  context: Context,
+  tracker: TouchTracker,
+  counts: Measured
+): Promise<Verdict> {
+  let ghostTouchCount = 0;
+  const judgeCount = (): Verdict => {
+    const measured = { ...counts, ghostTouchCount };
+    return ghostTouchCount === 0
+      ? { status: 'pass', measured }
+      : { status: 'suspect', reason: 'ghost_touches', measured };
+  };
+  let isCounting = false;
   const unsubscribe = context.subscribeToInput(input => {
     if (input.type !== 'touches') return;
-    touchCount += Math.max(0, input.points.length - tracker.points.length);
+    const newPointCount = input.points.length - tracker.points.length;
     tracker.addEvent(input.points);
+    if (!isCounting || newPointCount <= 0) return;
+    ghostTouchCount += newPointCount;
+    context.reportProvisionalVerdict('touch_grid', judgeCount());
   });
+
   context.showInstruction('handsOff');
-  await waitForDuration(HANDS_OFF_DELAY_MS, context.signal);
-  touchCount = tracker.points.length;
-  await waitForDuration(1000 * TOUCH_LIMITS.handsOffSec, context.signal);
+  await waitUncovered(context, HANDS_OFF_DELAY_MS);
+  isCounting = true;
+  ghostTouchCount = tracker.points.length;
+  await waitUncovered(context, 1000 * TOUCH_LIMITS.handsOffSec);
   unsubscribe();
-  return touchCount;
+  return judgeCount();
 }
 
 /** Resolves to the grid when it is full, when the user confirms a dead area, or on abort. */
@@ -79,12 +106,8 @@ async function testTouchGrid(context: Context): Promise<Verdict> {
   if (counts.missedCellCount > 0) return { status: 'fail', method: 'manual', measured: counts };
   if (!tracker.hasExtraPoints) return { status: 'pass', measured: counts };
 
-  const suspicion = { status: 'suspect', reason: 'ghost_touches', measured: counts } as const;
-  context.reportProvisionalVerdict('touch_grid', suspicion);
   context.reportProgress({ ...grid, stage: 'handsOff' });
-  const ghostTouchCount = await context.waitUntimed(countGhostTouches(context, tracker));
-  const measured = { ...counts, ghostTouchCount };
-  return ghostTouchCount === 0 ? { status: 'pass', measured } : { ...suspicion, measured };
+  return context.waitUntimed(checkGhostTouches(context, tracker, counts));
 }
 
 export const touchGridStep: Step<TouchGridProgress, TouchGridInput> = {

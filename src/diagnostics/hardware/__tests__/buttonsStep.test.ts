@@ -1,3 +1,4 @@
+import { DEVICE_SPECS } from '../../../../dev/devices';
 import { createSimulator } from '../../../../dev/simulator';
 import { simulateTest } from '../../../../test/support/simulateTests';
 import { startRun } from '../../../../test/support/startRun';
@@ -126,4 +127,24 @@ it('asks about an Action button that is set to another action, and takes the ans
     method: 'manual',
     reason: undefined,
   });
+});
+
+it('does not pass a stuck key whose events stop behind the lock screen', async () => {
+  simulator.audio.volume.state.stuckKey = 'up';
+  const run = startRun(simulator, ['button_volume_up']);
+  await run.advanceTime(1000);
+
+  simulator.audio.volume.state.stuckKey = null;
+  simulator.phone.setForeground(false);
+  await run.advanceTime(2000);
+
+  expect(run.results).toEqual({});
+});
+
+it('leaves a dead ring switch unconfirmed when the user passes it', async () => {
+  const spec = DEVICE_SPECS['iphone-pro'];
+  simulator = createSimulator({ ...spec, info: { ...spec.info, modelId: 'iPhone15,2' } });
+  simulator.phone.brokenComponents.add('button_mute');
+
+  expect((await simulateTest(simulator, 'button_mute', 'affirming')).reason).toBe('no_key_event');
 });

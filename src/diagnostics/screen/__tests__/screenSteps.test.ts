@@ -186,3 +186,35 @@ it.each(['touch_grid', 'dead_pixels'])('blocks %s while the app is in a window',
     reason: 'app_in_window',
   });
 });
+
+describe('while the hands are off the grid', () => {
+  async function startHandsOff(ghostEventInterval) {
+    const simulator = createSimulator('iphone-pro');
+    simulator.screen.state.ghostEventInterval = 4;
+    const run = startRun(simulator, ['touch_grid']);
+    while (run.getState().instruction !== 'handsOff') await run.advanceTime(100);
+    simulator.screen.state.ghostEventInterval = ghostEventInterval;
+    return run;
+  }
+
+  it.each([
+    [Infinity, undefined],
+    [4, 'ghost_touches'],
+  ])('a skip with a ghost in every %d events has the reason %s', async (interval, reason) => {
+    const run = await startHandsOff(interval);
+    await run.advanceTime(4000);
+
+    await run.sendCommand('skip');
+
+    expect(run.results.touch_grid).toMatchObject({ outcome: 'skipped', reason });
+  });
+
+  it('time under the exit dialog does not count as free of ghost touches', async () => {
+    const run = await startHandsOff(Infinity);
+
+    run.channel.setPaused(true);
+    await run.advanceTime(10_000);
+
+    expect(run.results).toEqual({});
+  });
+});
