@@ -12,7 +12,7 @@ const ACCEPTED_AFFIRMING_OUTCOMES: Partial<
   wifi: SKIP,
   cellular: SKIP,
   bluetooth: SKIP,
-  nfc: SKIP,
+  nfc: { android: 'skip' },
   gps: SKIP,
   charging_wired: SKIP,
   charging_wireless: SKIP,

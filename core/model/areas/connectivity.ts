@@ -34,6 +34,7 @@ export const CONNECTIVITY_REASONS = {
   pad_missing: 'neutral',
   cable_no_power: 'neutral',
   pad_no_power: 'neutral',
+  power_status_unknown: 'neutral',
   power_intermittent: 'adverse',
   not_charging: 'adverse',
 } as const satisfies ReasonEvidence;

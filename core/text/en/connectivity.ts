@@ -153,6 +153,10 @@ export const connectivityTexts = {
       advice:
         'Take off the case, centre the device, and check that the pad charges something else.',
     },
+    power_status_unknown: {
+      summary: 'The device doesn’t say whether it is charging',
+      advice: 'Restart it and try again, or look for the charging symbol yourself.',
+    },
     power_intermittent: {
       summary: 'The power kept cutting out',
       advice:

@@ -7,8 +7,11 @@ export type Charger = 'cable' | 'wireless';
 /** One drop can be the plug going in. It only doubles the time that power must then hold. */
 const MAX_DROP_COUNT = 1;
 
+/** A longer gap between two statuses means that the process was suspended, and saw no drops. */
+const MAX_STATUS_GAP_MS = 300;
+
 /** Null while the system does not know. A full battery and a charge limit count as connected. */
-function isPowerConnected({ chargeState, source }: PowerStatus): boolean | null {
+export function isPowerConnected({ chargeState, source }: PowerStatus): boolean | null {
   if (source !== null) return source !== 'none';
   return chargeState === 'unknown' ? null : chargeState !== 'unplugged';
 }
@@ -18,14 +21,12 @@ export class PowerTracker {
   /** `other` is power from before the test, or from another kind of charger. */
   connection: 'none' | 'other' | 'requested' = 'none';
   dropCount = 0;
+  /** For how long the requested connection has been observed. */
+  connectedMs = 0;
   private wasDisconnected = false;
-  private connectionTimeMs = 0;
+  private statusTimeMs = 0;
 
   constructor(private readonly charger: Charger) {}
-
-  get connectedMs(): number {
-    return this.connection === 'requested' ? Date.now() - this.connectionTimeMs : 0;
-  }
 
   /** Reaches 1 when power has held for long enough. A pad has no plug that could be loose. */
   get heldFraction(): number {
@@ -46,7 +47,9 @@ export class PowerTracker {
 
     const wasRequested = this.connection === 'requested';
     if (wasRequested && !isRequested) this.dropCount += 1;
-    if (!wasRequested) this.connectionTimeMs = Date.now();
+    const gapMs = Math.min(Math.abs(Date.now() - this.statusTimeMs), MAX_STATUS_GAP_MS);
+    this.statusTimeMs = Date.now();
+    this.connectedMs = wasRequested && isRequested ? this.connectedMs + gapMs : 0;
     if (isRequested) this.connection = 'requested';
     else this.connection = isConnected ? 'other' : 'none';
   }

@@ -16,7 +16,8 @@ export interface CallProgress {
 }
 
 const VERDICTS_BY_ANSWER = {
-  pass: { status: 'pass', method: 'manual' },
+  // The dialer opens only on a network. That reading clears an earlier `cannot_enable`.
+  pass: { status: 'pass', method: 'manual', measured: { isCellularRegistered: true } },
   fail: { status: 'fail', method: 'manual' },
   cannotTell: { status: 'skipped', reason: 'call_unavailable' },
 } satisfies Record<string, Verdict>;
@@ -73,7 +74,7 @@ async function handleCallInputs(context: Context, placedCall: StoredFlag): Promi
     });
     if (input?.type === 'dial') await placeCall();
     if (input?.type === 'redial') await returnToDialStage();
-    if (input?.type === 'answer') {
+    if (input?.type === 'answer' && progress.stage === 'question') {
       context.reportVerdict('cellular_call', VERDICTS_BY_ANSWER[input.answer]);
     }
   }

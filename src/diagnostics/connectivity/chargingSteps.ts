@@ -7,7 +7,7 @@ import { summarizePowerStatus } from '../hardware/batteryChecks';
 import type { Step, StepContext } from '../runner/step';
 import type { Verdict } from '../runner/verdict';
 
-import { PowerTracker, type Charger } from './PowerTracker';
+import { isPowerConnected, PowerTracker, type Charger } from './PowerTracker';
 
 /** Polled, because Android sends no battery events to an app in the background. */
 const POLL_INTERVAL_MS = 100;
@@ -54,7 +54,13 @@ function judgePower(
   return status.source !== null || isConfirmed ? { status: 'pass', measured } : null;
 }
 
-function createNoPowerPrompt({ services }: Context, charger: Charger): Verdict {
+function createNoPowerPrompt(
+  { services }: Context,
+  charger: Charger,
+  status: PowerStatus
+): Verdict {
+  if (isPowerConnected(status) === null)
+    return { status: 'blocked', reason: 'power_status_unknown' };
   const prompt = { status: 'suspect', faultReason: 'timeout' } as const;
   if (charger === 'cable') return { ...prompt, reason: 'cable_no_power' };
   // Android does not say whether a device has a coil.
@@ -79,11 +85,11 @@ async function watchCharger(context: Context, charger: Charger): Promise<void> {
     }
     return false;
   });
-  context.reportProvisionalVerdict(testKey, createNoPowerPrompt(context, charger));
 
   const batteryLevel = await services.battery.getLevel();
   const tracker = new PowerTracker(charger);
   let status = await services.battery.getPowerStatus();
+  context.reportProvisionalVerdict(testKey, createNoPowerPrompt(context, charger, status));
   while (!signal.aborted) {
     tracker.addStatus(status);
     const { connection, heldFraction } = tracker;

@@ -143,3 +143,16 @@ it.each([
 
   expect(await simulateTest(simulator, 'charging_wired')).toMatchObject(expectedResult);
 });
+
+it.each(['charging_wired', 'charging_wireless'])(
+  'does not blame %s when the system reports no charge state',
+  async testKey => {
+    const simulator = createSimulator('iphone-pro');
+    simulator.phone.brokenComponents.add('battery');
+
+    expect(await simulateTest(simulator, testKey)).toMatchObject({
+      outcome: 'skipped',
+      reason: 'power_status_unknown',
+    });
+  }
+);
