@@ -38,7 +38,8 @@ export interface StreamOptions extends StreamSource {
 function createVerdict(
   { status, problem }: LiveJudgement,
   { reason }: DepthAssessment,
-  measured: Measured
+  measured: Measured,
+  hasFaceDetector: boolean
 ): Verdict {
   if (status === 'fail' && reason !== null) return { status, reason, measured };
   if (status === 'pass') {
@@ -48,12 +49,14 @@ function createVerdict(
   if (problem === null || problem === 'distances_unchecked') {
     return { status: 'blocked', isLive: true, reason: 'too_few_frames', measured };
   }
-  return {
-    status: isPositionReason(problem) ? 'blocked' : 'suspect',
-    isLive: true,
-    reason: problem,
-    measured,
-  };
+  const evidence = { isLive: true, reason: problem, measured };
+  if (!isPositionReason(problem)) {
+    return { ...evidence, status: 'suspect', dependsOnUser: problem === 'static_depth' };
+  }
+  if (hasFaceDetector) return { ...evidence, status: 'blocked' };
+  // Without a face detector the position comes from the depth itself, so a fault can cause it.
+  const faultReason = problem === 'no_face' ? 'flat_face' : 'wrong_scale';
+  return { ...evidence, status: 'suspect', faultReason };
 }
 
 /** Analyzes frames, and reports hints, prompts and the verdict before the camera is closed. */
@@ -62,6 +65,7 @@ export function analyzeStream(context: DepthContext, options: StreamOptions): Pr
   const testKey = DEPTH_TEST_KEYS[side];
   const analyzer = createAnalyzer(side);
   const judge = new LiveJudge();
+  const hasFaceDetector = context.services.device.info.platform === 'ios';
   let previousProblem: LiveProblem | null = null;
 
   return streamFrames(context.services, options, context.signal, (reading, elapsedMs) => {
@@ -85,7 +89,7 @@ export function analyzeStream(context: DepthContext, options: StreamOptions): Pr
       hasFace: frame?.faceBounds != null,
     });
 
-    const verdict = createVerdict(judgement, assessment, measured);
+    const verdict = createVerdict(judgement, assessment, measured, hasFaceDetector);
     if (problem !== previousProblem && verdict.reason === 'too_few_frames')
       context.withdrawPrompt(testKey);
     previousProblem = problem;

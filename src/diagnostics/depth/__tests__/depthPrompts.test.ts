@@ -141,3 +141,17 @@ test.each([
     isAsked ? 'not_detected' : 'unsupported'
   );
 });
+
+test.each([
+  ['fail', 'flat_face'],
+  ['skip', 'no_face'],
+])(
+  'records the answer %s for an Android sensor that sees no relief as %s',
+  async (answer, reason) => {
+    const state = { faults: { front: 'flat_face' } };
+    const run = startTest('face_mapping', state, createSimulator('android-tof'));
+    await run.advanceTime(8000);
+    await run.sendCommand(answer);
+    expect(run.results.face_mapping.reason).toBe(reason);
+  }
+);
