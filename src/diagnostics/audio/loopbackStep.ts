@@ -24,6 +24,7 @@ import {
 import { isRoomTooLoud, runTrial, type RecordingProblem } from './recording';
 import {
   CHANNELS,
+  isDetected,
   isSamePair,
   listBaselinePairs,
   type AudioPart,
@@ -102,8 +103,13 @@ async function runTrials(
     const secondTrial = await runVisibleTrial(run, { source, microphone: otherMicrophone });
     if (typeof secondTrial === 'string') return secondTrial;
     if (isRoomTooLoud(secondTrial.analysis)) return 'room_too_loud';
-    // The first such noise may have been a passing sound. Further ones are the microphone's own.
-    if (noisyMicrophones.has(microphone)) run.trials.push(trial);
+    // The first such noise may have been a passing sound. Further ones are the microphone's own,
+    // unless the other microphone records no noise because it is dead.
+    if (noisyMicrophones.has(microphone)) {
+      const isOtherWorking = secondTrial.analysis.isDetected || isDetected(run, otherMicrophone);
+      if (!isOtherWorking) return 'room_too_loud';
+      run.trials.push(trial);
+    }
     noisyMicrophones.add(microphone);
   }
 }

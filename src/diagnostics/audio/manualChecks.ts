@@ -130,7 +130,11 @@ export async function createMicrophonePrompt(
   }
 
   const source = choosePlaybackSource(run);
-  if (source === undefined) return { status: 'blocked', reason: 'no_working_speaker', measured };
+  if (source === undefined) {
+    return evidence.reason === undefined
+      ? { status: 'blocked', reason: 'no_working_speaker', measured }
+      : { status: 'suspect', reason: evidence.reason, measured };
+  }
   const speaker = source === 'earpiece' ? 'earpiece' : 'loudspeaker';
   const playStimulus = (signal: AbortSignal) =>
     runAtTestVolume(services, speaker, async () => {

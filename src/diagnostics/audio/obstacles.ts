@@ -54,7 +54,7 @@ export async function waitForBuiltInAudio(context: StepContext): Promise<void> {
     waitForTests(speakerKeys, { status: 'suspect', reason, faultReason: 'headphone_mode_stuck' }),
     waitForTests(
       context.testKeys.filter(testKey => !isSpeakerTest(testKey)),
-      speakerKeys.length > 0 ? { status: 'blocked', reason } : ACCESSORY_PROMPT
+      speakerKeys.length > 0 ? { status: 'blocked', reason, dependsOnUser: true } : ACCESSORY_PROMPT
     ),
   ]);
 }
