@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { createPayload } from '@probewise/core';
 
 import { DEVICE_IDS } from '../devices';
-import { CONDITIONS, FAULTS } from '../faults/faultTable';
+import { CONDITIONS, FAULTS, isRowApplicable } from '../faults/faultTable';
 import { simulateCheckup } from '../simulateCheckup';
 import { createSimulator } from '../simulator';
 import { ANSWERING_ROLES } from '../user/createUserContext';
@@ -21,14 +21,21 @@ runCommand(async commandArguments => {
       user: { type: 'string', default: 'truthful' },
     },
   });
-  const simulator = createSimulator(parseChoice('device', positionals.join(' '), DEVICE_IDS));
+  const deviceId = parseChoice('device', positionals.join(' '), DEVICE_IDS);
+  const simulator = createSimulator(deviceId);
   const role = parseChoice('user', values.user, ANSWERING_ROLES);
   for (const [kind, rows] of [
     ['fault', FAULTS],
     ['condition', CONDITIONS],
   ] as const) {
     for (const text of values[kind]) {
-      rows[parseChoice(kind, text, Object.keys(rows))]?.setEnabled(simulator, true);
+      const id = parseChoice(kind, text, Object.keys(rows));
+      const row = rows[id];
+      if (row !== undefined && isRowApplicable(row, simulator.phone.spec)) {
+        row.setEnabled(simulator, true);
+      } else {
+        console.warn(`The ${kind} "${id}" does not apply to ${deviceId}, and is ignored.`);
+      }
     }
   }
 
