@@ -51,7 +51,9 @@ function createVerdict(
   }
   const evidence = { isLive: true, reason: problem, measured };
   if (!isPositionReason(problem)) {
-    return { ...evidence, status: 'suspect', dependsOnUser: problem === 'static_depth' };
+    const hasTrackedMovement = (measured.depthDistanceFit ?? 'unchecked') !== 'unchecked';
+    const dependsOnUser = problem === 'static_depth' && !hasTrackedMovement;
+    return { ...evidence, status: 'suspect', dependsOnUser };
   }
   if (hasFaceDetector) return { ...evidence, status: 'blocked' };
   // Without a face detector the position comes from the depth itself, so a fault can cause it.

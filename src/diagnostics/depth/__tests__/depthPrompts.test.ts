@@ -155,3 +155,10 @@ test.each([
     expect(run.results.face_mapping.reason).toBe(reason);
   }
 );
+
+test('keeps static_depth after a skip when the tracking shows that the phone moved', async () => {
+  const run = startTest('depth_sensor', { faults: { rear: 'static_depth' } });
+  await run.advanceTime(12_000);
+  await run.sendCommand('skip');
+  expect(run.results.depth_sensor.reason).toBe('static_depth');
+});
