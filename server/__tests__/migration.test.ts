@@ -27,6 +27,11 @@ async function restoreReleasedDatabase(url) {
   }
   await sql`alter table submissions alter sequence_number restart with 3;
     update pairing_codes set expires_at = now() + interval '1 day'`.execute(releasedDatabase);
+  // A second code for the same payload left only this row.
+  await sql`insert into pairing_codes (code, ticket, shop_id, is_reusable, expires_at, session_id)
+    select 'ABC23XYZ', 'T-7', shop_id, is_reusable, expires_at, session_id from pairing_codes`.execute(
+    releasedDatabase
+  );
   await releasedDatabase.destroy();
 }
 
@@ -45,16 +50,17 @@ afterEach(async () => {
 const sendPayload = async (code, payload) =>
   (await server.inject({ method: 'POST', url: '/sessions', body: { code, payload } })).json();
 
-it.each(['', 'r 2041', 'pixel 8'])(
-  'lists two submissions as one checkup for the query %j',
-  async query => {
-    const { rows } = await listCheckups(database, SHOP_ID, { cursor: FIRST_PAGE_CURSOR, query });
+it.each([
+  ['', ['T-7', 'R-2041']],
+  ['pixel 8', ['T-7', 'R-2041']],
+  ['r 2041', ['R-2041']],
+  ['t7', ['T-7']],
+])('lists the latest version once per ticket for the query %j', async (query, expectedTickets) => {
+  const { rows } = await listCheckups(database, SHOP_ID, { cursor: FIRST_PAGE_CURSOR, query });
 
-    expect(rows).toMatchObject([
-      { ticket: 'R-2041', version: { id: tables.submissions[1].id, number: 2 } },
-    ]);
-  }
-);
+  const version = { number: 2, count: 2, payload: JSON.parse(tables.submissions[1].payload) };
+  expect(rows).toMatchObject(expectedTickets.map(ticket => ({ ticket, version })));
+});
 
 it.each(tables.submissions)('opens submission $id whole', async ({ id, payload }) => {
   expect((await findCheckup(database, SHOP_ID, id)).version.payload).toEqual(JSON.parse(payload));
