@@ -77,8 +77,9 @@ async function listOtherVersions(sessionId: string, excludedPath: string): Promi
 /** Depends only on `payload`, so that a repeated one replaces its own files. */
 function getBaseName(payload: Payload): string {
   const hash = createHash('sha256').update(serializePayload(payload)).digest('hex').slice(0, 16);
-  const revision = String(getRevision(payload)).padStart(3, '0');
-  return `${formatSessionId(payload.session.id)}-v${revision}-${hash}`;
+  const { id, revision } = payload.session;
+  const versionPart = revision === undefined ? '' : `-v${String(revision).padStart(3, '0')}`;
+  return `${formatSessionId(id)}${versionPart}-${hash}`;
 }
 
 /** Writes `payload` and its report, and adds a warning to the report of every version but the latest. */

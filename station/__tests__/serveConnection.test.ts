@@ -94,6 +94,14 @@ it('acknowledges a repeated payload and stores it once', async () => {
   expect(await station.listFiles()).toHaveLength(2);
 });
 
+it('names a payload without a revision as version 1.0.0 did, so that it stays stored once', async () => {
+  await deliverChunks([encodeSession(createTestPayload())]);
+
+  expect(await station.listFiles()).toContainEqual(
+    expect.stringMatching(/^\w{4}-\w{4}-[0-9a-f]{16}\.json$/)
+  );
+});
+
 it('keeps both versions of a session that changed', async () => {
   const payload = createTestPayload({ notes: [{ text: 'Dent' }] });
 
