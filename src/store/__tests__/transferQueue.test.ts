@@ -51,6 +51,15 @@ it('uses no attempt while offline', async () => {
   expect(listTransfers()).toMatchObject([{ status: 'queued', attempts: 0 }]);
 });
 
+it('marks a queued copy as outdated when its session changed without a revision', async () => {
+  await queueOffline();
+  await store.dispatch(saveRecord({ ...record, results: record.results.slice(1) }));
+
+  await restartRuntime();
+
+  expect(listTransfers()).toMatchObject([{ status: 'sent', isOutdated: true }]);
+});
+
 it('sends a queued transfer after a restart', async () => {
   await queueOffline();
 

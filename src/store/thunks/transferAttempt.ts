@@ -1,4 +1,4 @@
-import { payloadSchema, type ShopTransfer } from '@probewise/core';
+import { payloadSchema, type SessionRecord, type ShopTransfer } from '@probewise/core';
 
 import type { CodeRefusalReply, GatewayProblem } from '@/services/shop/shopGateway';
 
@@ -7,6 +7,7 @@ import { selectCurrentTransfer, selectTransfer } from '../selectors/transferSele
 import { transferUpdated } from '../slices/transfersSlice';
 
 import type { AppThunk } from './appThunk';
+import { readRecord } from './sessionStorage';
 
 export const MAX_TRANSFER_ATTEMPTS = 5;
 
@@ -30,6 +31,20 @@ export function removePayload(transfer: ShopTransfer): AppThunk {
   };
 }
 
+function serializeContent({ results, cosmeticNotes }: SessionRecord): string {
+  return JSON.stringify([results, cosmeticNotes]);
+}
+
+/** For a transfer without a `revision`: compares its `payload` with the stored session. */
+function markIfOutdated({ id, sessionId }: ShopTransfer, payload: SessionRecord): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    const record = await readRecord(storage, sessionId);
+    if (record.status === 'ok' && serializeContent(record.data) !== serializeContent(payload)) {
+      dispatch(transferUpdated({ id, isOutdated: true }));
+    }
+  };
+}
+
 /** Makes the requests of one attempt, and resolves to the last reply. */
 function requestDelivery(transfer: ShopTransfer, code: string): AppThunk<Promise<AttemptReply>> {
   return async (dispatch, getState, { services: { shopGateway }, storage, flushSlices }) => {
@@ -37,6 +52,7 @@ function requestDelivery(transfer: ShopTransfer, code: string): AppThunk<Promise
     if (shopGateway === null) return { status: 'rejected' };
     const payload = await storage.readEntry(getPayloadKey(transfer), payloadSchema);
     if (payload.status !== 'ok') return { status: 'unreadable' };
+    if (transfer.revision === undefined) await dispatch(markIfOutdated(transfer, payload.data));
 
     // After a lost reply the code counts as used, so a validated code is never validated again.
     if (transfer.shopName === undefined) {
@@ -83,7 +99,7 @@ function getReplyChanges(reply: AttemptReply, attempts: number): Partial<ShopTra
   }
 }
 
-/** What is left of the wait that the server asked for. The cap covers a clock that was set back. */
+/** The time until `retryAt`. `MAX_BACKOFF_MS` bounds it, in case the clock was set back. */
 export function getRemainingDelayMs({ retryAt }: ShopTransfer, nowMs: number): number {
   if (retryAt === undefined) return 0;
   return Math.min(Math.max(Date.parse(retryAt) - nowMs, 0), MAX_BACKOFF_MS);

@@ -37,7 +37,8 @@ export function cancelTransfer(transfer: ShopTransfer): AppThunk {
 
 /**
  * Copies the payload, so that every attempt sends what the user agreed to. The transfer replaces the
- * session's unsent ones with the same code, and takes over what they learned from the server.
+ * session's unsent ones with the same code, and inherits `shopName`, `retryAt` and
+ * `hasUnansweredRequest` from the previous one.
  */
 export function queueTransfer(record: SessionRecord, code: string): AppThunk {
   return async (dispatch, getState, { services, storage, flushSlices }) => {
