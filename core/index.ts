@@ -24,6 +24,7 @@ export * from './report/reportStyles';
 export * from './report/resultStatus';
 export * from './shop/listChanges';
 export * from './shop/pairingCode';
+export * from './shop/parseEnvironment';
 export * from './shop/shopProtocol';
 export * from './station/frames';
 export * from './station/stationProtocol';

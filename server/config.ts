@@ -1,4 +1,4 @@
-import { describeValidationError } from '@probewise/core';
+import { parseEnvironment } from '@probewise/core';
 import { z } from 'zod';
 
 const environmentSchema = z.object({
@@ -25,10 +25,6 @@ const environmentSchema = z.object({
 
 export type ServerConfig = z.infer<typeof environmentSchema>;
 
-/** An empty variable counts as unset. */
 export function readConfig(environment: Record<string, string | undefined>): ServerConfig {
-  const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(variables));
-  if (!result.success) throw new Error(describeValidationError(result.error));
-  return result.data;
+  return parseEnvironment(environmentSchema, environment);
 }

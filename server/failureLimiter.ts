@@ -11,7 +11,7 @@ function createLimitError({ msBeforeNext }: RateLimiterRes): HttpError {
   return new HttpError(429, message, { 'Retry-After': retryAfterSec });
 }
 
-/** Counts wrong guesses by key in PostgreSQL, so that all server processes share the counts. */
+/** Counts failed attempts by key in PostgreSQL, so that all server processes share the counts. */
 export function createFailureLimiter(pool: Pool, name: string, maxFailureCount: number) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,

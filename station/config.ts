@@ -1,4 +1,4 @@
-import { describeValidationError, MAX_SHOP_NAME_LENGTH } from '@probewise/core';
+import { MAX_SHOP_NAME_LENGTH, parseEnvironment } from '@probewise/core';
 import { z } from 'zod';
 
 const ADDRESS_PATTERN = /^\[?(?<host>.+?)]?:(?<port>\d+)$/;
@@ -17,12 +17,6 @@ const environmentSchema = z.object({
     .optional(),
 });
 
-/** A blank variable counts as unset. */
 export function readStationConfig(environment: Record<string, string | undefined>) {
-  const variables = Object.entries(environment)
-    .map(([name, value]) => [name, value?.trim()])
-    .filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(variables));
-  if (!result.success) throw new Error(describeValidationError(result.error));
-  return result.data;
+  return parseEnvironment(environmentSchema, environment);
 }

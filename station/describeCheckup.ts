@@ -12,7 +12,7 @@ import {
 
 import type { StoredCheckup } from './storeCheckup';
 
-/** The model is the sender's text. Without quotes, bars or padding it cannot pass for another field. */
+/** `model` is untrusted. Removing quotes, `|` and repeated spaces keeps it inside its own field. */
 function quoteModel(model: string): string {
   return `"${model.replace(/[^\p{L}\p{N}()+,./_-]+/gu, ' ').trim()}"`;
 }
@@ -29,7 +29,7 @@ function describeVersion(
   return [`Update: ${summarizeChanges(listChanges(t, previousPayload, payload))}`];
 }
 
-/** The line that the clerk reads. */
+/** The line that the station prints for `payload`. */
 export function describeCheckup(
   t: ResultTranslator,
   payload: Payload,

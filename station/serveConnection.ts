@@ -65,7 +65,7 @@ export async function serveConnection(
   sendHellos(connection, options, helloController.signal).catch(ignoreError);
 
   let cause = 'the connection ended in the middle of a frame';
-  const stallTimer = setTimeout(() => {
+  const readTimeoutTimer = setTimeout(() => {
     if (!decoder.hasPartialFrame) return;
     options.log.printStatus(`${portName}: no data for ${STATION_TIMEOUT_MS / 1000} s`);
     void connection.closeConnection();
@@ -73,19 +73,19 @@ export async function serveConnection(
 
   try {
     for await (const chunk of connection.chunks) {
-      stallTimer.refresh();
+      readTimeoutTimer.refresh();
       for (const body of decoder.decodeChunk(chunk)) {
         await connection.writeBytes(await receiveCheckup(portName, body, options));
       }
     }
   } catch (error) {
     cause = describeError(error);
-    stallTimer.refresh();
+    readTimeoutTimer.refresh();
     if (decoder.hasPartialFrame) await connection.writeBytes(encodeError(cause)).catch(ignoreError);
   }
 
   if (decoder.hasPartialFrame) options.log.printStatus(`${portName}: checkup not stored: ${cause}`);
-  clearTimeout(stallTimer);
+  clearTimeout(readTimeoutTimer);
   helloController.abort();
   await connection.closeConnection();
 }

@@ -2,7 +2,7 @@ import type { TestKey } from './catalog';
 import { isAdverseReason, isKnownReason } from './reasons';
 import type { ResultContent } from './session';
 
-/** What a pass or failure rests on: the part's own readings, the system's word, or a person's. */
+/** The source of a pass or failure: the part's readings, a system status or a manual answer. */
 export type ResultKind = 'measured' | 'status' | 'judged';
 
 const STATUS_ONLY_KEYS: readonly string[] = [

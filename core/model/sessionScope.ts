@@ -9,7 +9,7 @@ import {
 import { isUnconfirmed } from './resultKind';
 import type { ResultContent, SessionRecord, TestResult } from './session';
 
-/** A stored result, or the stand-in for a test in the session's scope that has none. */
+/** A stored result, or the placeholder for a test in the session's scope that has none. */
 export type ScopedResult = ResultContent & Partial<TestResult>;
 
 export const FINDING_KINDS = ['failed', 'unconfirmed', 'untested'] as const;

@@ -3,7 +3,12 @@ import { format } from 'date-fns/format';
 import { listFindings, type Finding } from '../model/findings';
 import { getLastChangeTime, type CosmeticNote, type SessionRecord } from '../model/session';
 import { groupByCategory, type FindingKind } from '../model/sessionScope';
-import { formatSessionId, isFullCheckup, summarizeSession } from '../model/sessionSummary';
+import {
+  formatSessionId,
+  isFullCheckup,
+  summarizeSession,
+  type SessionSummary,
+} from '../model/sessionSummary';
 import { estimateAdvertisedGb, formatCapacity } from '../model/storageCapacity';
 import { describeFaceUnlock, describeFinding } from '../text/describeFindings';
 import { describeHeadline } from '../text/describeHeadline';
@@ -59,8 +64,12 @@ function renderDevice(t: ResultTranslator, record: SessionRecord): Markup {
   </div>`;
 }
 
-function renderVerdict(t: ResultTranslator, record: SessionRecord, findings: Finding[]): Markup {
-  const summary = summarizeSession(record);
+function renderVerdict(
+  t: ResultTranslator,
+  record: SessionRecord,
+  summary: SessionSummary,
+  findings: Finding[]
+): Markup {
   const headline = describeHeadline(t, summary);
   return buildHtml`<div class="verdict">
     ${renderRing(headline, summary.score ?? 0)}
@@ -93,7 +102,7 @@ export function renderNote(t: ResultTranslator, { area, condition, text }: Cosme
   </tr>`;
 }
 
-function renderTicks(t: ResultTranslator, record: SessionRecord): Markup {
+function renderTestList(t: ResultTranslator, record: SessionRecord): Markup {
   const groups = groupByCategory(record).map(({ category, results }) => {
     const ticks = results.map(result => {
       const status = getResultStatus(result);
@@ -111,6 +120,7 @@ function renderTicks(t: ResultTranslator, record: SessionRecord): Markup {
 
 /** The closing block repeats the ID, because many findings push that block onto a second page. */
 export function renderFirstPage(t: ResultTranslator, record: SessionRecord): Markup {
+  const summary = summarizeSession(record);
   const findings = listFindings(record);
   const notices = [describeGradeNotice(t, record), describeFaceUnlock(t, record)].map(
     notice => notice !== null && buildHtml`<p class="notice">${notice}</p>`
@@ -119,7 +129,7 @@ export function renderFirstPage(t: ResultTranslator, record: SessionRecord): Mar
     findings
       .filter(finding => finding.kind === kind)
       .map(finding => renderFinding(t, record, finding));
-  const outOfScopeRows = isFullCheckup(summarizeSession(record))
+  const outOfScopeRows = isFullCheckup(summary)
     ? []
     : [
         buildHtml`<tr><th>${t('outOfScope.title')}</th><td>${t('outOfScope.description')}</td></tr>`,
@@ -132,14 +142,14 @@ export function renderFirstPage(t: ResultTranslator, record: SessionRecord): Mar
 
   return buildHtml`<section class="${density}">
     ${renderDevice(t, record)}
-    ${renderVerdict(t, record, findings)}
+    ${renderVerdict(t, record, summary, findings)}
     ${notices}
     ${renderSection(t('findings.failed'), renderRows('failed'))}
     ${renderSection(t('findings.unconfirmed'), renderRows('unconfirmed'))}
     ${renderSection(t('findings.untested'), [...renderRows('untested'), ...outOfScopeRows])}
     ${renderSection(t('cosmetic.title'), noteRows.length > 0 ? noteRows : [emptyNoteRow])}
     <div class="closing">
-      ${renderTicks(t, record)}
+      ${renderTestList(t, record)}
       <p class="rules">${describeGradeRules(t).join(' ')} ${t('report.notReadable')}
         <b>${t('sessionId', { id: formatSessionId(record.session.id) })}</b></p>
     </div>

@@ -59,6 +59,7 @@ export const REPORT_STYLES = `
 .report .skipped, .report .pending, .report .unconfirmed { color: var(--skipped); }
 .report .unsupported, .report .tick-unsupported, .report .detail, .report .rules { color: var(--muted); font-weight: 400; }
 .report .rules { margin-top: 0.9em; font-size: 0.82em; }
+.report .rules b { white-space: nowrap; }
 .report .note { overflow: hidden; white-space: pre-wrap; unicode-bidi: plaintext; }
 .report .appendix { margin-top: 2em; break-before: page; }
 .report .appendix table { font-size: 0.92em; }

@@ -2,7 +2,7 @@ import { createTestPayload } from '../../test/support/records';
 import { createConsoleClient, createTestServer } from '../../test/support/testServer';
 import { resetPassword } from '../database/shops';
 
-const HOSTILE_NOTE = "<script>alert(1)</script>\u0000\u001b\ud800'); drop table shops; --";
+const HTML_INJECTION_TEXT = "<script>alert(1)</script>\u0000\u001b\ud800'); drop table shops; --";
 
 let context, client;
 
@@ -138,7 +138,7 @@ describe('checkups', () => {
   });
 
   it('stores markup and control characters in a note unchanged', async () => {
-    const payload = createTestPayload({ notes: [{ text: HOSTILE_NOTE }] });
+    const payload = createTestPayload({ notes: [{ text: HTML_INJECTION_TEXT }] });
 
     const response = await client.getPage(`${await receiveCheckup(payload)}/json`);
 
@@ -146,8 +146,8 @@ describe('checkups', () => {
   });
 
   it('shows markup in a note, a model or a ticket as text', async () => {
-    const payload = createTestPayload({ notes: [{ text: HOSTILE_NOTE }] });
-    payload.deviceProfile.model = HOSTILE_NOTE;
+    const payload = createTestPayload({ notes: [{ text: HTML_INJECTION_TEXT }] });
+    payload.deviceProfile.model = HTML_INJECTION_TEXT;
     const checkupUrl = await receiveCheckup(payload, { ticket: '<script>' });
 
     for (const url of ['/', '/codes', checkupUrl]) {

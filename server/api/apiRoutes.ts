@@ -16,7 +16,7 @@ import { findSubmissionId, storeSubmission } from '../database/submissions';
 import { createFailureLimiter } from '../failureLimiter';
 
 /** Customers on a shop's Wi-Fi share one address, and there are 10^12 codes to guess from. */
-const MAX_WRONG_CODES = 200;
+const MAX_INVALID_CODE_COUNT = 200;
 
 const compiledSendSessionSchema = z.compile(sendSessionRequestSchema, { strict: true });
 
@@ -26,7 +26,7 @@ const compiledSendSessionSchema = z.compile(sendSessionRequestSchema, { strict: 
  */
 export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnection): void {
   const { database, pool } = connection;
-  const codeLimiter = createFailureLimiter(pool, 'code', MAX_WRONG_CODES);
+  const codeLimiter = createFailureLimiter(pool, 'code', MAX_INVALID_CODE_COUNT);
 
   async function refuseCode(reply: FastifyReply, address: string, cause: CodeRefusal) {
     await codeLimiter.addFailure(address);
@@ -54,12 +54,12 @@ export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnec
     await codeLimiter.assertBelowLimit(address);
 
     const state = getCodeState(pairingCode);
-    const hasEnded = state === 'expired' || state === 'revoked';
-    // A code that has ended still answers the retry of a request that it stored.
-    const submissionId = hasEnded
+    const isInactive = state === 'expired' || state === 'revoked';
+    // An expired or revoked code still answers the retry of a request that it stored.
+    const submissionId = isInactive
       ? await findSubmissionId(database, code, payload)
       : await storeSubmission(connection, pairingCode, payload);
-    if (submissionId === undefined) return refuseCode(reply, address, hasEnded ? state : 'used');
+    if (submissionId === undefined) return refuseCode(reply, address, isInactive ? state : 'used');
     return { status: 'sent', submissionId, shopName: pairingCode.shopName };
   });
 

@@ -17,7 +17,13 @@ import {
 
 import { renderCode, renderCodeForm, renderCodeList } from './pages/codes';
 import { sendPage } from './replies';
-import { getShopId, readIdParameter, readPageCursor, throwNotFound } from './requests';
+import {
+  formTextSchema,
+  getShopId,
+  readIdParameter,
+  readPageCursor,
+  throwNotFound,
+} from './requests';
 
 const VALID_DAYS_ERROR = `Enter a whole number of days from 1 to ${MAX_VALID_DAYS}.`;
 
@@ -30,11 +36,7 @@ const codeFormSchema = z.object({
 });
 
 const codeOptionsSchema = z.object({
-  ticket: z
-    .string()
-    .trim()
-    .max(MAX_TICKET_LENGTH, `Use at most ${MAX_TICKET_LENGTH} characters.`)
-    .regex(/^\P{Cc}*$/u, 'Remove the invisible control characters.'),
+  ticket: formTextSchema.max(MAX_TICKET_LENGTH, `Use at most ${MAX_TICKET_LENGTH} characters.`),
   validDays: z.coerce
     .number(VALID_DAYS_ERROR)
     .int(VALID_DAYS_ERROR)

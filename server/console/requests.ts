@@ -14,6 +14,12 @@ declare module 'fastify' {
 
 export const MAX_QUERY_LENGTH = 100;
 
+/** A form's one-line field. PostgreSQL's `text` cannot hold a NUL. */
+export const formTextSchema = z
+  .string()
+  .trim()
+  .regex(/^\P{Cc}*$/u, 'Remove the invisible control characters.');
+
 const idParametersSchema = z.object({ id: z.guid() });
 const pageQuerySchema = z.object({
   before: z
@@ -47,7 +53,7 @@ export function readSearchQuery(request: FastifyRequest): string {
   return searchQuerySchema.parse(request.query).q;
 }
 
-/** Any peer is believed about HTTPS, because a false claim only keeps its own cookie from it. */
+/** Reads `X-Forwarded-Proto` from any peer, because a false `https` affects only that peer's cookie. */
 export function getCookieOptions({ headers }: FastifyRequest) {
   const secure = /https/i.test(String(headers['x-forwarded-proto']));
   return { path: '/', httpOnly: true, sameSite: 'lax', secure } as const;

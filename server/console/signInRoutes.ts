@@ -15,13 +15,13 @@ import { createFailureLimiter } from '../failureLimiter';
 
 import { renderSignIn } from './pages/signIn';
 import { sendPage } from './replies';
-import { getCookieOptions } from './requests';
+import { formTextSchema, getCookieOptions } from './requests';
 
 const SESSION_COOKIE = 'probewise_session';
 
 /** Both limits apply to one client address. */
-const MAX_WRONG_PASSWORDS_PER_LOGIN = 10;
-const MAX_WRONG_PASSWORDS = 100;
+const MAX_FAILURES_PER_LOGIN = 10;
+const MAX_FAILURES_PER_ADDRESS = 100;
 
 /** A path on this server. A browser reads `//` and `/\` as the start of another host. */
 const LOCAL_PATH = /^\/(?![/\\])[!-~]*$/;
@@ -30,11 +30,7 @@ const LOCAL_PATH = /^\/(?![/\\])[!-~]*$/;
 const destinationSchema = z.object({ next: z.string().regex(LOCAL_PATH).catch('/') });
 
 const signInFormSchema = destinationSchema.extend({
-  login: z
-    .string()
-    .trim()
-    .max(200)
-    .regex(/^\P{Cc}*$/u, 'Remove the invisible control characters.'),
+  login: formTextSchema.max(200),
   password: z.string().max(200),
 });
 
@@ -53,10 +49,10 @@ export function addSignInRoutes(
   server: FastifyInstance,
   { database, pool }: DatabaseConnection
 ): void {
-  const loginLimiter = createFailureLimiter(pool, 'login', MAX_WRONG_PASSWORDS_PER_LOGIN);
-  const addressLimiter = createFailureLimiter(pool, 'password', MAX_WRONG_PASSWORDS);
+  const loginLimiter = createFailureLimiter(pool, 'login', MAX_FAILURES_PER_LOGIN);
+  const addressLimiter = createFailureLimiter(pool, 'password', MAX_FAILURES_PER_ADDRESS);
 
-  /** The attempt counts as wrong until it is proven right, so parallel guesses cannot pass a limit. */
+  /** Counts a failure before it verifies `password`, so concurrent attempts cannot exceed a limit. */
   async function attemptSignIn(address: string, login: string, password: string) {
     // The hash bounds the key's length, and keeps a password typed as a login out of the table.
     const loginHash = createHash('sha256').update(normalizeLogin(login)).digest('hex');

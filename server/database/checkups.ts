@@ -56,8 +56,8 @@ function parseVersion<Row extends { payload: string; previousPayload: string | n
   };
 }
 
-/** A whole ticket finds only itself, so that T-1 is not listed behind T-10 to T-199. */
-async function chooseSearchPattern(database: Database, shopId: string, query: string) {
+/** An exact ticket match excludes substring matches, so that T-1 is not listed after T-10 to T-199. */
+async function resolveSearchPattern(database: Database, shopId: string, query: string) {
   const term = buildSearchTerm(query);
   if (term === '') return term;
   const ticketPattern = `${term} %`;
@@ -75,7 +75,7 @@ export async function listCheckups(
   shopId: string,
   { cursor, query }: { cursor: string; query: string }
 ) {
-  const pattern = query === '' ? '%' : await chooseSearchPattern(database, shopId, query);
+  const pattern = query === '' ? '%' : await resolveSearchPattern(database, shopId, query);
   const arrivals = await selectSubmissions(database, shopId)
     .select(['sequence_number', 'session_id', 'ticket', 'received_at'])
     .where('sequence_number', '<', cursor)

@@ -13,7 +13,7 @@ export interface DatabaseConnection {
   pool: Pool;
 }
 
-/** Short enough to answer 503 within the app's own 15 s timeout. */
+/** Bounds the wait for a connection or a reply, at a third of the app's request timeout. */
 const TIMEOUT_MS = 5000;
 
 /**
@@ -42,7 +42,7 @@ export function connectDatabase(connectionString: string): DatabaseConnection {
     onConnect: client => client.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
     stream: createSocket,
   });
-  // A lost connection fails its query and is replaced. Its unheard `error` event would end the process.
+  // A lost connection fails its query and is replaced. An unhandled `error` event would end the process.
   const ignoreError = () => undefined;
   pool.on('error', ignoreError).on('connect', client => client.on('error', ignoreError));
   return { pool, database: new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool }) }) };

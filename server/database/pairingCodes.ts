@@ -31,8 +31,8 @@ export function getCodeState(pairingCode: CodeTerms): CodeState {
 }
 
 function generateCode(): string {
-  const pickCharacter = () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)];
-  return Array.from({ length: PAIRING_CODE_LENGTH }, pickCharacter).join('');
+  const getRandomCharacter = () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)];
+  return Array.from({ length: PAIRING_CODE_LENGTH }, getRandomCharacter).join('');
 }
 
 /** Issues one code per `formId` and `options`, however often the form is submitted. */
@@ -58,7 +58,7 @@ export async function issueCode(
   const pairingCode = await selectShopCodes(database, shopId)
     .where('request_key', '=', requestKey)
     .executeTakeFirst();
-  // There is no row when the generated code was taken.
+  // There is no row when the generated code collides with an existing one.
   return pairingCode ?? issueCode(database, shopId, options, formId);
 }
 

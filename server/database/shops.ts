@@ -20,7 +20,7 @@ function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
-/** Resolves to undefined when the login is taken. */
+/** Resolves to undefined when `login` already exists. */
 export async function createShop(
   database: Database,
   { name, login, password }: { name: string; login: string; password: string }

@@ -1,5 +1,5 @@
 export interface PhoneConnection {
-  /** Ends or throws when the cable comes out, and after `closeConnection`. */
+  /** Ends or throws on disconnection, and after `closeConnection`. */
   chunks: AsyncIterable<Uint8Array>;
   writeBytes: (bytes: Uint8Array<ArrayBuffer>) => Promise<unknown>;
   /** Never rejects, and may be called more than once. */
@@ -11,7 +11,7 @@ export interface PhoneConnection {
 export interface PhonePort {
   /** Stays the same while the phone is plugged in. */
   name: string;
-  /** Resolves to null when the phone is not ready yet; the station asks again. */
+  /** Resolves to null when the phone is not ready yet; the next poll retries. */
   openConnection: () => Promise<PhoneConnection | null>;
 }
 

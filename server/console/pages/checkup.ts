@@ -63,10 +63,10 @@ export function renderCheckup(checkup: Checkup): Markup {
 
 export function renderDeletion(csrfField: Markup, { version, tickets }: Checkup): Markup {
   const { id, count, payload } = version;
-  const extent = count > 1 ? ` All ${count} versions will be deleted.` : '';
+  const versionsNotice = count > 1 ? ` All ${count} versions will be deleted.` : '';
   return renderMessage(
     'Delete this checkup?',
-    `${payload.deviceProfile.model} · ${describeTickets(tickets)}.${extent} This can’t be undone.`,
+    `${payload.deviceProfile.model} · ${describeTickets(tickets)}.${versionsNotice} This can’t be undone.`,
     buildHtml`<form class="actions" method="post" action="/checkups/${id}/delete">${csrfField}
       <a class="button secondary" href="/checkups/${id}">Keep it</a>
       <button class="button danger">Delete</button>

@@ -33,7 +33,7 @@ body {
   min-height: 100vh;
   margin: 0;
   color: #fff;
-  background: linear-gradient(160deg, #2b216c, #1f3a63 55%, #0e4d3f) fixed;
+  background: #1f3a63 linear-gradient(160deg, #2b216c, #1f3a63 55%, #0e4d3f) fixed;
   font:
     16px/1.4 'DM Sans',
     sans-serif;
