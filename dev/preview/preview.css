@@ -7,6 +7,11 @@ body {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#root div:has(+ input[role='switch']) {
+  background: #fff !important;
+}
+
 #simulator {
   display: none;
 }

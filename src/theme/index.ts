@@ -42,7 +42,14 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
 /** How far text follows the system's text size. */
-export const maxFontScales = { body: 2, title: 1.4, confined: 1.2 } as const;
+export const maxFontScales = {
+  body: 2,
+  title: 1.4,
+  /** Text that must stay in view beside other content: headers, footers and live checks. */
+  pinned: 1.4,
+  /** Text in a space that cannot grow, such as a drawing. */
+  confined: 1.2,
+} as const;
 
 export const fonts = {
   heading: 'Raleway_700Bold',

@@ -24,6 +24,14 @@ it('keeps a note after a restart and leaves the grade unchanged', async () => {
   expect(screen.getByLabelText('Grade A')).toBeOnTheScreen();
 });
 
+it('opens the notes from the header of Results', async () => {
+  await openFinishedCheckup();
+
+  await pressButton('Cosmetic notes');
+
+  expect(screen.getByRole('button', { name: 'Save notes' })).toBeOnTheScreen();
+});
+
 it('asks before it drops an unsaved edit', async () => {
   await openFinishedCheckup();
   await enterBackNote('Dent');

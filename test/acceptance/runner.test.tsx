@@ -82,3 +82,16 @@ it('stays in the runner when the user cancels the exit', async () => {
   expect(screen.getByText('Show the colours')).toBeOnTheScreen();
   expect(getActiveRecord(runtime).session.status).toBe('in_progress');
 });
+
+it.each([
+  ['iphone-pro', 'Lenses and 3D sensors'],
+  ['tablet-wifi', 'Lenses'],
+])('asks for the camera of %s only for parts that it has', async (deviceId, expectedText) => {
+  const simulator = createSimulator(deviceId);
+  simulator.phone.resetPermissions();
+  await renderApp(simulator);
+
+  await pressButton('Start full checkup');
+
+  expect(await waitForText(expectedText)).toBeOnTheScreen();
+});

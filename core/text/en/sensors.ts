@@ -129,7 +129,7 @@ export const sensorsTexts = {
         'Gravity should read 1 g however the device is tilted. One direction reads far too much or too little.',
     },
     gyroscope_scale: {
-      summary: 'Measures turns at {{turnRatePercent}}% of their size',
+      summary: 'Senses {{turnRatePercent}}% of each turn',
       advice: 'The turns that it reports don’t match how far the device was really tilted.',
     },
     gyroscope_bias: {
@@ -243,7 +243,7 @@ export const sensorsTexts = {
       limit: `At most ${SENSOR_LIMITS.maxOffsetG} g`,
     },
     turnRatePercent: {
-      label: 'Measured turn against the real one',
+      label: 'How much of a turn it senses',
       value: '{{value}}%',
       limit: `${SENSOR_LIMITS.minTurnRatePercent} to ${SENSOR_LIMITS.maxTurnRatePercent}%`,
     },

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneAnalysis, ToneDefect } from '@/diagnostics/audio/detectTone';
 import type { PartLevel } from '@/diagnostics/audio/loopbackProgress';
 import { isSource } from '@/diagnostics/audio/trials';
-import { colors, maxFontScales, radii, spacing, type ColorName } from '@/theme';
+import { colors, radii, spacing, type ColorName } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Stage } from '../common/Stage';
@@ -32,9 +32,7 @@ function FindingStage({ title, children }: { title: string; children: ReactNode 
     <Stage label={title} minHeight={164}>
       {size => (
         <View style={[styles.content, size]}>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.confined}>
-            {title}
-          </AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           {children}
         </View>
       )}

@@ -36,7 +36,7 @@ export function HeadphonesActions({ progress, sendTap }: HeadphonesProps) {
         {inputs.map(input => (
           <Button
             key={input}
-            variant="secondary"
+            variant="answer"
             label={t(`audio.headphones.${input}`)}
             onPress={() => sendTap(input)}
           />

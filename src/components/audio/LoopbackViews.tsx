@@ -7,7 +7,7 @@ import {
   type LoopbackActivity,
   type LoopbackProgress,
 } from '@/diagnostics/audio/loopbackProgress';
-import { maxFontScales, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Stage } from '../common/Stage';
@@ -62,7 +62,7 @@ function SoundPathStage({ activity, analysis }: LoopbackProgress) {
             <AppText
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={maxFontScales.confined}
+
               numberOfLines={1}
             >
               {caption}

@@ -32,7 +32,7 @@ export function ActionPanel({
   return (
     <Card style={styles.panel}>
       <View style={styles.texts}>
-        <View style={styles.heading}>
+        <View style={[styles.heading, isLargeText && styles.centered]}>
           <Icon name={icon} size={ICON_SIZE} color={color} />
           <AppText variant="callout" role="heading">
             {title}
@@ -52,6 +52,7 @@ export function ActionPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.ms, padding: spacing.ms, backgroundColor: colors.stage },
   heading: { flexDirection: 'row', gap: spacing.sm },
+  centered: { alignItems: 'center' },
   texts: { gap: 2 },
   indented: { marginLeft: ICON_SIZE + spacing.sm },
 });

@@ -12,7 +12,7 @@ interface AppTextProps extends TextProps {
 /** Text that is already large grows less with the system's text size, as it does on both platforms. */
 const LARGE_VARIANTS: TextVariant[] = ['title', 'figureLarge'];
 
-/** Lowers the largest font scale inside a container that cannot grow or scroll. */
+/** Lowers the largest font scale inside a container whose height is limited. */
 export const MaxFontScaleContext = createContext<number>(maxFontScales.body);
 
 export function AppText({

@@ -2,9 +2,9 @@ import { use, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, maxFontScales, radii, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Card } from './Card';
 import { BlockTapsContext } from './TapGuard';
 
@@ -38,13 +38,15 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, safeAreaPadding]}
       >
-        <Card aria-modal style={styles.dialog}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
-          {children}
-        </Card>
+        <MaxFontScaleContext value={maxFontScales.body}>
+          <Card aria-modal style={styles.dialog}>
+            <AppText variant="heading">{title}</AppText>
+            <AppText color="textSecondary" style={styles.message}>
+              {message}
+            </AppText>
+            {children}
+          </Card>
+        </MaxFontScaleContext>
       </ScrollView>
     </Modal>
   );

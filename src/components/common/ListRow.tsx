@@ -13,6 +13,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A control or a value beside the row's own touch area. It replaces the trailing icon. */
   accessory?: ReactNode;
+  /** Whether large text moves `accessory` below the texts. */
+  canStack?: boolean;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
   isExpanded?: boolean;
@@ -26,6 +28,7 @@ export function ListRow({
   subtitle,
   leading,
   accessory,
+  canStack = true,
   trailingIcon = 'chevron-forward',
   accessibilityLabel,
   isExpanded,
@@ -58,7 +61,7 @@ export function ListRow({
       </View>
     );
   const hasAccessory = accessory !== undefined;
-  const isStacked = useIsLargeText();
+  const isStacked = useIsLargeText() && canStack;
   const mainStyle = [styles.main, hasAccessory && !isStacked && styles.mainBesideAccessory];
   return (
     <View style={hasAccessory && !isStacked && styles.row}>

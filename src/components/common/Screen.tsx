@@ -2,8 +2,9 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
+import { MAX_CONTENT_WIDTH, maxFontScales, spacing } from '@/theme';
 
+import { MaxFontScaleContext } from './AppText';
 import { GradientBackground } from './GradientBackground';
 import { WriteFailureBanner } from './WriteFailureBanner';
 
@@ -57,7 +58,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, safeAreaPadding]}>
           <View style={[screenStyles.column, styles.header]}>
-            {header}
+            <MaxFontScaleContext value={maxFontScales.pinned}>{header}</MaxFontScaleContext>
             <WriteFailureBanner />
           </View>
           {isScrollable ? (
@@ -84,7 +85,7 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[screenStyles.column, styles.footerContent]}
             >
-              {footer}
+              <MaxFontScaleContext value={maxFontScales.pinned}>{footer}</MaxFontScaleContext>
             </ScrollView>
           )}
         </View>
@@ -106,6 +107,6 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: spacing.sm },
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
   footerContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.ms },
 });

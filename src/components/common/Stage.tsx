@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize, type Size } from '@/hooks/useLayoutSize';
-import { colors, MAX_CONTENT_WIDTH, radii } from '@/theme';
+import { colors, maxFontScales, radii } from '@/theme';
+
+import { MaxFontScaleContext } from './AppText';
 
 interface StageProps {
   /** Describes the picture to a screen reader. */
@@ -17,7 +19,9 @@ export function Stage({ label, minHeight = 180, children }: StageProps) {
   return (
     <View accessible role="img" aria-label={label} style={[styles.stage, { minHeight }]}>
       <View style={[StyleSheet.absoluteFill, styles.content]} onLayout={handleLayout}>
-        {size !== null && children(size)}
+        <MaxFontScaleContext value={maxFontScales.confined}>
+          {size !== null && children(size)}
+        </MaxFontScaleContext>
       </View>
     </View>
   );
@@ -26,7 +30,6 @@ export function Stage({ label, minHeight = 180, children }: StageProps) {
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    maxHeight: MAX_CONTENT_WIDTH,
     overflow: 'hidden',
     borderRadius: radii.lg,
     borderWidth: 1,

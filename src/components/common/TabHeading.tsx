@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, maxFontScales, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -17,7 +17,9 @@ export function TabHeading({ title, subtitle, count = 0 }: TabHeadingProps) {
         <AppText variant="title">{title}</AppText>
         {count > 0 && (
           <View style={styles.badge}>
-            <AppText variant="figure">{count}</AppText>
+            <AppText variant="figure" maxFontSizeMultiplier={maxFontScales.title}>
+              {count}
+            </AppText>
           </View>
         )}
       </View>

@@ -21,6 +21,6 @@ export function WrappingRow({ children }: WrappingRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
-  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.ms, rowGap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', justifyContent: 'center' },
 });

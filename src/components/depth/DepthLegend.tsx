@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DotField } from '@/diagnostics/depth/dotField';
-import { maxFontScales, radii, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 
@@ -18,7 +18,7 @@ export function DepthLegend({ nearMm, farMm }: NonNullable<DotField['range']>) {
       variant="caption"
       color="textSecondary"
       isCentered
-      maxFontSizeMultiplier={maxFontScales.confined}
+
       style={styles.label}
     >
       {formatDistance(t, distanceMm)}

@@ -2,6 +2,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import type { DepthProgress } from '@/diagnostics/depth/analyzeStream';
 import type { DepthCameraSide } from '@/services/depth/depthServices';
 
+import { hasPanel } from '../runner/hasPanel';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 import { CheckList } from './CheckList';
@@ -11,7 +12,7 @@ type DepthViewProps = StepViewProps<DepthProgress | null>;
 
 function DepthView({ side, state, progress }: DepthViewProps & { side: DepthCameraSide }) {
   const isApple = useRuntime().services.device.info.platform === 'ios';
-  const hasPrompt = state.phase.kind === 'prompt' || state.phase.kind === 'failed';
+  const hasPrompt = hasPanel(state);
   return (
     <>
       <DepthStage side={side} progress={progress} hasPrompt={hasPrompt} />

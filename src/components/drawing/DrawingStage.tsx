@@ -5,7 +5,6 @@ import { spacing } from '@/theme';
 
 import { Stage } from '../common/Stage';
 
-const MAX_SIDE = 440;
 const MIN_HEIGHT = 140;
 
 interface DrawingStageProps {
@@ -20,7 +19,7 @@ export function DrawingStage({ label, badge, children }: DrawingStageProps) {
   return (
     <Stage label={label} minHeight={MIN_HEIGHT}>
       {({ width, height }) => {
-        const side = Math.min(width, height, MAX_SIDE) - spacing.sm;
+        const side = Math.min(width, height) - spacing.sm;
         return (
           <>
             <View style={[styles.square, { width: side, height: side }]}>{children}</View>

@@ -13,15 +13,15 @@ import type { DeviceInfo } from '@/services/device/deviceService';
 import { colors, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { WrappingRow } from '../common/WrappingRow';
 import { DEVICE_HALF_HEIGHT, DeviceOutline, getDeviceShape } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
 import { PulseRing } from '../drawing/PulseRing';
 import { OUTCOME_ICONS } from '../results/icons';
 import { ACTIVE_ICON } from '../runner/Checklist';
+import { ChecklistCard } from '../runner/ChecklistCard';
+import { hasPanel } from '../runner/hasPanel';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const BUTTON_SYMBOLS: Record<ButtonTestKey, string> = {
@@ -112,9 +112,9 @@ export function ButtonsView({ state, progress }: StepViewProps<VolumeKeyProgress
           <PulseRing x={awaitedButton.x} y={awaitedButton.y} radius={28} />
         )}
       </DrawingStage>
-      {buttons.length > 1 && (
-        <Card>
-          <WrappingRow>
+      {buttons.length > 1 && !hasPanel(state) && (
+        <ChecklistCard>
+          <View style={styles.grid}>
             {buttons.map(({ key, label, outcome, icon }) => (
               <View
                 key={key}
@@ -126,13 +126,14 @@ export function ButtonsView({ state, progress }: StepViewProps<VolumeKeyProgress
                 <AppText>{label}</AppText>
               </View>
             ))}
-          </WrappingRow>
-        </Card>
+          </View>
+        </ChecklistCard>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  status: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -16,6 +16,7 @@ import { colors } from '@/theme';
 import { DeviceOutline, getDeviceShape } from '../drawing/DeviceOutline';
 import { DrawingLayer } from '../drawing/DrawingLayer';
 import { DrawingStage } from '../drawing/DrawingStage';
+import { Checklist } from '../runner/Checklist';
 import type { StepViewProps } from '../runner/stepPresentation';
 
 const SHAKE_DEG = 2;
@@ -25,7 +26,7 @@ const BAR_HALF_HEIGHT_PER_SLOT = 12;
 /** The waves on one side, from the edge of the device. */
 const WAVES_PATH = 'M14-24q9 24 0 48M28-36q13 36 0 72M42-48q17 48 0 96';
 
-export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
+export function VibrationView({ state, progress }: StepViewProps<VibrationProgress>) {
   const { t } = useTranslation();
   const { halfWidth } = getDeviceShape(useServices().device.info);
   const { isVibrating = false, startedPulseCount = 0 } = progress ?? {};
@@ -41,35 +42,38 @@ export function VibrationView({ progress }: StepViewProps<VibrationProgress>) {
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
 
   return (
-    <DrawingStage label={t('hardware.vibration.drawing')}>
-      <DrawingLayer>
-        {[0, 180].map(sideDeg => (
-          <Path
-            key={sideDeg}
-            d={WAVES_PATH}
-            transform={`rotate(${sideDeg}) translate(${halfWidth} 0)`}
-            stroke={isVibrating ? colors.accent : colors.track}
-            strokeWidth={3}
-          />
-        ))}
-      </DrawingLayer>
-      <DrawingLayer style={shakeStyle}>
-        <DeviceOutline />
-        {VIBRATION_PATTERN.map(({ pulseSlotCount }, index) => {
-          const x = BAR_SPACING * (index - (VIBRATION_PATTERN.length - 1) / 2);
-          return (
-            <Line
-              key={index}
-              x1={x}
-              x2={x}
-              y1={-BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
-              y2={BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
-              strokeWidth={7}
-              stroke={index < startedPulseCount ? colors.accent : colors.track}
+    <>
+      <DrawingStage label={t('hardware.vibration.drawing')}>
+        <DrawingLayer>
+          {[0, 180].map(sideDeg => (
+            <Path
+              key={sideDeg}
+              d={WAVES_PATH}
+              transform={`rotate(${sideDeg}) translate(${halfWidth} 0)`}
+              stroke={isVibrating ? colors.accent : colors.track}
+              strokeWidth={3}
             />
-          );
-        })}
-      </DrawingLayer>
-    </DrawingStage>
+          ))}
+        </DrawingLayer>
+        <DrawingLayer style={shakeStyle}>
+          <DeviceOutline />
+          {VIBRATION_PATTERN.map(({ pulseSlotCount }, index) => {
+            const x = BAR_SPACING * (index - (VIBRATION_PATTERN.length - 1) / 2);
+            return (
+              <Line
+                key={index}
+                x1={x}
+                x2={x}
+                y1={-BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
+                y2={BAR_HALF_HEIGHT_PER_SLOT * pulseSlotCount}
+                strokeWidth={7}
+                stroke={index < startedPulseCount ? colors.accent : colors.track}
+              />
+            );
+          })}
+        </DrawingLayer>
+      </DrawingStage>
+      <Checklist state={state} scope="stage" />
+    </>
   );
 }

@@ -41,7 +41,7 @@ export function DeviceCard() {
   return (
     <Card style={styles.card}>
       {!isLargeText && <DevicePortrait />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.fullWidth]}>
         <View>
           <AppText variant="heading" numberOfLines={3}>
             {getModelName(info)}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.stage,
   },
   texts: { flexShrink: 1, gap: spacing.sm },
+  fullWidth: { flexGrow: 1 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -7,10 +7,11 @@ import type { RunnerState } from '@/diagnostics/runner/runnerState';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { OUTCOME_ICONS } from '../results/icons';
 
+import { ChecklistCard } from './ChecklistCard';
+import { hasPanel } from './hasPanel';
 import { useTestTitle } from './useTestTitle';
 
 export const ACTIVE_ICON = { name: 'ellipse', color: 'warning' } as const;
@@ -34,7 +35,7 @@ function useStatus({ state, testKeys }: ChecklistRowProps) {
         : tResult(`outcomes.${outcome ?? 'unsupported'}`);
     return { icon: OUTCOME_ICONS[outcome ?? 'unsupported'], text };
   }
-  if (!testKeys.some(testKey => state.activeTestKeys.includes(testKey))) {
+  if (outcomes.length === 0 && !testKeys.some(testKey => state.activeTestKeys.includes(testKey))) {
     return { icon: OUTCOME_ICONS.pending, text: t('runner.waiting') };
   }
   const position = outcomes.length + 1;
@@ -71,19 +72,17 @@ export function Checklist({ state, scope }: ChecklistProps) {
     scope === 'stage' && stageGroups.length > 1
       ? stageGroups
       : state.stepTestKeys.map(key => [key]);
-  const hasPanel = state.phase.kind === 'prompt' || state.phase.kind === 'failed';
-  if (hasPanel || groups.length === 1) return null;
+  if (hasPanel(state) || groups.length === 1) return null;
   return (
-    <Card style={styles.card}>
+    <ChecklistCard>
       {groups.map(testKeys => (
         <ChecklistRow key={testKeys.join()} state={state} testKeys={testKeys} />
       ))}
-    </Card>
+    </ChecklistCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.ms },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   title: { flex: 1 },
 });

@@ -31,11 +31,7 @@ export function FailurePanel({ state: { activeTestKeys, results }, onCommand }: 
       message={[...new Set(sentences)].filter(sentence => sentence !== null).join(' ')}
     >
       <WrappingRow>
-        <Button
-          variant="secondary"
-          label={t('common.tryAgain')}
-          onPress={() => onCommand('retry')}
-        />
+        <Button variant="answer" label={t('common.tryAgain')} onPress={() => onCommand('retry')} />
         <Button label={t('common.continue')} onPress={() => onCommand('continue')} />
       </WrappingRow>
     </ActionPanel>

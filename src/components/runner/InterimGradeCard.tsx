@@ -22,6 +22,7 @@ export function InterimGradeCard({ sessionId }: { sessionId: string }) {
   return (
     <ListCard>
       <ListRow
+        canStack={false}
         title={grade === null ? t('runner.interim.noGrade') : t('runner.interim.grade', { grade })}
         subtitle={
           problemCount === 0

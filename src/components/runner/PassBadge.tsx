@@ -1,12 +1,13 @@
 import type { TestKey } from '@probewise/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, durationsMs, maxFontScales, radii, spacing } from '@/theme';
+import { colors, durationsMs, maxFontScales, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -14,11 +15,13 @@ import { Icon } from '../common/Icon';
 import { useTestTitle } from './useTestTitle';
 
 const DISPLAY_MS = 1200;
+const HEADER_BUTTON_WIDTH = 64;
 
-/** Floats over the live view for a moment, while the user reads the next instruction above it. */
+/** Covers the header's count for `DISPLAY_MS`, so that the next instruction and view stay clear. */
 export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
   const { t } = useTranslation();
   const { playSelectionHaptic, crashReporter } = useServices();
+  const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
   const text = t('runner.passed', { tests: useTestTitle(testKeys) });
   useAnnouncement(text);
@@ -30,28 +33,39 @@ export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
 
   if (!isVisible) return null;
   return (
-    <Animated.View aria-hidden entering={ZoomIn.duration(durationsMs.fast)} style={styles.badge}>
-      <Icon name="checkmark-circle" size={22} color="onAccent" />
-      <AppText variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={maxFontScales.confined}>
-        {text}
-      </AppText>
-    </Animated.View>
+    <View aria-hidden style={[styles.headerRow, { top: insets.top + spacing.sm }]}>
+      <Animated.View entering={ZoomIn.duration(durationsMs.fast)} style={styles.badge}>
+        <Icon name="checkmark-circle" size={18} color="onAccent" />
+        <AppText
+          variant="captionStrong"
+          color="onAccent"
+          maxFontSizeMultiplier={maxFontScales.confined}
+        >
+          {text}
+        </AppText>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
+  headerRow: {
     position: 'absolute',
-    top: '56%',
-    alignSelf: 'center',
-    maxWidth: '88%',
-    minHeight: 38,
+    left: HEADER_BUTTON_WIDTH,
+    right: HEADER_BUTTON_WIDTH,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  badge: {
+    maxWidth: '100%',
+    minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.ms,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
-    pointerEvents: 'none',
   },
 });

@@ -2,7 +2,7 @@ import { getTestName, type TestKey } from '@probewise/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScales, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -13,8 +13,8 @@ import { OUTCOME_ICONS } from '../results/icons';
 import { Checklist } from './Checklist';
 import type { StepViewProps } from './stepPresentation';
 
-const COLUMN_COUNT = 3;
-const MAX_RING_SIZE = 88;
+const MAX_COLUMN_COUNT = 3;
+const MAX_RING_SIZE = 160;
 const LABEL_HEIGHT = 30;
 
 const TEST_ICONS: Partial<Record<TestKey, IconName>> = {
@@ -37,19 +37,25 @@ export function QuickChecksView({ state }: StepViewProps<never>) {
     name: getTestName(t, testKey),
     outcome: state.results[testKey]?.outcome ?? 'pending',
   }));
-  const rowCount = Math.ceil(checks.length / COLUMN_COUNT);
+  const columnCount = Math.min(checks.length, MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(checks.length / columnCount);
   return (
     <>
       <Stage
         label={checks.map(({ name, outcome }) => `${name}: ${t(`outcomes.${outcome}`)}`).join(', ')}
-        minHeight={220}
+        minHeight={rowCount === 1 ? 120 : 220}
       >
-        {({ height }) => {
-          const size = Math.min(MAX_RING_SIZE, (height - spacing.md) / rowCount - LABEL_HEIGHT);
+        {({ width, height }) => {
+          const columnWidth = Math.floor(width / columnCount);
+          const size = Math.min(
+            MAX_RING_SIZE,
+            columnWidth - spacing.lg,
+            (height - spacing.md) / rowCount - LABEL_HEIGHT
+          );
           return (
             <View style={styles.grid}>
               {checks.map(({ testKey, name, outcome }) => (
-                <View key={testKey} style={styles.check}>
+                <View key={testKey} style={[styles.check, { width: columnWidth }]}>
                   <ProgressRing
                     size={size}
                     fraction={Number(outcome !== 'pending')}
@@ -57,11 +63,7 @@ export function QuickChecksView({ state }: StepViewProps<never>) {
                   >
                     <Icon name={TEST_ICONS[testKey] ?? 'pulse'} size={0.42 * size} color="text" />
                   </ProgressRing>
-                  <AppText
-                    variant="caption"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={maxFontScales.confined}
-                  >
+                  <AppText variant="caption" numberOfLines={1}>
                     {name}
                   </AppText>
                 </View>
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     alignContent: 'space-evenly',
     justifyContent: 'center',
   },
-  check: { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: spacing.xs },
+  check: { alignItems: 'center', gap: spacing.xs },
 });

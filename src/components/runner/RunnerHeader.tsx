@@ -26,17 +26,19 @@ function isPermissionDialogDue(phase: RunnerPhase): boolean {
   return phase.kind === 'prompt' && phase.prompt.status === 'permission' && !phase.prompt.isDenied;
 }
 
+/** A later stage stays empty, although some of its tests can settle in the background. */
 function StageBar({ state }: RunnerHeaderProps) {
   const pendingKeys = listPendingKeys(state);
+  const currentIndex = STAGES.indexOf(state.step.stage);
   return (
     <View style={styles.stages}>
-      {STAGES.map(stage => {
+      {STAGES.map((stage, index) => {
         const testKeys = state.countedTestKeys.filter(key => STEPS_BY_TEST[key].stage === stage);
         const settledCount = testKeys.filter(key => !pendingKeys.includes(key)).length;
         return (
           testKeys.length > 0 && (
             <View key={stage} style={styles.side}>
-              <ProgressBar fraction={settledCount / testKeys.length} />
+              <ProgressBar fraction={index > currentIndex ? 0 : settledCount / testKeys.length} />
             </View>
           )
         );

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { spacing } from '@/theme';
+import { maxFontScales, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
+import { hasPanel } from './hasPanel';
 import type { StepPresentation } from './stepPresentation';
 import { useInstruction } from './useInstruction';
 import { useTestTitle } from './useTestTitle';
@@ -27,8 +28,9 @@ function useHeadline({ state, presentation }: StepHeadingProps, testTitle: strin
     return { title: t('runner.works', { test: testTitle }), detail: t('runner.nothingSaved') };
   }
   const isLivePrompt = phase.kind === 'prompt' && 'isLive' in phase.prompt;
-  const hasPanel = phase.kind === 'prompt' || phase.kind === 'failed';
-  return !hasPanel || (isLivePrompt && presentation.keepsInstruction === true) ? instruction : null;
+  return !hasPanel(state) || (isLivePrompt && presentation.keepsInstruction === true)
+    ? instruction
+    : null;
 }
 
 export function StepHeading(props: StepHeadingProps) {
@@ -41,16 +43,21 @@ export function StepHeading(props: StepHeadingProps) {
   const [category = ''] = activeTestKeys.map(key =>
     t(`categories.${getTestDefinition(key).category}`)
   );
+  const maxDetailScale = hasPanel(props.state) ? maxFontScales.pinned : maxFontScales.body;
   return (
     <View style={styles.heading}>
-      <AppText variant="overline" color="textSecondary">
+      <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={maxFontScales.title}>
         {headline === null ? category : `${category} · ${testTitle}`}
       </AppText>
       <View style={styles.title}>
         {phase.kind === 'passed' && <Icon name="checkmark-circle" size={28} color="accent" />}
         <AppText variant="title">{headline?.title ?? testTitle}</AppText>
       </View>
-      {headline !== null && <AppText color="textSecondary">{headline.detail}</AppText>}
+      {headline !== null && (
+        <AppText color="textSecondary" maxFontSizeMultiplier={maxDetailScale}>
+          {headline.detail}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -9,13 +9,14 @@ import { AXES } from '@/diagnostics/sensors/vector';
 import { spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { OUTCOME_ICONS } from '../results/icons';
 import { ACTIVE_ICON } from '../runner/Checklist';
+import { ChecklistCard } from '../runner/ChecklistCard';
+import { hasPanel } from '../runner/hasPanel';
 
-const BAR_WIDTH = 36;
+const BAR_WIDTH = 28;
 
 interface AxisGaugesProps {
   state: RunnerState;
@@ -27,7 +28,6 @@ interface AxisGaugesProps {
 export function AxisGauges({ state, sensors, spanFractions }: AxisGaugesProps) {
   const { t } = useTranslation();
   const { t: tResult } = useTranslation('result');
-  const hasPanel = state.phase.kind === 'prompt' || state.phase.kind === 'failed';
   const rows = sensors
     .map(sensor => {
       const fractions = spanFractions?.[sensor] ?? [];
@@ -35,13 +35,13 @@ export function AxisGauges({ state, sensors, spanFractions }: AxisGaugesProps) {
     })
     .filter(
       row =>
-        !hasPanel ||
+        !hasPanel(state) ||
         (state.activeTestKeys.includes(row.sensor) && row.respondingCount < AXES.length)
     );
   if (rows.length === 0) return null;
 
   return (
-    <Card style={styles.card}>
+    <ChecklistCard>
       {rows.map(({ sensor, fractions, respondingCount }) => {
         const name = getTestName(tResult, sensor);
         const outcome = state.results[sensor]?.outcome;
@@ -64,12 +64,11 @@ export function AxisGauges({ state, sensors, spanFractions }: AxisGaugesProps) {
           </View>
         );
       })}
-    </Card>
+    </ChecklistCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.ms },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
   name: { flexGrow: 1 },
   bars: { flexDirection: 'row', gap: spacing.xs },

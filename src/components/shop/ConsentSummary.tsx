@@ -13,7 +13,7 @@ interface ConsentSummaryProps {
 }
 
 export function ConsentSummary({
-  record: { results, cosmeticNotes, deviceProfile },
+  record: { cosmeticNotes, deviceProfile },
   isSent,
 }: ConsentSummaryProps) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ConsentSummary({
       <ListCard>
         <ListRow
           title={t('shop.consent.results')}
-          subtitle={t('shop.consent.resultsDetail', { count: results.length })}
+          subtitle={t('shop.consent.resultsDetail')}
           leading={<IconTile name="ribbon-outline" />}
         />
         <ListRow

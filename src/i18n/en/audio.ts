@@ -3,7 +3,7 @@ const TONE_QUESTION = 'Did you hear the tone clearly?';
 export const audio = {
   loopback: {
     sources: { left: 'Left speaker', right: 'Right speaker', earpiece: 'Earpiece' },
-    idle: 'Speakers and microphones',
+    idle: 'Nothing is playing',
     trial: '{{source}} → {{microphone}}',
     tone: 'Playing: {{source}}',
     voice: 'Recording',

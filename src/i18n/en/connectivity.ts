@@ -19,7 +19,7 @@ export const connectivity = {
     level: '{{percent}}%',
     connections: {
       none: 'No power yet',
-      other: 'Power from an earlier charger',
+      other: 'Still on the other charger',
       requested: 'Power is arriving',
     },
     noCoil: 'It has no wireless charging',
@@ -63,7 +63,7 @@ export const connectivityInstructions = {
   },
   placeCall: {
     title: 'Make a short call',
-    detail: 'Call any number, hang up once it connects, and come back.',
+    detail: 'Call a number you know, hang up once it connects, and come back.',
   },
   judgeCall: {
     title: 'Did the call connect?',

@@ -40,9 +40,7 @@ export const depth = {
 export const depthInstructions = {
   faceScreen: {
     title: 'Face the screen',
-    detail: 'Hold it about 30 cm away. Your face is measured here and never saved.',
-    detail_ios:
-      'Hold it 30 cm away. Any face will do, with no Face ID set-up, and it is never saved.',
+    detail: 'Hold it 30 cm away. Anyone’s face will do, with no set-up, and it is never saved.',
   },
   waitForDepth: { title: 'Wait for the sensor', detail: 'It is on, but has sent nothing yet.' },
   checkFrozenDepth: { title: 'Move it a little', detail: 'The picture has stopped changing.' },

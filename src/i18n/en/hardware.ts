@@ -46,9 +46,8 @@ export const hardware = {
 
 export const hardwareInstructions = {
   unlockAndPressButtons: {
-    title: 'Unlock, then the buttons',
-    detail:
-      'Use the owner’s face or finger. Then press each highlighted button, and unlock again after power.',
+    title: 'Unlock it, then press each button',
+    detail: 'Use the owner’s face or finger. After the power button, unlock it again.',
   },
   pressButtons: {
     title: 'Press each button',

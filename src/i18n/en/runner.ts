@@ -30,7 +30,7 @@ export const runner = {
   stepTitles: {
     quickChecks: 'Radios and battery',
     loopback: 'Speakers and mics',
-    rearLenses: 'Rear cameras',
+    rearLenses: 'Rear camera',
     motion: 'Motion sensors',
     cover: 'Proximity and light',
     buttons: 'Buttons',
@@ -66,7 +66,8 @@ export const runner = {
       'Allow it in Settings and come back, or skip every test that needs it. A skipped test is not a failure.',
     camera: {
       name: 'Camera',
-      tests: 'Lenses and 3D sensors',
+      tests: 'Lenses',
+      testsWithDepth: 'Lenses and 3D sensors',
       reason: 'The camera tests measure what each lens and sensor sees. No picture is saved.',
     },
     microphone: {
@@ -104,7 +105,7 @@ export const preparation = {
   accessoriesTitle: 'What do you have with you?',
   permissionsTitle: 'Next, your device asks about',
   privacy: 'No picture, sound or location is saved.',
-  partAbsent: 'You said that this device has no use for it',
+  partAbsent: 'You said that this model doesn’t support it',
   accessories: {
     cable: { name: 'Charging cable', missing: 'Cable charging won’t be tested' },
     pad: { name: 'Charging pad', missing: 'Wireless charging won’t be tested' },

@@ -56,6 +56,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const gradeNotice = describeGradeNotice(tResult, record);
   const faceUnlockNotice = describeFaceUnlock(tResult, record);
   const showRules = () => setAreRulesVisible(true);
+  const editNotes = () => navigation.navigate('CosmeticNotes', { sessionId });
   const rowContext: ResultRowContext = {
     device: deviceProfile,
     onShowDetail: testKey => navigation.navigate('ResultDetail', { sessionId, testKey }),
@@ -78,12 +79,19 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
       header={
         <ScreenHeader
           title={t('results.title')}
-          action={
-            <IconButton
-              icon="help-circle-outline"
-              label={t('results.gradeRules')}
-              onPress={showRules}
-            />
+          actions={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={tResult('cosmetic.title')}
+                onPress={editNotes}
+              />
+              <IconButton
+                icon="help-circle-outline"
+                label={t('results.gradeRules')}
+                onPress={showRules}
+              />
+            </>
           }
         />
       }
@@ -138,10 +146,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
           />
         </ListCard>
       </Section>
-      <CosmeticNoteList
-        notes={record.cosmeticNotes}
-        onEdit={() => navigation.navigate('CosmeticNotes', { sessionId })}
-      />
+      <CosmeticNoteList notes={record.cosmeticNotes} onEdit={editNotes} />
       {isFullScope && allResults}
       <ExportDataButton record={record} />
       {areRulesVisible && <GradeRulesDialog onClose={() => setAreRulesVisible(false)} />}

@@ -11,6 +11,7 @@ import { AccessoryList } from '@/components/runner/AccessoryList';
 import { PERMISSION_ICONS } from '@/components/runner/PermissionView';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { DEPTH_TEST_KEYS } from '@/diagnostics/depth/analyzeStream';
 import type { PreparationPhase, RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
@@ -24,6 +25,7 @@ export function PreparationScreen({ state, phase }: PreparationScreenProps) {
   const { t } = useTranslation();
   const { sendCommand, sendInput } = useRuntime().runnerChannel;
   const { accessories, permissions, isRequesting } = phase;
+  const hasDepthTest = Object.values(DEPTH_TEST_KEYS).some(key => state.runTestKeys.includes(key));
   useAnnouncement(`${t('preparation.title')}. ${t('preparation.detail')}`);
   return (
     <Screen
@@ -55,7 +57,9 @@ export function PreparationScreen({ state, phase }: PreparationScreenProps) {
                   {t(`runner.permission.${permission}.name`)}
                 </AppText>
                 <AppText variant="caption" color="textSecondary">
-                  {t(`runner.permission.${permission}.tests`)}
+                  {permission === 'camera' && hasDepthTest
+                    ? t('runner.permission.camera.testsWithDepth')
+                    : t(`runner.permission.${permission}.tests`)}
                 </AppText>
               </View>
             ))}

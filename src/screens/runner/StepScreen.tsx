@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import { MaxFontScaleContext } from '@/components/common/AppText';
 import { Screen } from '@/components/common/Screen';
 import { STEP_PRESENTATIONS } from '@/components/presentations';
 import { InterimGradeCard } from '@/components/runner/InterimGradeCard';
@@ -12,6 +13,7 @@ import { StepSlot } from '@/components/runner/StepSlot';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { RunnerState } from '@/diagnostics/runner/runnerState';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { maxFontScales } from '@/theme';
 
 interface StepScreenProps {
   state: RunnerState;
@@ -30,7 +32,8 @@ export function StepScreen({ state, sessionId }: StepScreenProps) {
   const isCovered = Overlay !== undefined && phase.kind === 'measuring' && needsOverlay;
   const prompt = phase.kind === 'prompt' ? phase.prompt : null;
   // A prompt with a reason concerns the live view, which large text pushes below the heading.
-  const isViewPinned = useIsLargeText() && prompt?.reason !== undefined;
+  const isViewPinned =
+    useIsLargeText() && prompt?.reason !== undefined && prompt.status !== 'permission';
   return (
     <>
       <Screen
@@ -40,12 +43,18 @@ export function StepScreen({ state, sessionId }: StepScreenProps) {
         isCovered={isCovered}
         isEndPinned={isViewPinned}
       >
-        {state.canFinish && <InterimGradeCard sessionId={sessionId} />}
+        {state.canFinish && (
+          <MaxFontScaleContext value={maxFontScales.confined}>
+            <InterimGradeCard sessionId={sessionId} />
+          </MaxFontScaleContext>
+        )}
         <StepHeading state={state} presentation={presentation} />
         {prompt?.status === 'permission' ? (
           <PermissionView {...prompt} />
         ) : (
-          <StepSlot Component={presentation.View} state={state} />
+          <MaxFontScaleContext value={maxFontScales.pinned}>
+            <StepSlot Component={presentation.View} state={state} />
+          </MaxFontScaleContext>
         )}
       </Screen>
       {isCovered && <StepSlot Component={Overlay} state={state} />}
