@@ -1,7 +1,11 @@
 import { isUnconfirmed } from '@probewise/core';
 
 import { startPreview } from '../support/browser';
-import { finishCheckup, readStoredResults, startFullCheckup } from '../support/finishCheckup';
+import {
+  finishCheckupInVirtualTime,
+  readStoredResults,
+  startFullCheckup,
+} from '../support/finishCheckup';
 
 let preview;
 
@@ -11,10 +15,10 @@ beforeAll(async () => {
 afterAll(() => preview.stopPreview());
 
 it('passes none of the three faults of iphone-damaged, whichever favourable button is pressed', async () => {
-  const { page } = await preview.openApp({ device: 'iphone-damaged' });
+  const { page } = await preview.openApp({ device: 'iphone-damaged' }, { hasVirtualClock: true });
 
   await startFullCheckup(page);
-  await finishCheckup(page);
+  await finishCheckupInVirtualTime(page);
 
   const problems = Object.values(await readStoredResults(page))
     .filter(result => result.outcome === 'fail' || isUnconfirmed(result))

@@ -1,5 +1,5 @@
-import { startPreview } from '../support/browser';
-import { finishCheckup, startFullCheckup } from '../support/finishCheckup';
+import { DESKTOP_VIEWPORT, startPreview } from '../support/browser';
+import { finishCheckupInRealTime, startFullCheckup } from '../support/finishCheckup';
 
 let preview;
 
@@ -11,11 +11,11 @@ afterAll(() => preview.stopPreview());
 it('finishes a full checkup on iphone-pro with only a mouse', async () => {
   const { page, consoleErrors } = await preview.openApp(
     { device: 'iphone-pro' },
-    { viewport: { width: 1280, height: 900 } }
+    { viewport: DESKTOP_VIEWPORT }
   );
 
   await startFullCheckup(page);
-  await finishCheckup(page);
+  await finishCheckupInRealTime(page);
 
   expect(await page.getByText('41 of 41 tested').last().isVisible()).toBe(true);
   expect(await page.getByText('No problems found').last().isVisible()).toBe(true);

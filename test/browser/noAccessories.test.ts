@@ -1,5 +1,9 @@
-import { startPreview } from '../support/browser';
-import { finishCheckup, readStoredResults, startFullCheckup } from '../support/finishCheckup';
+import { DESKTOP_VIEWPORT, startPreview } from '../support/browser';
+import {
+  finishCheckupInVirtualTime,
+  readStoredResults,
+  startFullCheckup,
+} from '../support/finishCheckup';
 
 let preview, headings, results;
 
@@ -7,7 +11,7 @@ beforeAll(async () => {
   preview = await startPreview();
   const { page } = await preview.openApp(
     { device: 'iphone-pro' },
-    { viewport: { width: 1280, height: 900 } }
+    { viewport: DESKTOP_VIEWPORT, hasVirtualClock: true }
   );
   await page.getByText('Surroundings').click();
   for (const name of ['Charging cable', 'Charging pad', 'SIM or eSIM', 'Wi-Fi']) {
@@ -17,7 +21,7 @@ beforeAll(async () => {
   await startFullCheckup(page);
   for (const name of ['Charging cable', 'Charging pad'])
     await page.getByRole('switch', { name }).click();
-  headings = await finishCheckup(page.locator('#root'));
+  headings = await finishCheckupInVirtualTime(page);
   results = Object.values(await readStoredResults(page));
 }, 480_000);
 afterAll(() => preview.stopPreview());
@@ -48,6 +52,11 @@ describe('a first run with no SIM, Wi-Fi or charger', () => {
   });
 
   it('shows no instruction or question twice', () => {
-    expect(headings).toEqual([...new Set(headings)]);
+    // "LiDAR works" and its like ask for nothing, and the instruction that they interrupt goes on.
+    const requests = headings
+      .filter(heading => !heading.endsWith(' works'))
+      .filter((heading, index, others) => heading !== others[index - 1]);
+
+    expect(requests).toEqual([...new Set(requests)]);
   });
 });

@@ -5,7 +5,7 @@ import {
   TEST_KEYS,
 } from '@probewise/core';
 
-import { findButton, pressButton, startPreview } from '../support/browser';
+import { findButton, pauseClock, pressButton, startPreview } from '../support/browser';
 import { createTestRecord } from '../support/records';
 import { seedStorage } from '../support/seedStorage';
 
@@ -17,10 +17,11 @@ let preview;
 beforeAll(async () => {
   preview = await startPreview();
 });
+afterEach(() => preview.closePages());
 afterAll(() => preview.stopPreview());
 
 async function launchWithCheckups(count) {
-  const { page } = await preview.openApp({ device: 'iphone-pro' });
+  const { page } = await preview.openApp({ device: 'iphone-pro' }, { hasVirtualClock: true });
   const { values } = seedStorage(Array.from({ length: count }, () => createTestRecord()));
   await page.evaluate(
     entries => entries.forEach(entry => localStorage.setItem(...entry)),
@@ -31,11 +32,13 @@ async function launchWithCheckups(count) {
 }
 
 async function doubleTapButton(page, name) {
+  await findButton(page, name).waitFor();
+  await pauseClock(page);
   await findButton(page, name).click({ position: { x: 40, y: 20 } });
-  await page.waitForTimeout(120);
+  await page.clock.runFor(120);
   await page.mouse.down();
   await page.mouse.up();
-  await page.waitForTimeout(1000);
+  await page.clock.runFor(1000);
 }
 
 it('presses nothing below "Save notes" on a double tap', async () => {

@@ -6,7 +6,10 @@ import { chromium } from 'playwright-core';
 
 import { findChromium } from './findChromium';
 
+/** Wide enough for the panel of simulated hardware. */
+export const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PAUSE_MARGIN_MS = 10_000;
 const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
@@ -25,9 +28,13 @@ export async function startPreview() {
     args: CHROMIUM_ARGUMENTS,
   });
 
-  /** Opens the app with empty storage. `query` holds the preview's parameters, such as `device`. */
-  async function openApp(query, pageOptions = {}) {
-    const page = await browser.newPage({ viewport: PHONE_VIEWPORT, ...pageOptions });
+  /**
+   * Opens the app with empty storage. `query` holds the preview's parameters, such as `device`.
+   * A virtual clock runs at real speed until `pauseClock`.
+   */
+  async function openApp(query, { viewport = PHONE_VIEWPORT, hasVirtualClock = false } = {}) {
+    const page = await browser.newPage({ viewport });
+    if (hasVirtualClock) await page.clock.install();
     const consoleErrors = [];
     page.on('pageerror', error => consoleErrors.push(error.message));
     page.on('console', message => {
@@ -37,12 +44,22 @@ export async function startPreview() {
     return { page, consoleErrors };
   }
 
+  async function closePages() {
+    await Promise.all(browser.contexts().map(context => context.close()));
+  }
+
   async function stopPreview() {
     await browser.close();
     await server.close();
   }
 
-  return { server, browser, openApp, stopPreview };
+  return { server, browser, openApp, closePages, stopPreview };
+}
+
+/** After this, only `page.clock.runFor` advances the app's time, whatever the machine's load. */
+export async function pauseClock(page) {
+  // `pauseAt` rejects a time that has passed when the call arrives.
+  await page.clock.pauseAt(Date.now() + PAUSE_MARGIN_MS);
 }
 
 export function findButton(page, name) {

@@ -1,6 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
-
-import { pressButton } from './browser';
+import { pauseClock, pressButton } from './browser';
 
 const POLL_INTERVAL_MS = 400;
 
@@ -11,27 +9,37 @@ const BUTTON_PATTERNS = [
   /^Skip for now$/,
 ];
 
-async function pressFavorableButton(page) {
+async function pressFavorableButton(app) {
   for (const name of BUTTON_PATTERNS) {
-    const button = page.getByRole('button', { name, disabled: false }).last();
+    const button = app.getByRole('button', { name, disabled: false }).last();
     // The runner can move on by itself between the check and the click.
     if (await button.isVisible()) return button.click({ timeout: 2000 }).catch(() => {});
   }
 }
 
 /**
- * Goes from Home to Results with only a mouse, always by the most favourable button. Resolves to the
- * headings of each screen or panel on the way.
+ * Goes from Get ready to Results with only a mouse, always by the most favourable button. Resolves
+ * to the headings of each screen or panel on the way.
  */
-export async function finishCheckup(page) {
+async function finishCheckup(page, advanceTime) {
+  const app = page.locator('#root');
   const headings = [];
   while (!headings.at(-1)?.startsWith('Results')) {
-    await pressFavorableButton(page);
-    await setTimeout(POLL_INTERVAL_MS);
-    const heading = (await page.getByRole('heading').allInnerTexts()).join(' / ');
+    await pressFavorableButton(app);
+    await advanceTime(POLL_INTERVAL_MS);
+    const heading = (await app.getByRole('heading').allInnerTexts()).join(' / ');
     if (heading !== '' && heading !== headings.at(-1)) headings.push(heading);
   }
   return headings;
+}
+
+export function finishCheckupInRealTime(page) {
+  return finishCheckup(page, durationMs => page.waitForTimeout(durationMs));
+}
+
+export async function finishCheckupInVirtualTime(page) {
+  await pauseClock(page);
+  return finishCheckup(page, durationMs => page.clock.runFor(durationMs));
 }
 
 export async function startFullCheckup(page) {
