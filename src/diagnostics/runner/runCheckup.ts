@@ -1,5 +1,7 @@
 import type { TestKey } from '@probewise/core';
 
+import { judgeMissingComponent } from '../capabilities/judgeMissingComponent';
+
 import { CheckupRun, type RunOptions } from './CheckupRun';
 import { listPermissions } from './permissions';
 import { prepareRun } from './prepareRun';
@@ -66,7 +68,8 @@ async function measureInBackground(run: CheckupRun, { step, testKeys }: PlannedS
       for (const permission of listPermissions([testKey])) {
         if ((await services.permissions[permission].getStatus()) !== 'granted') return;
       }
-      if (!isWaiting(testKey)) return;
+      const isListed = (await judgeMissingComponent(services, testKey, run.signal)) === null;
+      if (!isListed || !isWaiting(testKey)) return;
       const verdict = await step.measureInBackground?.(services, testKey, run.signal);
       if (verdict?.status === 'pass' && isWaiting(testKey)) run.recordVerdict(testKey, verdict);
     })

@@ -117,6 +117,15 @@ describe('in the background of an earlier step', () => {
     expect(Object.keys(run.results)).toEqual([testKey]);
   });
 
+  it('a part that the system does not list does not pass', async () => {
+    simulator.phone.brokenComponents.add('loudspeaker').add('nfc');
+    const run = startRun(simulator, ['loudspeaker', 'nfc']);
+
+    await run.advanceTime(20_000);
+
+    expect(run.results).toEqual({});
+  });
+
   it('nothing fails', async () => {
     simulator.phone.brokenComponents.add('loudspeaker').add('storage');
     const run = startRun(simulator, ['loudspeaker', 'storage']);
