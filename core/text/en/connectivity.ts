@@ -28,7 +28,7 @@ export const connectivityTexts = {
     },
     cellular_call: {
       name: 'Phone call',
-      description: 'You make a short call to any number',
+      description: 'You make a short call to a number you know',
       passedManually: 'A call connected',
       failedManually: 'A call did not connect',
       affects: 'Making and taking phone calls.',

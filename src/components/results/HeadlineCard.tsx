@@ -20,6 +20,7 @@ import { getHeadlineColor } from './icons';
 import { ResultKindBar } from './ResultKindBar';
 
 const RING_WIDTH_FRACTION = 0.34;
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_RING_SIZE = 180;
 
 interface HeadlineCardProps {
@@ -37,7 +38,9 @@ export function HeadlineCard({ record, findings, onGradePress }: HeadlineCardPro
   useAnnouncement(useIsFocused() ? `${headline.gradeText}. ${headline.text}` : null);
   const facts = [
     headline.ring.style === 'solid' ? headline.scoreText : headline.gradeText,
-    headline.text.includes(headline.coverage) ? null : headline.coverage,
+    headline.text.includes(headline.coverage)
+      ? null
+      : headline.coverage.replaceAll(' ', NO_BREAK_SPACE),
   ];
 
   return (

@@ -63,9 +63,11 @@ export function QuickChecksView({ state }: StepViewProps<never>) {
                   >
                     <Icon name={TEST_ICONS[testKey] ?? 'pulse'} size={0.42 * size} color="text" />
                   </ProgressRing>
-                  <AppText variant="caption" numberOfLines={1}>
-                    {name}
-                  </AppText>
+                  {checks.length > 1 && (
+                    <AppText variant="caption" numberOfLines={1}>
+                      {name}
+                    </AppText>
+                  )}
                 </View>
               ))}
             </View>

@@ -101,7 +101,8 @@ export const runner = {
 
 export const preparation = {
   title: 'Get ready',
-  detail: 'Take off the case and wipe the cameras.',
+  detail: 'Take off the case.',
+  detailWithCameras: 'Take off the case and wipe the cameras.',
   accessoriesTitle: 'What do you have with you?',
   permissionsTitle: 'Next, your device asks about',
   privacy: 'No picture, sound or location is saved.',

@@ -12,6 +12,7 @@ import { DeviceCard } from '@/components/home/DeviceCard';
 import { RecentCheckups } from '@/components/home/RecentCheckups';
 import { WelcomeCard } from '@/components/home/WelcomeCard';
 import { FULL_CHECKUP_MINUTES } from '@/config/checkupDuration';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStation } from '@/hooks/useStation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectApplicableTests } from '@/store/selectors/deviceSelectors';
@@ -31,6 +32,9 @@ export function HomeScreen() {
   const station = useStation();
   const checkupStart = useCheckupStart();
   const sessionLoading = useSessionLoading();
+  // Under large text, the card would push the start button off a small screen.
+  const isLargeText = useIsLargeText();
+  const welcomeCard = isFirstRun && <WelcomeCard onDismiss={() => dispatch(firstRunFinished())} />;
 
   return (
     <Screen isTab>
@@ -53,7 +57,7 @@ export function HomeScreen() {
           )}
         </ActionPanel>
       )}
-      {isFirstRun && <WelcomeCard onDismiss={() => dispatch(firstRunFinished())} />}
+      {!isLargeText && welcomeCard}
       <DeviceCard />
       <Button
         icon="play"
@@ -64,6 +68,7 @@ export function HomeScreen() {
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('home.duration', { testCount, minutes: FULL_CHECKUP_MINUTES })}
       </AppText>
+      {isLargeText && welcomeCard}
       <RecentCheckups onSelect={sessionLoading.startAction} />
       <Section title={t('home.categories')}>
         <AreaGrid />

@@ -12,6 +12,7 @@ import { PERMISSION_ICONS } from '@/components/runner/PermissionView';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { DEPTH_TEST_KEYS } from '@/diagnostics/depth/analyzeStream';
+import { listPermissions } from '@/diagnostics/runner/permissions';
 import type { PreparationPhase, RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
@@ -26,7 +27,9 @@ export function PreparationScreen({ state, phase }: PreparationScreenProps) {
   const { sendCommand, sendInput } = useRuntime().runnerChannel;
   const { accessories, permissions, isRequesting } = phase;
   const hasDepthTest = Object.values(DEPTH_TEST_KEYS).some(key => state.runTestKeys.includes(key));
-  useAnnouncement(`${t('preparation.title')}. ${t('preparation.detail')}`);
+  const hasCameraTest = listPermissions(state.runTestKeys).includes('camera');
+  const detail = t(hasCameraTest ? 'preparation.detailWithCameras' : 'preparation.detail');
+  useAnnouncement(`${t('preparation.title')}. ${detail}`);
   return (
     <Screen
       header={<RunnerHeader state={state} />}
@@ -40,7 +43,7 @@ export function PreparationScreen({ state, phase }: PreparationScreenProps) {
     >
       <View>
         <AppText variant="title">{t('preparation.title')}</AppText>
-        <AppText color="textSecondary">{t('preparation.detail')}</AppText>
+        <AppText color="textSecondary">{detail}</AppText>
       </View>
       {accessories.length > 0 && (
         <Section title={t('preparation.accessoriesTitle')}>
