@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { serializePayload, type Payload } from '@probewise/core';
@@ -34,7 +34,7 @@ const FIRST_USE_STATEMENT = {
 };
 
 function hashPayload(payloadJson: string): Buffer {
-  return createHash('sha256').update(payloadJson).digest();
+  return hash('sha256', payloadJson, 'buffer');
 }
 
 /** A stored payload was validated when it arrived. */
