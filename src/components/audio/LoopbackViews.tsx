@@ -59,12 +59,7 @@ function SoundPathStage({ activity, analysis }: LoopbackProgress) {
             side={Math.min(width, height - CAPTION_HEIGHT)}
           />
           <View style={styles.caption}>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-
-              numberOfLines={1}
-            >
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {caption}
             </AppText>
           </View>

@@ -14,13 +14,7 @@ export const LEGEND_HEIGHT = 32;
 export function DepthLegend({ nearMm, farMm }: NonNullable<DotField['range']>) {
   const { t } = useTranslation();
   const renderLabel = (distanceMm: number) => (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      isCentered
-
-      style={styles.label}
-    >
+    <AppText variant="caption" color="textSecondary" isCentered style={styles.label}>
       {formatDistance(t, distanceMm)}
     </AppText>
   );
