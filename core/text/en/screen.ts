@@ -57,7 +57,8 @@ export const screenTexts = {
     },
     app_in_window: {
       summary: 'Probewise doesn’t fill the screen',
-      advice: 'Leave split screen, or enlarge its window, so that the whole screen is tested.',
+      advice:
+        'Leave split screen, enlarge its window or hold the device upright, so that the whole screen is tested.',
     },
   },
   measurements: {

@@ -1,4 +1,3 @@
-import type { TestKey } from '@probewise/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,25 +5,27 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/contexts/RuntimeContext';
+import type { RunnerState } from '@/diagnostics/runner/runnerState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, durationsMs, maxFontScales, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
+import { getRunPosition } from './runPosition';
 import { useTestTitle } from './useTestTitle';
 
 const DISPLAY_MS = 1200;
 const HEADER_BUTTON_WIDTH = 64;
 
-/** Covers the header's count for `DISPLAY_MS`, so that the next instruction and view stay clear. */
-export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
+/** Shows the previous step's pass beside the count for `DISPLAY_MS`, over the header. */
+export function PassBadge({ state }: { state: RunnerState }) {
   const { t } = useTranslation();
   const { playSelectionHaptic, crashReporter } = useServices();
   const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
-  const text = t('runner.passed', { tests: useTestTitle(testKeys) });
-  useAnnouncement(text);
+  const title = useTestTitle(state.previousPassKeys);
+  useAnnouncement(t('runner.passed', { tests: title }));
   useEffect(() => {
     playSelectionHaptic().catch((error: unknown) => crashReporter.reportError(error, 'haptic'));
     const timer = setTimeout(() => setIsVisible(false), DISPLAY_MS);
@@ -38,10 +39,19 @@ export function PassBadge({ testKeys }: { testKeys: readonly TestKey[] }) {
         <Icon name="checkmark-circle" size={18} color="onAccent" />
         <AppText
           variant="captionStrong"
+          numberOfLines={1}
           color="onAccent"
           maxFontSizeMultiplier={maxFontScales.confined}
         >
-          {text}
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onAccent"
+          maxFontSizeMultiplier={maxFontScales.confined}
+          style={styles.count}
+        >
+          {t('runner.position', getRunPosition(state))}
         </AppText>
       </Animated.View>
     </View>
@@ -58,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  count: { flexShrink: 0, marginLeft: spacing.xs },
   badge: {
     maxWidth: '100%',
     minHeight: 32,

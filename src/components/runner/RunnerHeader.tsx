@@ -13,12 +13,10 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 
+import { getRunPosition, listPendingKeys } from './runPosition';
+
 interface RunnerHeaderProps {
   state: RunnerState;
-}
-
-function listPendingKeys({ runTestKeys, results }: RunnerState) {
-  return runTestKeys.filter(testKey => results[testKey] === undefined);
 }
 
 function isPermissionDialogDue(phase: RunnerPhase): boolean {
@@ -52,9 +50,7 @@ export function RunnerHeader({ state }: RunnerHeaderProps) {
   const navigation = useNavigation();
   const { runnerChannel, services } = useRuntime();
   const { kind } = state.phase;
-  const total = state.countedTestKeys.length;
   const hasVerdict = kind === 'passed' || kind === 'failed';
-  const position = Math.min(total, total - listPendingKeys(state).length + Number(!hasVerdict));
   // App Review allows only "Continue" on a screen that leads to a permission dialog.
   const canLeave = services.device.info.platform !== 'ios' || !isPermissionDialogDue(state.phase);
   const canSkip = canLeave && !hasVerdict && kind !== 'preparation';
@@ -69,7 +65,7 @@ export function RunnerHeader({ state }: RunnerHeaderProps) {
         </View>
         {kind !== 'preparation' && (
           <AppText variant="caption" color="textSecondary">
-            {t('runner.position', { position, total })}
+            {t('runner.position', getRunPosition(state))}
           </AppText>
         )}
         <View style={[styles.side, styles.end]}>

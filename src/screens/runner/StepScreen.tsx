@@ -58,7 +58,7 @@ export function StepScreen({ state, sessionId }: StepScreenProps) {
         )}
       </Screen>
       {isCovered && <StepSlot Component={Overlay} state={state} />}
-      {previousPassKeys.length > 0 && <PassBadge key={step.id} testKeys={previousPassKeys} />}
+      {previousPassKeys.length > 0 && <PassBadge key={step.id} state={state} />}
     </>
   );
 }
