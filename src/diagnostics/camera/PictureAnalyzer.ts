@@ -93,9 +93,9 @@ export class PictureAnalyzer {
     // The user's eyes and hair stay in place in a front lens's picture, as a spot would.
     if (this.facing === 'front' || this.spotAnalyzer === null) return conclude(null);
     const spot = this.spotAnalyzer.findDarkestSpot();
+    if (spot.darknessPercent <= CAMERA_LIMITS.maxSpotDarknessPercent) return conclude(null);
     measured.spotDarknessPercent = Math.ceil(spot.darknessPercent);
-    const hasSpot = spot.darknessPercent > CAMERA_LIMITS.maxSpotDarknessPercent;
-    return hasSpot ? conclude('picture_spot', [spot.region]) : conclude(null);
+    return conclude('picture_spot', [spot.region]);
   }
 
   private addBlur(blurPercent: number): void {
