@@ -13,10 +13,11 @@ function applyBitReversal(values: Float64Array): void {
   }
 }
 
-/** A radix-2 FFT of real input, in place. `imaginary` starts as zeros. */
+/** A radix-2 FFT, in place. */
 function computeFft(real: Float64Array, imaginary: Float64Array): void {
   const size = real.length;
   applyBitReversal(real);
+  applyBitReversal(imaginary);
   for (let span = 1; span < size; span *= 2) {
     for (let offset = 0; offset < span; offset += 1) {
       const angle = (-Math.PI * offset) / span;
@@ -39,6 +40,36 @@ function computeFft(real: Float64Array, imaginary: Float64Array): void {
   }
 }
 
+/**
+ * The bin powers of real `values`, from an FFT of half their size: the even samples are its real
+ * input and the odd samples its imaginary input, and their two spectra are separated by symmetry.
+ */
+function computeRealFftPowers(values: Float64Array): Float64Array {
+  const binCount = values.length / 2;
+  const real = new Float64Array(binCount);
+  const imaginary = new Float64Array(binCount);
+  for (let index = 0; index < binCount; index += 1) {
+    real[index] = values[2 * index] ?? 0;
+    imaginary[index] = values[2 * index + 1] ?? 0;
+  }
+  computeFft(real, imaginary);
+
+  return real.map((binReal, index) => {
+    const binImaginary = imaginary[index] ?? 0;
+    const mirrorIndex = (binCount - index) % binCount;
+    const mirrorReal = real[mirrorIndex] ?? 0;
+    const mirrorImaginary = imaginary[mirrorIndex] ?? 0;
+    const oddReal = binImaginary + mirrorImaginary;
+    const oddImaginary = mirrorReal - binReal;
+    const angle = (-Math.PI * index) / binCount;
+    const cosine = Math.cos(angle);
+    const sine = Math.sin(angle);
+    const sumReal = binReal + mirrorReal + oddReal * cosine - oddImaginary * sine;
+    const sumImaginary = binImaginary - mirrorImaginary + oddReal * sine + oddImaginary * cosine;
+    return (sumReal * sumReal + sumImaginary * sumImaginary) / 4;
+  });
+}
+
 export interface PowerSpectrum {
   /** From 0 Hz up to half the sample rate. */
   powers: Float64Array;
@@ -47,16 +78,10 @@ export interface PowerSpectrum {
 
 /** Applies a Hann window to `samples` and pads them with zeros to a power of two. */
 export function computePowerSpectrum(samples: Float64Array, sampleRateHz: number): PowerSpectrum {
-  const size = 2 ** Math.ceil(Math.log2(samples.length));
-  const real = new Float64Array(size);
-  const imaginary = new Float64Array(size);
+  const values = new Float64Array(2 ** Math.ceil(Math.log2(samples.length)));
   const windowStep = Math.PI / samples.length;
-  real.set(samples.map((sample, index) => sample * Math.sin(windowStep * index) ** 2));
-  computeFft(real, imaginary);
-  const powers = real
-    .subarray(0, size / 2)
-    .map((value, index) => value ** 2 + (imaginary[index] ?? 0) ** 2);
-  return { powers, binWidthHz: sampleRateHz / size };
+  values.set(samples.map((sample, index) => sample * Math.sin(windowStep * index) ** 2));
+  return { powers: computeRealFftPowers(values), binWidthHz: sampleRateHz / values.length };
 }
 
 /** The strongest bin and the median power within `halfWidthHz` of `centerHz`. */
