@@ -92,8 +92,8 @@ export class PictureAnalyzer {
 
     // The user's eyes and hair stay in place in a front lens's picture, as a spot would.
     if (this.facing === 'front' || this.spotAnalyzer === null) return conclude(null);
-    const spot = this.spotAnalyzer.findDarkestSpot();
-    if (spot.darknessPercent <= CAMERA_LIMITS.maxSpotDarknessPercent) return conclude(null);
+    const spot = this.spotAnalyzer.findDarkestSpot(CAMERA_LIMITS.maxSpotDarknessPercent);
+    if (spot === null) return conclude(null);
     measured.spotDarknessPercent = Math.ceil(spot.darknessPercent);
     return conclude('picture_spot', [spot.region]);
   }

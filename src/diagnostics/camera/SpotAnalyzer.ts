@@ -98,14 +98,18 @@ export class SpotAnalyzer {
     });
   }
 
-  findDarkestSpot(): Spot {
-    let darkest = { contrast: 0, index: 0 };
+  /** Returns null when no spot is darker than `maxDarknessPercent`. */
+  findDarkestSpot(maxDarknessPercent: number): Spot | null {
+    const maxContrast = -log(1 - maxDarknessPercent / 100);
+    let darkest = { contrast: maxContrast, index: 0 };
     for (const candidate of this.candidates) {
       const peakContrast = this.measurePeakContrast(candidate);
       if (peakContrast <= darkest.contrast) continue;
       const contrast = min(peakContrast, this.measureMeanContrast(candidate, darkest.contrast));
       if (contrast > darkest.contrast) darkest = { contrast, index: candidate.index };
     }
+    if (darkest.contrast === maxContrast) return null;
+
     const { columnCount, cellSizePx } = this.layout;
     const getStartPx = (blockPosition: number) => (blockPosition + 1 - RING_RADIUS) * cellSizePx;
     const sizePx = 2 * RING_RADIUS * cellSizePx;
