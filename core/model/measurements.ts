@@ -10,7 +10,7 @@ import type { SensorMeasurements } from './areas/sensors';
 
 const MAX_FIELD_COUNT = 24;
 
-/** A result's figures. They are stored and sent, so a released field is never renamed or removed. */
+/** Measured values are stored and sent, so a released field is never renamed or removed. */
 export type Measured = Partial<
   ScreenMeasurements &
     AudioMeasurements &
@@ -24,7 +24,7 @@ export type Measured = Partial<
 export type MeasuredValue = number | boolean | string;
 
 /**
- * Summary figures only: the bounds leave no room for a recording or a frame. It also keeps the
+ * Summary values only: the bounds leave no room for a recording or a frame. It also keeps the
  * fields that `Measured` does not declare, which come from a later release.
  */
 export const measuredSchema: z.ZodType<Measured> = z

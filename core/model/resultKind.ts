@@ -27,7 +27,7 @@ export function getResultKind(result: ResultContent): ResultKind | null {
 
 /**
  * Whether a person passed, skipped or denied a part after readings that were against it. An unknown
- * reason counts on a manual pass, so that a reader never shows a later release's doubt as a clean pass.
+ * reason counts on a manual pass, so that a reader never ignores a later release's adverse reason.
  */
 export function isUnconfirmed({ outcome, method, reason }: ResultContent): boolean {
   if (outcome === 'fail' || outcome === 'pending' || reason == null) return false;

@@ -53,7 +53,7 @@ it.each([
   });
 });
 
-it('gives up on a silent server after 15 s', async () => {
+it('times out on a silent server after 15 s', async () => {
   const controller = new AbortController();
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(controller.signal);
   const gateway = await startGateway(() => controller.abort());

@@ -9,7 +9,7 @@ interface GaugeRowProps {
   children: ReactNode;
 }
 
-/** The figures below a drawing. They give up their space while the user is asked a question. */
+/** The readings below a drawing. They are hidden while the user is asked a question. */
 export function GaugeRow({ state: { phase }, children }: GaugeRowProps) {
   if (phase.kind === 'prompt') return null;
   return <WrappingRow>{children}</WrappingRow>;

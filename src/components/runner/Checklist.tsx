@@ -63,7 +63,7 @@ interface ChecklistProps {
   scope: 'stage' | 'step';
 }
 
-/** Ticks off as results arrive. It gives up its space while a panel is shown. */
+/** Updates as results arrive. It is hidden while a panel is shown. */
 export function Checklist({ state, scope }: ChecklistProps) {
   const stageGroups = planCheckup(state.runTestKeys)
     .filter(({ step }) => step.stage === state.step.stage)

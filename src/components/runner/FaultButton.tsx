@@ -6,7 +6,7 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 
 interface FaultButtonProps {
   variant?: 'answer' | 'link';
-  /** The confirmation's question, and what to rule out before the part is blamed. */
+  /** The confirmation's question, and what to rule out before a failure is recorded. */
   title: string;
   advice: string;
   onConfirm: () => void;

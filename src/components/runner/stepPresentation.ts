@@ -50,7 +50,7 @@ export interface StepPresentation<Progress = unknown, Input = unknown> {
   ) => QuestionTexts;
 }
 
-/** Drawings for a result's detail view, above its figures. */
+/** Drawings for a result's detail view, above its measurements. */
 export type ResultDrawings = Partial<Record<TestKey, ComponentType<{ measured: Measured }>>>;
 
 /** Checks that a presentation takes its step's progress and input, then erases both types. */

@@ -6,6 +6,7 @@ import {
   CHANNELS,
   filterUntried,
   includesPart,
+  isChannel,
   isDetected,
   isSamePair,
   isSource,
@@ -32,12 +33,11 @@ function getMissReason(log: TrialLog, part: AudioPart): Reason | undefined {
       ? 'microphones_mixed'
       : 'microphone_not_selected';
   }
-  const isChannel = part === 'left' || part === 'right';
   const hasWorkingChannel = CHANNELS.some(channel => isDetected(log, channel));
-  return isChannel && hasWorkingChannel ? 'channel_silent' : 'tone_not_detected';
+  return isChannel(part) && hasWorkingChannel ? 'channel_silent' : 'tone_not_detected';
 }
 
-/** A miss casts doubt on both parts of its pair, so each is then tried with its other partners. */
+/** Either part of a pair can cause a missing tone, so an undetected `part` requests its other pairs. */
 function checkDetection(log: TrialLog, part: AudioPart): Finding | null {
   if (isDetected(log, part)) return null;
   return {
@@ -79,7 +79,7 @@ function checkClipping(log: TrialLog, part: AudioPart): Finding | null {
   return { requests: [{ source: part, microphone: trial.microphone, isLowVolume: true }] };
 }
 
-/** The figures of the weakest of `parts`, and of the stereo channels. */
+/** The measurements of the weakest of `parts`, and of the stereo channels. */
 function measureParts(log: TrialLog, parts: readonly AudioPart[]): Measured {
   const [weakestTrial] = parts
     .flatMap(part => listDetections(log, part)[0] ?? listVerifiedTrials(log, part)[0] ?? [])

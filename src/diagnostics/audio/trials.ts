@@ -43,8 +43,12 @@ export interface Finding {
   requests: TrialRequest[];
 }
 
+export function isChannel(part: AudioPart): boolean {
+  return CHANNELS.some(channel => channel === part);
+}
+
 export function isSource(part: AudioPart): part is ToneSource {
-  return typeof part === 'string';
+  return isChannel(part) || part === 'earpiece';
 }
 
 export function isSamePair(first: TrialRequest, second: TrialRequest): boolean {

@@ -106,11 +106,11 @@ export class CameraSession {
     const { cameraPreview } = this.context.services;
     await this.closeLens();
     try {
-      const isOpen = await runInScope(signal, scopeSignal =>
+      const hasStarted = await runInScope(signal, scopeSignal =>
         cameraPreview.openPreview(previewTarget, scopeSignal)
       );
-      if (isOpen) await task();
-      return isOpen;
+      if (hasStarted) await task();
+      return hasStarted;
     } finally {
       await cameraPreview.closePreview();
     }

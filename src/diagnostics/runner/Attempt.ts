@@ -167,7 +167,7 @@ export class Attempt {
     this.updatePhase();
   }
 
-  /** New figures alone do not change the phase, so a prompt is neither redrawn nor spoken again. */
+  /** New measurements alone keep the phase, so a prompt is neither redrawn nor announced again. */
   private updatePhase(): void {
     if (this.listActiveKeys().length === 0) this.controller.abort();
     if (this.signal.aborted) return;

@@ -97,7 +97,7 @@ it('fails nothing while another app holds the camera', async () => {
   expect(outcomes).toEqual({ skipped: TEST_KEYS });
 });
 
-it('does not blame a lens whose stream is interrupted', async () => {
+it('reports no fault for a lens whose stream is interrupted', async () => {
   const simulator = createCameraPhone({ faults: { camera_front: 'noFrames' } });
   simulator.phone.subscribeToActivities(() => (simulator.camera.hardware.isBusy = true));
 

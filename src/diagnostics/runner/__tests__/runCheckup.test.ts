@@ -68,7 +68,7 @@ describe('results', () => {
 });
 
 describe('a skip', () => {
-  it('keeps the figures of a running measurement, but not a neutral reason', async () => {
+  it('keeps the values of a running measurement, but not a neutral reason', async () => {
     const run = await startStep(measureUntilAbort({ status: 'fail', reason: 'timeout', measured }));
 
     await run.sendCommand('skip');

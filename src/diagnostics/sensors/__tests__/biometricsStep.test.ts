@@ -70,7 +70,7 @@ describe('with a face enrolled beside a fingerprint sensor', () => {
     );
   });
 
-  it('does not blame the sensor when no finger is enrolled', async () => {
+  it('reports no fault when no finger is enrolled', async () => {
     simulator.sensors.biometrics.isEnrolled = false;
 
     expect((await simulateTest(simulator, 'biometrics')).reason).toBe('fingerprint_not_enrolled');

@@ -107,7 +107,7 @@ function judgeAccelerometer(axesVerdict: Verdict, samples: readonly MotionSample
     : createObstacle('accelerometer', 'motion_too_fast');
 }
 
-/** Blames the gyroscope for a disagreement only when the accelerometer has passed its own rules. */
+/** Attributes a mismatch to the gyroscope only when the accelerometer has passed its own rules. */
 function judgeGyroscope(
   axesVerdict: Verdict,
   accelerometerVerdict: Verdict,

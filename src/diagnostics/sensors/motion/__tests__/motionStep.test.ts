@@ -104,7 +104,7 @@ describe.each([[['gyroscope']], [['compass']], [['gyroscope', 'compass']]])(
       expect(await listUnpassedSensors()).toEqual([]);
     });
 
-    it('blames only a frozen accelerometer', async () => {
+    it('attributes the fault only to a frozen accelerometer', async () => {
       simulator.phone.brokenComponents.add('accelerometer');
 
       expect(await listUnpassedSensors()).toEqual(['accelerometer']);
