@@ -65,12 +65,12 @@ export class PictureAnalyzer {
 
   getAssessment(): PictureAssessment {
     const measured: Measured = { pictureCount: this.frameCount };
-    const conclude = (reason: PictureAssessment['reason'], regions: Region[] = []) => ({
+    const createAssessment = (reason: PictureAssessment['reason'], regions: Region[] = []) => ({
       reason,
       regions,
       measured,
     });
-    if (this.lastAnalysis === null) return conclude('picture_missing');
+    if (this.lastAnalysis === null) return createAssessment('picture_missing');
 
     const { brightnessPercent, detail } = this.lastAnalysis;
     measured.pictureBrightnessPercent = Math.floor(brightnessPercent);
@@ -78,24 +78,24 @@ export class PictureAnalyzer {
     const problems = this.recentProblems.filter(problem => problem !== null);
     const isMostlyLive = problems.length < WINDOW_FRAME_COUNT / 2;
     if (!isMostlyLive || this.blurPercents.length < WINDOW_FRAME_COUNT) {
-      return conclude(problems.at(-1) ?? 'too_few_frames');
+      return createAssessment(problems.at(-1) ?? 'too_few_frames');
     }
 
     const lineDefects = this.lineAnalyzers?.map(analyzer => analyzer.findDefects()) ?? [];
     const bands = lineDefects.flatMap(defects => defects.bands);
-    if (bands.length > 0) return conclude('picture_band', bands);
+    if (bands.length > 0) return createAssessment('picture_band', bands);
     const stripes = lineDefects.flatMap(defects => defects.stripes);
-    if (stripes.length > 0) return conclude('picture_stripes', stripes);
+    if (stripes.length > 0) return createAssessment('picture_stripes', stripes);
 
     measured.pictureBlurPercent = this.blurPercent;
-    if (this.blurPercent > CAMERA_LIMITS.maxBlurPercent) return conclude('picture_blurred');
+    if (this.blurPercent > CAMERA_LIMITS.maxBlurPercent) return createAssessment('picture_blurred');
 
     // The user's eyes and hair stay in place in a front lens's picture, as a spot would.
-    if (this.facing === 'front' || this.spotAnalyzer === null) return conclude(null);
+    if (this.facing === 'front' || this.spotAnalyzer === null) return createAssessment(null);
     const spot = this.spotAnalyzer.findDarkestSpot(CAMERA_LIMITS.maxSpotDarknessPercent);
-    if (spot === null) return conclude(null);
+    if (spot === null) return createAssessment(null);
     measured.spotDarknessPercent = Math.ceil(spot.darknessPercent);
-    return conclude('picture_spot', [spot.region]);
+    return createAssessment('picture_spot', [spot.region]);
   }
 
   private addBlur(blurPercent: number): void {
