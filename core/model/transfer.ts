@@ -41,4 +41,3 @@ export const shopTransferSchema = z.object({
 });
 
 export type ShopTransfer = z.infer<typeof shopTransferSchema>;
-export type TransferError = (typeof TRANSFER_ERRORS)[number];
