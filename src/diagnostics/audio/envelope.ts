@@ -1,8 +1,7 @@
 import { AUDIO_LIMITS } from '@probewise/core';
 
 import type { PcmAudio } from '@/services/audio/audioServices';
-
-import { computeQuantile } from './levels';
+import { computeQuantile } from '@/utils/math';
 
 export const TONE_DELAY_MS = 250;
 export const RECORDING_DURATION_MS = 1250;

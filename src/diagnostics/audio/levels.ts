@@ -1,4 +1,5 @@
 import type { PcmAudio } from '@/services/audio/audioServices';
+import { computeQuantile } from '@/utils/math';
 
 export const FULL_SCALE = 32_768;
 
@@ -11,11 +12,6 @@ const MIN_VOICE_RANGE_DB = 10;
 
 export function convertToDb(powerRatio: number): number {
   return 10 * Math.log10(powerRatio);
-}
-
-/** `fraction` is from 0 to below 1. Returns 0 for no `values`. */
-export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float64Array.from(values).sort()[Math.floor(fraction * values.length)] ?? 0;
 }
 
 /** The level of each `BLOCK_MS` up to `endMs` in dB of full scale, without its DC offset. */

@@ -1,3 +1,5 @@
+import { computeQuantile } from '@/utils/math';
+
 import {
   findSettledPhasor,
   getDifferencePower,
@@ -6,7 +8,7 @@ import {
   type Phasor,
 } from './envelope';
 import { summarizeBand, type PowerSpectrum } from './fft';
-import { computeQuantile, convertToDb } from './levels';
+import { convertToDb } from './levels';
 
 /** Working speakers reach -18 dB in orders 4 to 9, and stay under -49 dB in these. */
 const BUZZ_ORDERS = { min: 10, max: 20 };

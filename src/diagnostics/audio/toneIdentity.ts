@@ -1,3 +1,5 @@
+import { computeQuantile } from '@/utils/math';
+
 import {
   ENVELOPE_STEP_MS,
   findSettledPhasor,
@@ -8,7 +10,7 @@ import {
   type Envelope,
   type Phasor,
 } from './envelope';
-import { computeQuantile, convertToDb } from './levels';
+import { convertToDb } from './levels';
 
 /** Leaves 150 ms for the latency of a running output. */
 export const TONE_WINDOW_START_MS = 400;

@@ -1,6 +1,7 @@
 import { CAMERA_LIMITS, type Measured } from '@probewise/core';
 
 import type { LensDescriptor } from '@/services/camera/cameraServices';
+import { computeQuantile, roundToTenth } from '@/utils/math';
 
 import { analyzeFrame, type FrameAnalysis, type LumaFrame, type Region } from './analyzeFrame';
 import { LineAnalyzer, WINDOW_FRAME_COUNT } from './LineAnalyzer';
@@ -22,10 +23,6 @@ export interface PictureAssessment {
   /** Where the band, the stripes or the spot are. */
   regions: readonly Region[];
   measured: Measured;
-}
-
-function roundToTenth(value: number): number {
-  return Math.round(10 * value) / 10;
 }
 
 /** Judges the frames of one lens. The scene can cause each of its findings, so it never fails a lens. */
@@ -74,7 +71,7 @@ export class PictureAnalyzer {
 
     const { brightnessPercent, detail } = this.lastAnalysis;
     measured.pictureBrightnessPercent = Math.floor(brightnessPercent);
-    measured.pictureDetail = Math.floor(10 * detail) / 10;
+    measured.pictureDetail = roundToTenth(detail, Math.floor);
     const problems = this.recentProblems.filter(problem => problem !== null);
     const isMostlyLive = problems.length < WINDOW_FRAME_COUNT / 2;
     if (!isMostlyLive || this.blurPercents.length < WINDOW_FRAME_COUNT) {
@@ -101,8 +98,7 @@ export class PictureAnalyzer {
   private addBlur(blurPercent: number): void {
     this.blurPercents = [...this.blurPercents, blurPercent].slice(-WINDOW_FRAME_COUNT);
     if (this.blurPercents.length < WINDOW_FRAME_COUNT) return;
-    const sortedPercents = [...this.blurPercents].sort((first, second) => first - second);
-    const median = sortedPercents[WINDOW_FRAME_COUNT / 2] ?? Infinity;
+    const median = computeQuantile(this.blurPercents, 0.5);
     this.blurPercent = Math.min(this.blurPercent, roundToTenth(median));
   }
 }

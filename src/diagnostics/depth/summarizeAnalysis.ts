@@ -1,5 +1,7 @@
 import type { Measured } from '@probewise/core';
 
+import { roundToTenth } from '@/utils/math';
+
 import type { DepthAssessment, DepthMetrics } from './assessment';
 import type { DepthAnalyzer } from './DepthAnalyzer';
 import { RearAnalyzer } from './RearAnalyzer';
@@ -14,10 +16,6 @@ import {
 // A value is rounded towards failing, so that one beyond its limit never reads as equal to it.
 function convertToPercent(fraction: number, round = Math.round): number {
   return round(fraction * 100);
-}
-
-function roundToTenth(value: number, round = Math.round): number {
-  return round(value * 10) / 10;
 }
 
 function summarizeDistances({ distanceFit, distanceError = 0 }: DepthMetrics): Measured {
