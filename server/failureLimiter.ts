@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, type RateLimiterRes } from 'rate-limiter-flexible';
 
+import { createBatchedLookup } from './database/batchedLookup';
 import { HttpError } from './httpErrors';
 
 const WINDOW_SEC = 600;
@@ -22,8 +23,15 @@ export function createFailureLimiter(pool: Pool, name: string, maxFailureCount: 
     points: maxFailureCount,
     duration: WINDOW_SEC,
   });
+  const findCounter = createBatchedLookup<{ key: string }>(pool, {
+    name: 'find_counters',
+    selectSql: 'select key from rate_limits',
+    keyColumn: 'key',
+  });
   return {
     async assertBelowLimit(key: string): Promise<void> {
+      // Most keys have no failure on record, and `limiter.get` would cost each a query of its own.
+      if ((await findCounter(limiter.getKey(key))) === undefined) return;
       const usage = await limiter.get(key);
       if (usage?.remainingPoints === 0) throw createLimitError(usage);
     },

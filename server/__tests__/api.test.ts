@@ -57,6 +57,21 @@ describe('codes', () => {
     expect(await context.countSubmissions()).toBe(1);
   });
 
+  it('stores simultaneous sessions under the tickets of their own codes', async () => {
+    const tickets = ['T-1', 'T-2', 'T-3'];
+    const codes = await Promise.all(tickets.map(ticket => context.addCode({ ticket })));
+    const payloads = tickets.map(() => createTestPayload());
+
+    await Promise.all(codes.map(({ code }, index) => sendPayload(payloads[index], code)));
+
+    const rows = await context.database
+      .selectFrom('submissions')
+      .select('session_id')
+      .orderBy('ticket')
+      .execute();
+    expect(rows.map(row => row.session_id)).toEqual(payloads.map(({ session }) => session.id));
+  });
+
   it('takes only 20 of many concurrent versions with a single-use code', async () => {
     const payload = createTestPayload();
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 
 import { Client } from 'pg';
 
@@ -58,12 +59,16 @@ it('uses at most the pool’s 10 connections while a table stays locked past the
   const lockHolder = new Client(temporaryDatabase.url);
   await lockHolder.connect();
   await lockHolder.query('begin; lock table pairing_codes');
-  const validateCode = () =>
-    server.inject({ method: 'POST', url: '/codes/validate', body: { code: 'ABC23XYZ' } });
+  // Simultaneous requests would share one query, and leave the other connections unused.
+  const delaysMs = Array.from({ length: 30 }, (_, index) => index * 10);
+  async function validateCodeAfter(delayMs) {
+    await setTimeout(delayMs);
+    return server.inject({ method: 'POST', url: '/codes/validate', body: { code: 'ABC23XYZ' } });
+  }
 
   const responses = [];
   for (let round = 0; round < 2; round += 1)
-    responses.push(...(await Promise.all(Array.from({ length: 30 }, validateCode))));
+    responses.push(...(await Promise.all(delaysMs.map(validateCodeAfter))));
   const { rowCount } = await lockHolder.query(`select from pg_stat_activity
     where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
   await lockHolder.end();

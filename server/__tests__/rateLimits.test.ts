@@ -80,6 +80,16 @@ describe('wrong codes', () => {
     expect((await validateCode(code, forwardFrom('127.0.1.2'))).statusCode).toBe(200);
   });
 
+  it('block only their own client among simultaneous ones', async () => {
+    await guessCodes(() => forwardFrom('127.0.1.1'));
+
+    const responses = await repeatConcurrently(3, index =>
+      validateCode(code, forwardFrom(`127.0.1.${index}`))
+    );
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 429, 200]);
+  });
+
   it.each([
     [
       'an untrusted peer that forwards addresses',

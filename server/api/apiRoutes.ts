@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 import { getClientAddress } from '../clientAddress';
 import { isDatabaseReachable, type DatabaseConnection } from '../database/connection';
-import { findCode, getCodeState } from '../database/pairingCodes';
+import { createCodeLookup, getCodeState } from '../database/pairingCodes';
 import { findSubmissionId, storeSubmission } from '../database/submissions';
 import { createFailureLimiter } from '../failureLimiter';
 
@@ -26,6 +26,7 @@ const compiledSendSessionSchema = z.compile(sendSessionRequestSchema, { strict: 
  */
 export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnection): void {
   const { database, pool } = connection;
+  const findCode = createCodeLookup(pool);
   const codeLimiter = createFailureLimiter(pool, 'code', MAX_INVALID_CODE_COUNT);
 
   async function refuseCode(reply: FastifyReply, address: string, cause: CodeRefusal) {
@@ -37,7 +38,7 @@ export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnec
   server.post('/codes/validate', async (request, reply): Promise<ValidateCodeReply> => {
     const { code } = validateCodeRequestSchema.parse(request.body);
     const address = getClientAddress(request);
-    const pairingCode = await findCode(pool, code);
+    const pairingCode = await findCode(code);
     if (pairingCode === undefined) return refuseCode(reply, address, 'unknown');
     const state = getCodeState(pairingCode);
     if (state !== 'active') return refuseCode(reply, address, state);
@@ -49,7 +50,7 @@ export function addApiRoutes(server: FastifyInstance, connection: DatabaseConnec
   server.post('/sessions', async (request, reply): Promise<SendSessionReply> => {
     const { code, payload } = compiledSendSessionSchema.parse(request.body);
     const address = getClientAddress(request);
-    const pairingCode = await findCode(pool, code);
+    const pairingCode = await findCode(code);
     if (pairingCode === undefined) return refuseCode(reply, address, 'unknown');
     await codeLimiter.assertBelowLimit(address);
 

@@ -5,6 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Selectable } from 'kysely';
 import type { Pool } from 'pg';
 
+import { createBatchedLookup } from './batchedLookup';
 import type { Database } from './connection';
 import { createPage, PAGE_SIZE } from './paging';
 import type { PairingCodesTable } from './schema';
@@ -62,15 +63,14 @@ export async function issueCode(
   return pairingCode ?? issueCode(database, shopId, options, formId);
 }
 
-export async function findCode(pool: Pool, code: string) {
-  const { rows } = await pool.query<CodeTerms & { shopName: string }>({
-    name: 'find_code',
-    text: `select code, shop_id, ticket, is_reusable, expires_at, revoked_at, session_id,
+export function createCodeLookup(pool: Pool) {
+  return createBatchedLookup<CodeTerms & { shopName: string }>(pool, {
+    name: 'find_codes',
+    selectSql: `select code, shop_id, ticket, is_reusable, expires_at, revoked_at, session_id,
         shops.name as "shopName"
-      from pairing_codes join shops on shops.id = shop_id where code = $1`,
-    values: [code],
+      from pairing_codes join shops on shops.id = shop_id`,
+    keyColumn: 'code',
   });
-  return rows[0];
 }
 
 function selectShopCodes(database: Database, shopId: string) {
