@@ -44,8 +44,9 @@ function judgePower(
   if (tracker.isIntermittent) return { status: 'suspect', reason: 'power_intermittent', measured };
   if (tracker.heldFraction < 1) return null;
 
+  // A charge limit explains a paused charge only at a known level.
   const mustCharge =
-    charger === 'cable' && 100 * (batteryLevel ?? 1) < POWER_LIMITS.minChargeLimitPercent;
+    charger === 'cable' && 100 * (batteryLevel ?? 0) < POWER_LIMITS.minChargeLimitPercent;
   if (mustCharge && measured.chargeState === 'paused') {
     const isOverdue = tracker.connectedMs >= CHARGE_START_TIMEOUT_MS;
     return isOverdue ? { status: 'suspect', reason: 'not_charging', measured } : null;

@@ -136,8 +136,9 @@ it('passes a plug that breaks contact once as it goes in', async () => {
 
 it.each([
   [0.2, { outcome: 'fail', reason: 'not_charging' }],
+  [null, { outcome: 'fail', reason: 'not_charging' }],
   [0.8, { outcome: 'pass' }],
-])('judges a battery at %d that does not charge as %j', async (level, expectedResult) => {
+])('judges a battery at level %p that does not charge as %j', async (level, expectedResult) => {
   const simulator = createSimulator('android-tof');
   Object.assign(simulator.hardware.battery, { level, connectedChargeState: 'paused' });
 
