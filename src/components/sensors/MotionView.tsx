@@ -13,8 +13,8 @@ import { Circle, G, Path } from 'react-native-svg';
 import { MEASUREMENT_DURATION_MS } from '@/diagnostics/sensors/motion/MotionJudge';
 import { MOTION_SENSORS } from '@/diagnostics/sensors/motion/motionSamples';
 import type { MotionProgress } from '@/diagnostics/sensors/motion/motionStep';
-import { computeMean } from '@/diagnostics/sensors/series';
 import { colors, durationsMs } from '@/theme';
+import { computeMean } from '@/utils/math';
 
 import { DeviceOutline } from '../drawing/DeviceOutline';
 import { DrawingLayer, LAYER_SIZE } from '../drawing/DrawingLayer';

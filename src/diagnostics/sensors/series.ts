@@ -1,3 +1,5 @@
+import { computeMean } from '@/utils/math';
+
 export type Series = readonly number[];
 
 /** The least-squares fit of `response = slope × predictor`. */
@@ -13,10 +15,6 @@ function computeDotProduct(first: Series, second: Series): number {
     sum += (first[index] ?? 0) * (second[index] ?? 0);
   }
   return sum;
-}
-
-export function computeMean(values: Series): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function computeRms(values: Series): number {

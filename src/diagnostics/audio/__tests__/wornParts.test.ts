@@ -67,6 +67,44 @@ it.each([
   expect(await listProblems(simulator)).toEqual([[testKey, 'fail', reason]]);
 });
 
+describe.each(['iphone-pro', 'android-tof'])('on %s with microphones that clip', deviceId => {
+  it.each([
+    ['speaker_weak', 'loudspeaker'],
+    ['microphone_weak', 'microphone_bottom'],
+  ])('finds %s', async (rowId, testKey) => {
+    const simulator = createDevice(deviceId, rowId, 'microphone_clipping');
+
+    expect(await listProblems(simulator)).toEqual([[testKey, 'fail', rowId]]);
+  });
+
+  it('finds a weak earpiece in a single test', async () => {
+    const simulator = createDevice(deviceId, 'microphone_clipping');
+    simulator.audio.soundPath.driverWear.earpiece = { gainDb: -35 };
+
+    expect(await simulateTest(simulator, 'earpiece')).toMatchObject({
+      outcome: 'fail',
+      reason: 'speaker_weak',
+    });
+  });
+
+  it('does not fail the loudspeaker beside a dead microphone', async () => {
+    const simulator = createDevice(deviceId, 'microphone_clipping');
+    simulator.phone.brokenComponents.add('microphone_bottom');
+
+    expect((await simulateTest(simulator, 'loudspeaker')).outcome).toBe('pass');
+  });
+});
+
+it('does not take a speaker that is far from every microphone for a weak one', async () => {
+  const simulator = createDevice('tablet-wifi');
+  Object.assign(simulator.audio.soundPath, {
+    nearFieldGainDb: 12,
+    microphoneGainsDb: { microphone_front: -10, microphone_back: -10 },
+  });
+
+  expect(await listProblems(simulator)).toEqual([]);
+});
+
 it('finds a buzz behind a sole microphone that clips, at a lower volume', async () => {
   const simulator = createDevice('android-budget', 'speaker_buzz', 'microphone_clipping');
 
@@ -109,6 +147,13 @@ describe('a healthy mono loudspeaker', () => {
       method: 'manual',
       reason: 'speaker_not_located',
     });
+  });
+
+  it('is not placed at the top when it clips a sole microphone', async () => {
+    const simulator = createDevice('android-budget');
+    simulator.audio.soundPath.microphoneGainsDb.microphone_bottom = 28;
+
+    expect((await simulateTest(simulator, 'loudspeaker')).reason).toBe('speaker_not_located');
   });
 });
 

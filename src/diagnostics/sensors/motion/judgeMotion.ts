@@ -1,10 +1,10 @@
 import { isAdverseReason, SENSOR_LIMITS, type Measured, type Reason } from '@probewise/core';
 
 import type { MotionSample } from '@/services/sensors/sensorsServices';
+import { computeMean } from '@/utils/math';
 
 import type { Verdict } from '../../runner/verdict';
 import { SILENT_SENSOR_VERDICT } from '../sensorAccess';
-import { computeMean } from '../series';
 import { AXES, computeMagnitude } from '../vector';
 
 import { compareRotation } from './compareRotation';

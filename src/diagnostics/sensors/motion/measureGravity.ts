@@ -1,6 +1,7 @@
 import type { Vector } from '@/services/sensors/sensorsServices';
+import { computeMean } from '@/utils/math';
 
-import { computeMean, computeRms, listMovingMeans, subtractMean } from '../series';
+import { computeRms, listMovingMeans, subtractMean } from '../series';
 import { computeMagnitude } from '../vector';
 
 import { MAX_SLOW_DEVIATION_FRACTION, SAMPLES_PER_SECOND } from './thresholds';
