@@ -37,6 +37,27 @@ describe('a checkup that is retested', () => {
     expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
   });
 
+  it('after sending is outdated again when an update that was told to wait is cancelled', async () => {
+    await sendByCode('ABC23XYZ');
+    await failRetest();
+    shop.forcedReply = { status: 'retryable', retryAfterSec: 600 };
+    await pressButton('Send the update');
+
+    await pressButton('Cancel sending');
+
+    expect(screen.getByText('Changed since you sent it')).toBeOnTheScreen();
+  });
+
+  it('after a lost reply says that the shop may have an earlier version', async () => {
+    shop.isLosingReplies = true;
+    await sendByCode('ABC23XYZ');
+    await pressButton('Cancel sending');
+
+    await failRetest();
+
+    expect(screen.getByText(/the shop may have an earlier version/)).toBeOnTheScreen();
+  });
+
   it('after sending by cable offers the update to the station', async () => {
     act(() => simulator.station.setAttached(true));
     await pressButton('Send by cable');

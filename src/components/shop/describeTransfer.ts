@@ -44,8 +44,10 @@ function describeFailure(t: AppTranslator, transfer: ShopTransfer): string {
     lastError === 'invalid_code'
       ? t(`shop.transfer.codeRefusals.${codeRefusal}`)
       : t(`shop.transfer.errors.${lastError}`);
-  if (transfer.hasUnansweredRequest === true)
-    return `${cause} ${t('shop.transfer.mayHaveArrived')}`;
+  if (transfer.hasUnansweredRequest === true) {
+    const noticeKey = transfer.isOutdated === true ? 'outdatedMayHaveArrived' : 'mayHaveArrived';
+    return `${cause} ${t(`shop.transfer.${noticeKey}`)}`;
+  }
   const isCodeUnvalidated = channel === 'code' && transfer.shopName === undefined;
   return isCodeUnvalidated ? `${t('shop.transfer.nothingSent')} ${cause}` : cause;
 }

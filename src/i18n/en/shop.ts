@@ -63,6 +63,8 @@ export const shop = {
     plugInToUpdate: 'You can send the update at its station.',
     nothingSent: 'Nothing was sent with this code.',
     mayHaveArrived: 'An earlier attempt got no answer, so the shop may already have this checkup.',
+    outdatedMayHaveArrived:
+      'One attempt got no answer, so the shop may have an earlier version of this checkup.',
     byCode: 'Code {{code}}',
     byCable: 'By cable',
     update: 'Send the update',

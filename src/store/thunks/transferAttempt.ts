@@ -65,7 +65,9 @@ function requestDelivery(transfer: ShopTransfer, code: string): AppThunk<Promise
     if (selectTransfer(getState(), id) === undefined) return { status: 'unreadable' };
 
     const reply = await shopGateway.sendSession(code, payload.data);
-    if (reply.status !== 'retryable') {
+    // A server that asks for a wait has refused the request. Any other retryable one may be stored.
+    const isUnanswered = reply.status === 'retryable' && reply.retryAfterSec === undefined;
+    if (!isUnanswered) {
       dispatch(transferUpdated({ id, hasUnansweredRequest: transfer.hasUnansweredRequest }));
     }
     return reply;
