@@ -4,11 +4,11 @@ import { ZodError } from 'zod';
 
 import { isDatabaseReachable, type Database } from './database/connection';
 
-/** Socket errors, and PostgreSQL's classes for connection failure, lack of resources and cancellation. */
-const OUTAGE_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57)/;
+/** Socket errors, and PostgreSQL's classes for connection, resources, object state and cancellation. */
+const OUTAGE_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|55|57)/;
 
-/** pg's error for a pool whose connections all stay busy. It has no code. */
-const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
+/** pg's errors for a pool whose connections all stay busy, and for a closed socket. They have no code. */
+const OUTAGE_ERROR_MESSAGE = /^(timeout exceeded when trying to connect|Connection terminated)/;
 
 export class HttpError extends Error {
   constructor(
@@ -28,7 +28,7 @@ async function classifyError(database: Database, error: FastifyError): Promise<H
   if (statusCode === 413)
     return new HttpError(413, `The request body is over ${MAX_MESSAGE_BYTES} bytes.`);
   if (statusCode < 500) return new HttpError(statusCode, message);
-  const isOutage = OUTAGE_ERROR_CODE.test(code) || message === POOL_TIMEOUT_MESSAGE;
+  const isOutage = OUTAGE_ERROR_CODE.test(code) || OUTAGE_ERROR_MESSAGE.test(message);
   if (isOutage || !(await isDatabaseReachable(database))) {
     return new HttpError(503, 'The database is unavailable. Try again in a moment.');
   }

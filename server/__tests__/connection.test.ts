@@ -44,6 +44,14 @@ it.each([
         .resume()
         .once('data', () => socket.resetAndDestroy()),
   ],
+  [
+    'is closed',
+    socket =>
+      socket
+        .unpipe()
+        .resume()
+        .once('data', () => socket.end()),
+  ],
 ])(
   'answers 503 when a database connection %s, and the retry succeeds',
   async (_name, breakSocket) => {
