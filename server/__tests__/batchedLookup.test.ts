@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createTemporaryDatabase } from '../../dev/shop/databases';
 import { createBatchedLookup } from '../database/batchedLookup';
 import { connectDatabase } from '../database/connection';
@@ -26,10 +28,10 @@ it('gives each concurrent call the row of its own key', async () => {
   expect(await findValues(['b', 'unknown', 'a', 'b'])).toEqual([2, undefined, 1, 2]);
 });
 
-it('sends one query for concurrent calls', async () => {
+it('sends one query for the callbacks of one event loop iteration', async () => {
   const querySpy = jest.spyOn(pool, 'query');
 
-  await findValues(['a', 'b', 'unknown']);
+  await Promise.all(['a', 'b', 'unknown'].map(key => setImmediate(key).then(findItem)));
 
   expect(querySpy).toHaveBeenCalledTimes(1);
 });

@@ -46,13 +46,18 @@ describe('wrong codes', () => {
     expect(countStatus(await guessCodes(undefined, 300), 200)).toBe(200);
   });
 
-  it('hide a valid code at the end of a parallel burst', async () => {
-    const responses = await repeatConcurrently(300, index =>
-      validateCode(index < 299 ? 'ZZZZZZZZ' : code)
-    );
+  it.each(['/codes/validate', '/sessions'])(
+    'hide a valid code at the end of a parallel burst to %s',
+    async url => {
+      const payload = createTestPayload();
 
-    expect(responses.at(-1).statusCode).toBe(429);
-  });
+      const responses = await repeatConcurrently(300, index =>
+        context.postJson(url, { code: index < 299 ? 'ZZZZZZZZ' : code, payload })
+      );
+
+      expect(responses.at(-1).statusCode).toBe(429);
+    }
+  );
 
   it('are the only ones that count', async () => {
     expect(countStatus(await repeatConcurrently(300, () => validateCode(code)), 200)).toBe(300);

@@ -66,9 +66,10 @@ export async function issueCode(
 export function createCodeLookup(pool: Pool) {
   return createBatchedLookup<CodeTerms & { shopName: string }>(pool, {
     name: 'find_codes',
+    // With a join in place of the subquery, PostgreSQL scans all shops for each batch.
     selectSql: `select code, shop_id, ticket, is_reusable, expires_at, revoked_at, session_id,
-        shops.name as "shopName"
-      from pairing_codes join shops on shops.id = shop_id`,
+        (select name from shops where shops.id = shop_id) as "shopName"
+      from pairing_codes`,
     keyColumn: 'code',
   });
 }
