@@ -15,6 +15,8 @@ async function startServer() {
 }
 
 const readPage = async url => (await client.getPage(url)).body;
+const readDisposition = async url =>
+  (await client.getPage(`${url}/json`)).headers['content-disposition'];
 const listRows = async (query = '') =>
   (await readPage(`/?q=${encodeURIComponent(query)}`)).match(/<li>[^]*?<\/li>/g) ?? [];
 const listTickets = async query =>
@@ -93,10 +95,29 @@ describe('versions', () => {
     await context.receiveCheckup(payload, codeOptions);
     const url = await context.receiveCheckup(revisePayload(payload), codeOptions);
 
-    expect((await client.getPage(`${url}/json`)).headers['content-disposition']).toBe(
-      `attachment; filename="Probewise-${formatSessionId(payload.session.id)}-R-7-v2.json"`
+    expect(await readDisposition(url)).toBe(
+      `attachment; filename=Probewise-${formatSessionId(payload.session.id)}-R-7-rev1-v2.json`
     );
   });
+
+  it('names a late older version differently from an earlier download of the latest', async () => {
+    const olderPayload = revisePayload(payload);
+    const latestUrl = await context.receiveCheckup(revisePayload(olderPayload, ALL_FAILED));
+    const latestDisposition = await readDisposition(latestUrl);
+
+    const olderUrl = await context.receiveCheckup(olderPayload);
+
+    expect(await readDisposition(olderUrl)).not.toBe(latestDisposition);
+  });
+
+  it.each(['Zoë', 'Заказ', '修理', 'मरम्मत'])(
+    'keeps the ticket %s in a download’s name',
+    async ticket => {
+      const url = await context.receiveCheckup(payload, { ticket });
+
+      expect(await readDisposition(url)).toContain(`-${encodeURIComponent(ticket)}-`);
+    }
+  );
 
   it('says before a deletion that all of them go', async () => {
     const { olderUrl } = await receiveInReverseOrder();
@@ -156,6 +177,8 @@ describe('search among 200 checkups', () => {
     ' zoe 2041 ',
     '#2041',
     'Ticket ZOË–2041',
+    'ticket#zoe2041',
+    'Ticket no. Zoë-2041',
     '２０４１',
     '3F2A-9C41',
     'ID 3f2a 9c41',

@@ -1,4 +1,5 @@
 import { formatSessionId } from '@probewise/core';
+import { create as createDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { deleteCheckup, findCheckup, listCheckups, type Checkup } from '../database/checkups';
@@ -17,12 +18,16 @@ import {
 
 const MAX_FILE_TICKET_LENGTH = 60;
 
-/** `3F2A-9C41-R-2041-v2`. It is also the page's title, which names a report that is saved as a PDF. */
+/**
+ * `3F2A-9C41-R-2041-rev43-v2`. It is also the page's title, which names a report that is saved as a
+ * PDF. The revision keeps names distinct, because a late arrival renumbers the versions after it.
+ */
 function getCheckupName({ version, tickets }: Checkup): string {
-  const ticketParts = tickets.join(' ').slice(0, MAX_FILE_TICKET_LENGTH).match(/\w+/g) ?? [];
-  return [formatSessionId(version.payload.session.id), ...ticketParts, `v${version.number}`].join(
-    '-'
-  );
+  const { id, revision } = version.payload.session;
+  const ticketText = tickets.join(' ').slice(0, MAX_FILE_TICKET_LENGTH);
+  const ticketParts = ticketText.match(/[\p{L}\p{M}\p{N}_]+/gu) ?? [];
+  const revisionParts = revision === undefined ? [] : [`rev${revision}`];
+  return [formatSessionId(id), ...ticketParts, ...revisionParts, `v${version.number}`].join('-');
 }
 
 export function addCheckupRoutes(server: FastifyInstance, database: Database): void {
@@ -47,7 +52,7 @@ export function addCheckupRoutes(server: FastifyInstance, database: Database): v
     const checkup = await loadCheckup(request);
     return reply
       .headers({
-        'Content-Disposition': `attachment; filename="Probewise-${getCheckupName(checkup)}.json"`,
+        'Content-Disposition': createDisposition(`Probewise-${getCheckupName(checkup)}.json`),
         'Cache-Control': 'no-store',
       })
       .send(checkup.version.payload);

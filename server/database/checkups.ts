@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from './connection';
 import { createPage, PAGE_SIZE } from './paging';
-import { buildSearchTerm } from './searchText';
+import { buildSearchTerm, listTicketTerms } from './searchText';
 import { parseStoredPayload } from './submissions';
 
 /** A checkup is one session at one shop, and each distinct payload of it is a version. */
@@ -60,13 +60,16 @@ function parseVersion<Row extends { payload: string; previousPayload: string | n
 async function resolveSearchPattern(database: Database, shopId: string, query: string) {
   const term = buildSearchTerm(query);
   if (term === '') return term;
-  const ticketPattern = `${term} %`;
-  const ticketMatch = await selectSubmissions(database, shopId)
-    .select('id')
-    .where('search_text', 'like', ticketPattern)
-    .limit(1)
-    .executeTakeFirst();
-  return ticketMatch === undefined ? `%${term}%` : ticketPattern;
+  for (const ticketTerm of listTicketTerms(query)) {
+    const ticketPattern = `${ticketTerm} %`;
+    const ticketMatch = await selectSubmissions(database, shopId)
+      .select('id')
+      .where('search_text', 'like', ticketPattern)
+      .limit(1)
+      .executeTakeFirst();
+    if (ticketMatch !== undefined) return ticketPattern;
+  }
+  return `%${term}%`;
 }
 
 /** One row per checkup and ticket, newest arrival first, each with the checkup's latest version. */

@@ -45,6 +45,16 @@ it('shows every time on a report in the clerk’s time zone', async () => {
   expect(new Set(text.match(/\d\d:\d\d/g))).toEqual(new Set(['19:50']));
 });
 
+it('downloads a checkup under a ticket in another script', async () => {
+  const path = await context.receiveCheckup(createTestPayload(), { ticket: 'Заказ 7' });
+  const page = await signInAt(path);
+  const downloading = page.waitForEvent('download');
+
+  await page.getByRole('link', { name: 'Download JSON' }).click();
+
+  expect((await downloading).suggestedFilename()).toMatch(/^Probewise-.+-Заказ-7-v1\.json$/);
+});
+
 it('issues one code for a double click', async () => {
   const page = await signInAt('/codes/new');
   await page.getByLabel('Your ticket reference').fill('Twice');
