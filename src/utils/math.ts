@@ -2,8 +2,10 @@ export function roundToTenth(value: number, round = Math.round): number {
   return round(value * 10) / 10;
 }
 
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+export function computeMean(values: readonly number[] | Float64Array): number {
+  let sum = 0;
+  for (const value of values) sum += value;
+  return sum / values.length;
 }
 
 /** `fraction` is from 0 to below 1. Returns 0 when `values` is empty. */

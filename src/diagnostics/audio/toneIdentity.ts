@@ -1,4 +1,4 @@
-import { computeQuantile } from '@/utils/math';
+import { computeMean, computeQuantile } from '@/utils/math';
 
 import {
   ENVELOPE_STEP_MS,
@@ -52,7 +52,7 @@ function averagePhasors(phasors: readonly WeightedPhasor[]): WeightedPhasor {
 export function weightEnvelope(envelope: Envelope): WeightedPhasor[] {
   const blocks = splitIntoBlocks(envelope, WEIGHT_BLOCK_MS).map(phasors => ({
     phasors,
-    power: 1 + phasors.reduce((sum, phasor) => sum + getPower(phasor), 0) / phasors.length,
+    power: 1 + computeMean(phasors.map(getPower)),
   }));
   const powers = blocks.slice(TONE_WINDOW_START_MS / WEIGHT_BLOCK_MS).map(({ power }) => power);
   const medianPower = computeQuantile(powers, 0.5);

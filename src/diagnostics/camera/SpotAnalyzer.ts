@@ -1,3 +1,5 @@
+import { computeMean } from '@/utils/math';
+
 import type { CellGrid, Region } from './analyzeFrame';
 
 const { abs, ceil, exp, floor, log, max, min } = Math;
@@ -82,7 +84,7 @@ export class SpotAnalyzer {
     const { lastView, logMeans, logPeaks } = this;
     const logs = means.map(mean => log(mean + BLACK_OFFSET_LUMA));
     // Relative to the frame's mean, so that a change of exposure is no new view.
-    const meanLog = logs.reduce((sum, value) => sum + value) / logs.length;
+    const meanLog = computeMean(logs);
     const view = logs.map(value => value - meanLog);
     const changes = view.filter(
       (value, index) => abs(value - (lastView[index] ?? 0)) >= MIN_LOG_CHANGE
